@@ -1,0 +1,4 @@
+import { browserDevice } from '../../platforms/browser/browser-device';
+import { startApp } from '../../platforms/browser/start-app';
+
+startApp(browserDevice);

@@ -1,0 +1,22 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <link rel="icon" href="/icon.svg" />
+    <link rel="stylesheet" href="/dev/page/page.css" />
+    <title>Hivelog development</title>
+  </head>
+  <body>
+    <main>
+      <h1>Hivelog development</h1>
+      <p>
+        <a href="/" target="_blank" rel="noopener">Open the app</a> and sign in with any email, or with
+        <strong>demo@example.org</strong> for sample seasons. The code appears below.
+      </p>
+      <h2>Mailbox</h2>
+      <ul id="mails" data-empty="No mail yet."></ul>
+    </main>
+    <script type="module" src="/dev/page/mailbox.js"></script>
+  </body>
+</html>

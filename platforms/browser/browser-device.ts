@@ -1,0 +1,44 @@
+import { createStore, del, get, set } from 'idb-keyval';
+import type { Device, ExportedFile } from '../../src/app/device';
+import { createLazyComponent } from '../../src/app/ui/lazy-component';
+import { openStorage } from './account-storage';
+import { DateTimeInput } from './date-time-input';
+import { imagePicker } from './file-pickers';
+import { locationService } from './location';
+import { showToast } from './toasts';
+
+// In IndexedDB, so that sign-in fails where IndexedDB is blocked: WatermelonDB would fall back to memory silently.
+const secretStore = createStore('hivelog_secrets', 'secrets');
+
+function subscribeToNetwork(listener: () => void): () => void {
+  const controller = new AbortController();
+  for (const eventName of ['online', 'offline'])
+    addEventListener(eventName, () => listener(), { signal: controller.signal });
+  return () => controller.abort();
+}
+
+async function exportFile({ fileName, mimeType, content }: ExportedFile): Promise<void> {
+  const link = document.createElement('a');
+  link.href = 'uri' in content ? content.uri : URL.createObjectURL(new Blob([content.text], { type: mimeType }));
+  link.download = fileName;
+  link.click();
+}
+
+export const browserDevice: Device = {
+  serverUrl: location.origin,
+  languageTags: navigator.languages,
+  getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
+  secrets: {
+    getSecret: async (key) => (await get<string>(key, secretStore)) ?? null,
+    setSecret: (key, value) => set(key, value, secretStore),
+    deleteSecret: (key) => del(key, secretStore),
+  },
+  openStorage,
+  network: { isOnline: () => navigator.onLine, subscribe: subscribeToNetwork },
+  location: locationService,
+  imagePicker,
+  exportFile,
+  showToast,
+  MapPicker: createLazyComponent(async () => (await import('./map-picker')).MapPicker),
+  DateTimeInput,
+};

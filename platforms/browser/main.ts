@@ -1,0 +1,4 @@
+import { browserDevice } from './browser-device';
+import { startApp } from './start-app';
+
+startApp(browserDevice);

@@ -1,0 +1,19 @@
+import type { Services } from '../../src/server/services';
+import { createDiskFileStore } from './disk-file-store';
+import type { Environment } from './environment';
+import { createOpenMeteoSource } from './open-meteo';
+import { createSmtpMailer } from './smtp-mailer';
+
+export function createServices(environment: Environment): Services {
+  return {
+    mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
+    files: createDiskFileStore(environment.DATA_DIR),
+    weather: environment.WEATHER_URL
+      ? createOpenMeteoSource({
+          forecastOrigin: environment.WEATHER_URL,
+          archiveOrigin: environment.WEATHER_ARCHIVE_URL,
+          apiKey: environment.WEATHER_API_KEY,
+        })
+      : null,
+  };
+}

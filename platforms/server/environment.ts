@@ -1,0 +1,50 @@
+import Joi from 'joi';
+import { DEFAULT_MAP_CONFIG } from '../../src/domain/server-config';
+import type { ServerSettings } from '../../src/server/settings';
+
+export interface Environment {
+  DATABASE_URL: string;
+  SECRET_KEY: string;
+  DATA_DIR: string;
+  SMTP_URL: string;
+  MAIL_FROM: string;
+  HOST: string;
+  PORT: number;
+  LOG_LEVEL: ServerSettings['logLevel'];
+  WEATHER_URL?: string;
+  WEATHER_ARCHIVE_URL?: string;
+  WEATHER_API_KEY?: string;
+  MAP_TILE_URL: string;
+  MAP_ATTRIBUTION: string;
+}
+
+const textSchema = Joi.string().empty('');
+const httpUrlSchema = textSchema.uri({ scheme: ['http', 'https'] });
+
+const environmentSchema = Joi.object<Environment, true>({
+  DATABASE_URL: textSchema.required(),
+  SECRET_KEY: textSchema.min(32).required(),
+  DATA_DIR: textSchema.required(),
+  SMTP_URL: textSchema.uri({ scheme: ['smtp', 'smtps'] }).required(),
+  MAIL_FROM: textSchema.required(),
+  HOST: textSchema.default('127.0.0.1'),
+  PORT: Joi.number().empty('').port().default(3000),
+  LOG_LEVEL: textSchema.valid('silent', 'error', 'warn', 'info').default('info'),
+  WEATHER_URL: httpUrlSchema,
+  WEATHER_ARCHIVE_URL: httpUrlSchema,
+  WEATHER_API_KEY: textSchema,
+  MAP_TILE_URL: textSchema
+    .pattern(/^https?:\/\/[^/{]+\/.*\{z\}/, 'tile URL template')
+    .default(DEFAULT_MAP_CONFIG.mapTileUrl),
+  MAP_ATTRIBUTION: textSchema.default(DEFAULT_MAP_CONFIG.mapAttribution),
+});
+
+/** @throws Error whose message names every missing or invalid variable */
+export function parseEnvironment(variables: NodeJS.ProcessEnv): Environment {
+  const { value, error } = environmentSchema.validate({ ...variables }, { abortEarly: false, stripUnknown: true });
+  if (error) {
+    const causes = error.details.map((detail) => `  ${detail.message}`);
+    throw new Error(['Invalid environment variables (see docs/server.md):', ...causes].join('\n'));
+  }
+  return value;
+}

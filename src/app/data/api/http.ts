@@ -1,0 +1,70 @@
+import { SECOND_MS } from '../../../domain/time';
+import type { HttpResponse } from '../../device';
+
+const DEFAULT_TIMEOUT_MS = 20 * SECOND_MS;
+
+/** No answer came from our server: no signal, a timeout, or a proxy or captive portal that answered instead. */
+export class NetworkError extends Error {}
+
+/** Our server answered with an error. */
+export class ApiError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
+export interface RequestOptions {
+  method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  body?: object;
+  timeoutMs?: number;
+}
+
+/** Performs one HTTP exchange. Rejects when no answer arrives. */
+export type Transport = (url: string, headers: Record<string, string>) => Promise<HttpResponse>;
+
+export function createJsonTransport({
+  body,
+  method = body ? 'POST' : 'GET',
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+}: RequestOptions): Transport {
+  return async (url, headers) => {
+    // React Native has no AbortSignal.timeout.
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(), timeoutMs);
+    try {
+      const response = await fetch(url, {
+        method,
+        headers: body ? { ...headers, 'content-type': 'application/json' } : headers,
+        body: body && JSON.stringify(body),
+        signal: controller.signal,
+      });
+      return { status: response.status, body: await response.text() };
+    } finally {
+      clearTimeout(timer);
+    }
+  };
+}
+
+/** Resolves to the parsed body of a 2xx answer. @throws NetworkError, ApiError */
+export async function sendRequest<Body>(
+  transport: Transport,
+  url: string,
+  headers: Record<string, string> = {},
+): Promise<Body> {
+  const { status, json } = await transport(url, headers)
+    .then(({ status, body }) => ({ status, json: JSON.parse(body) }))
+    .catch((cause: unknown) => {
+      throw new NetworkError(`No JSON response from ${url}: ${cause}`);
+    });
+  if (status >= 200 && status < 300) return json;
+  if (typeof json?.code !== 'string') throw new NetworkError(`Status ${status} from ${url} has no error code.`);
+  throw new ApiError(status, json.code, json.message);
+}

@@ -1,0 +1,117 @@
+import { Database, type DatabaseAdapter, Model, Q, type TableSchema } from '@nozbe/watermelondb';
+import type { BatchOperation } from '@nozbe/watermelondb/adapters/type';
+import { sanitizedRaw } from '@nozbe/watermelondb/RawRecord';
+import type { TableName } from '../../../domain/records/registry';
+import type { Row, Scalar } from '../../../domain/records/row';
+import { ObservableValue } from '../observable-value';
+import { DATABASE_SCHEMA, type LocalTableName } from './schema';
+
+export interface DatabaseConnection {
+  adapter: DatabaseAdapter;
+  /** Resolves once every batch so far would survive the end of the process. */
+  flushWrites(): Promise<void>;
+}
+
+export type AnyTableName = TableName | LocalTableName;
+
+/** Column equals the value, or is one of the listed strings. Put an indexed column first. */
+export type RowFilter = Record<string, Scalar | string[]>;
+
+/** Collects the writes of one transaction. A null row is a deletion. */
+export class Batch {
+  readonly rowsByTable = new Map<AnyTableName, Map<string, Row | null>>();
+
+  putRow(table: AnyTableName, row: Row): void {
+    this.getTableRows(table).set(row.id, row);
+  }
+
+  deleteRow(table: AnyTableName, id: string): void {
+    this.getTableRows(table).set(id, null);
+  }
+
+  private getTableRows(table: AnyTableName): Map<string, Row | null> {
+    const rows = this.rowsByTable.get(table) ?? new Map();
+    this.rowsByTable.set(table, rows);
+    return rows;
+  }
+}
+
+function sanitizeRow(table: AnyTableName, row: object) {
+  return sanitizedRaw(row, DATABASE_SCHEMA.schema.tables[table] as TableSchema);
+}
+
+/**
+ * Plain rows on WatermelonDB. It creates no model instance, because WatermelonDB would keep each one in memory for
+ * the life of the process.
+ */
+export class LocalDatabase {
+  /** The tables that the last transaction changed. */
+  readonly changedTables = new ObservableValue<readonly AnyTableName[]>([]);
+  private readonly database: Database;
+  private isClosed = false;
+
+  constructor(private readonly connection: DatabaseConnection) {
+    const modelClasses = Object.keys(DATABASE_SCHEMA.schema.tables).map(
+      (tableName) =>
+        class extends Model {
+          static override table = tableName;
+        },
+    );
+    this.database = new Database({ adapter: connection.adapter, modelClasses });
+  }
+
+  async findRows(table: AnyTableName, filter: RowFilter = {}): Promise<Row[]> {
+    const rawRows = await this.buildQuery(table, filter).unsafeFetchRaw();
+    return rawRows.map((rawRow) => sanitizeRow(table, rawRow) as unknown as Row);
+  }
+
+  countRows(table: AnyTableName): Promise<number> {
+    return this.buildQuery(table, {}).fetchCount();
+  }
+
+  /**
+   * Runs `work` with no other transaction in progress, then stores its batch atomically.
+   * Reads inside `work` do not see the batch. Pass `isDurable: false` only for data that can be derived again.
+   */
+  runTransaction<Result>(work: (batch: Batch) => Promise<Result> | Result, { isDurable = true } = {}): Promise<Result> {
+    return this.database.write(async () => {
+      const batch = new Batch();
+      const result = await work(batch);
+      if (this.isClosed) return result;
+      const operations = await Promise.all(
+        [...batch.rowsByTable].map(([table, rows]) => this.buildOperations(table, rows)),
+      );
+      await this.database.adapter.batch(operations.flat());
+      try {
+        // Also for an empty batch: it may be the retry of a write whose flush failed.
+        if (isDurable) await this.connection.flushWrites();
+      } finally {
+        this.changedTables.setValue([...batch.rowsByTable.keys()]);
+      }
+      return result;
+    });
+  }
+
+  /** Waits for the transaction in progress, and discards later ones: a late sync must not recreate deleted storage. */
+  closeDatabase(): Promise<void> {
+    return this.runTransaction(() => {
+      this.isClosed = true;
+    });
+  }
+
+  private async buildOperations(table: AnyTableName, rows: Map<string, Row | null>): Promise<BatchOperation[]> {
+    const existingIds = new Set(await this.buildQuery(table, { id: [...rows.keys()] }).fetchIds());
+    return [...rows].map(([id, row]) =>
+      row
+        ? [existingIds.has(id) ? 'update' : 'create', table, sanitizeRow(table, row)]
+        : ['destroyPermanently', table, id],
+    );
+  }
+
+  private buildQuery(table: AnyTableName, filter: RowFilter) {
+    const clauses = Object.entries(filter).map(([column, value]) =>
+      Q.where(column, Array.isArray(value) ? Q.oneOf([...value]) : value),
+    );
+    return this.database.get(table).query(clauses);
+  }
+}

@@ -1,0 +1,52 @@
+import type { RecordOf, TableName } from '../../domain/records/registry';
+import { decodeRow, type Row } from '../../domain/records/row';
+import type { AnyTableName, LocalDatabase, RowFilter } from './local/local-database';
+
+export type RecordFilter<Table extends TableName> = {
+  [Name in keyof RecordOf<Table>]?: RecordOf<Table>[Name] | Extract<RecordOf<Table>[Name], string>[];
+};
+
+/** A plain function that reads the device database. `useStoreQuery` runs it again when a table that it read changes. */
+export type StoreQuery<Args extends unknown[], Result> = (reader: Reader, ...args: Args) => Promise<Result>;
+
+export class Reader {
+  /** The tables that the result depends on. */
+  readonly tablesRead = new Set<AnyTableName>();
+
+  constructor(
+    readonly database: LocalDatabase,
+    readonly userId: string,
+  ) {}
+
+  findRows(table: AnyTableName, filter?: RowFilter): Promise<Row[]> {
+    this.tablesRead.add(table);
+    return this.database.findRows(table, filter);
+  }
+
+  countRows(table: AnyTableName): Promise<number> {
+    this.tablesRead.add(table);
+    return this.database.countRows(table);
+  }
+
+  /** For history and registers, which still name deleted apiaries and hives. */
+  async listWithDeleted<Table extends TableName>(
+    table: Table,
+    filter: RecordFilter<Table> = {},
+  ): Promise<RecordOf<Table>[]> {
+    const rows = await this.findRows(table, filter as RowFilter);
+    return rows.map((row) => decodeRow(table, row));
+  }
+
+  async listRecords<Table extends TableName>(
+    table: Table,
+    filter: RecordFilter<Table> = {},
+  ): Promise<RecordOf<Table>[]> {
+    return (await this.listWithDeleted(table, filter)).filter((record) => !record.deleted);
+  }
+
+  /** Resolves to null when the record is missing or deleted. */
+  async findRecord<Table extends TableName>(table: Table, id: string): Promise<RecordOf<Table> | null> {
+    const [row] = await this.findRows(table, { id });
+    return row && !row.deleted ? decodeRow(table, row) : null;
+  }
+}

@@ -1,0 +1,50 @@
+import { formatRecordKey } from '../../domain/records/registry';
+import { createValues, decodeRow } from '../../domain/records/row';
+import type { AnyEdit } from '../../domain/sync/merge';
+import type { PhotoFileStore } from '../device';
+import { saveDraft } from './drafts';
+import type { Batch } from './local/local-database';
+import { pendingChanges, type RejectedChange, rejectedChanges } from './local/local-tables';
+import { listPhotoFileNames } from './photo-file-names';
+import type { Reader } from './reader';
+import type { Store } from './store';
+
+export type RejectedEntry = RejectedChange & { id: string };
+
+/** Moves a change from the sync queue to the "Not saved" list. An earlier rejection of the same record stays. */
+export function recordRejection(batch: Batch, change: RejectedChange): void {
+  const recordKey = formatRecordKey({ table: change.table, id: change.row.id });
+  rejectedChanges.putValue(batch, `${recordKey}.${change.row.updatedAt}`, change);
+  pendingChanges.deleteValue(batch, recordKey);
+}
+
+export async function listRejectedEntries(reader: Reader): Promise<RejectedEntry[]> {
+  return [...(await rejectedChanges.findValues(reader))].map(([id, change]) => ({ ...change, id }));
+}
+
+export function getRejectedValues({ table, row }: RejectedChange) {
+  return createValues(table, decodeRow(table, row));
+}
+
+export async function resendRejectedEntry(store: Store, entry: RejectedEntry): Promise<void> {
+  const fields = { ...getRejectedValues(entry), deleted: Boolean(entry.row.deleted) };
+  const edit = { table: entry.table, id: entry.row.id, fields } as AnyEdit;
+  await store.saveEdits([edit], (batch) => rejectedChanges.deleteValue(batch, entry.id));
+}
+
+/** Makes the rejected values the draft of the record's form. Saving that form removes the entry. */
+export function prepareCorrection(store: Store, entry: RejectedEntry): Promise<void> {
+  const draftKey = formatRecordKey({ table: entry.table, id: entry.row.id });
+  return saveDraft(store, draftKey, { values: getRejectedValues(entry), rejectedChangeId: entry.id });
+}
+
+export async function discardRejectedEntry(
+  store: Store,
+  photoFiles: PhotoFileStore,
+  entry: RejectedEntry,
+): Promise<void> {
+  await store.database.runTransaction((batch) => rejectedChanges.deleteValue(batch, entry.id));
+  if (entry.table !== 'photos') return;
+  const [storedPhoto] = await store.database.findRows('photos', { id: entry.row.id });
+  if (!storedPhoto) await photoFiles.deleteFiles(listPhotoFileNames(entry.row.id));
+}

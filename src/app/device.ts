@@ -1,0 +1,102 @@
+import type { ComponentType } from 'react';
+import type { Coordinates } from '../domain/coordinates';
+import type { ImageSize } from '../domain/photos';
+import type { DatabaseConnection } from './data/local/local-database';
+
+export interface SecretStore {
+  getSecret(key: string): Promise<string | null>;
+  setSecret(key: string, value: string): Promise<void>;
+  deleteSecret(key: string): Promise<void>;
+}
+
+export interface HttpResponse {
+  status: number;
+  body: string;
+}
+
+/** JPEG files that outlive the app's process. */
+export interface PhotoFileStore {
+  /** Stores the image at `sourceUri` as a JPEG of at most `MAX_PHOTO_EDGE_PIXELS`, upright and without metadata. */
+  importImage(fileName: string, sourceUri: string): Promise<ImageSize>;
+  /** Resolves to a URI for `<Image>`, or null when the file does not exist. */
+  getFileUri(fileName: string): Promise<string | null>;
+  /** Rejects, and stores nothing, unless the answer is a whole JPEG. */
+  downloadFile(fileName: string, url: string): Promise<void>;
+  /** Sends the file as the body of a PUT. Rejects only when no HTTP answer arrives. */
+  uploadFile(fileName: string, url: string, headers: Record<string, string>): Promise<HttpResponse>;
+  /** A missing file is not an error. */
+  deleteFiles(fileNames: string[]): Promise<void>;
+}
+
+/** All that one account keeps on the device. */
+export interface AccountStorage {
+  database: DatabaseConnection;
+  photoFiles: PhotoFileStore;
+  /** Deletes the database and the photo files. */
+  deleteStorage(): Promise<void>;
+}
+
+export interface Network {
+  isOnline(): boolean;
+  /** Calls `listener` when `isOnline` may have changed. Returns the function that unsubscribes. */
+  subscribe(listener: () => void): () => void;
+}
+
+export interface LocationService {
+  /** Never shows a permission prompt. */
+  isPermissionDenied(): Promise<boolean>;
+  /** Asks for permission if needed. Rejects when no position can be found. */
+  getPosition(): Promise<Coordinates | 'denied'>;
+}
+
+/** Both functions resolve to temporary URIs for `importImage`, and to an empty list when the user cancels. */
+export interface ImagePicker {
+  takePhotos(maxCount: number): Promise<string[] | 'denied'>;
+  pickFromLibrary(maxCount: number): Promise<string[]>;
+}
+
+export interface ExportedFile {
+  fileName: string;
+  mimeType: string;
+  /** UTF-8 text, a URI from `getFileUri`, or an absolute URL that needs no access token. */
+  content: { text: string } | { uri: string };
+}
+
+export interface MapPickerProps {
+  label: string;
+  pin: Coordinates | null;
+  /** Where the map opens when there is no pin. Null shows the world. */
+  initialCenter: Coordinates | null;
+  tileUrl: string;
+  onPinChange(pin: Coordinates): void;
+  onTilesAvailable(isAvailable: boolean): void;
+}
+
+export interface DateTimeInputProps {
+  mode: 'date' | 'time';
+  label: string;
+  /** `YYYY-MM-DD` or `HH:mm`, according to `mode`. */
+  value: string | null;
+  /** Receives null when the user empties the input, which only a browser allows. */
+  onChange(value: string | null): void;
+}
+
+/** Everything that differs between a phone and a browser. An entry point hands it to `App`. */
+export interface Device {
+  /** The server's origin, without a trailing slash. */
+  serverUrl: string;
+  /** BCP 47 tags, most preferred first. */
+  languageTags: readonly string[];
+  getRandomBytes(byteCount: number): Uint8Array;
+  secrets: SecretStore;
+  openStorage(storageName: string): Promise<AccountStorage>;
+  network: Network;
+  location: LocationService;
+  imagePicker: ImagePicker;
+  /** Opens the share sheet on a phone, and starts a download in a browser. */
+  exportFile(file: ExportedFile): Promise<void>;
+  showToast(message: string, kind: 'success' | 'error'): void;
+  /** Fills its parent view. */
+  MapPicker: ComponentType<MapPickerProps>;
+  DateTimeInput: ComponentType<DateTimeInputProps>;
+}

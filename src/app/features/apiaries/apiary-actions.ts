@@ -1,0 +1,24 @@
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ScreenAction } from '../../ui/screen-actions';
+import type { ApiaryDetail } from './queries';
+
+export function canAddHives({ apiary, access }: ApiaryDetail): boolean {
+  return access.canCreate('hives', { apiaryId: apiary.id, ownerId: apiary.ownerId });
+}
+
+/** The apiary's menu, in display order. */
+export const APIARY_ACTIONS: ScreenAction<ApiaryDetail>[] = [
+  {
+    labelKey: 'hives.series.add',
+    icon: CopyPlus,
+    isAvailable: canAddHives,
+    openScreen: (navigation, { apiary }) => navigation.navigate('HiveSeriesForm', { apiaryId: apiary.id }),
+  },
+  {
+    labelKey: 'apiaries.edit',
+    icon: Pencil,
+    isAvailable: ({ apiary, access }) => access.canEdit('apiaries', apiary),
+    openScreen: (navigation, { apiary }) => navigation.navigate('ApiaryForm', { id: apiary.id }),
+  },
+];

@@ -1,0 +1,77 @@
+import Hexagon from 'lucide-react-native/icons/hexagon';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { formatCoordinates, getCoordinates } from '../../../domain/coordinates';
+import { useNow } from '../../data/use-now';
+import { useStoreQuery } from '../../data/use-store-query';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { EmptyState } from '../../ui/empty-state';
+import type { ScreenProps } from '../../ui/navigation';
+import { FallbackScreen, ListScreen } from '../../ui/screen';
+import { Heading, Text } from '../../ui/text';
+import { useIsWideLayout } from '../../ui/theme';
+import { SyncLine } from '../sync/sync-line';
+import { canAddHives } from './apiary-actions';
+import { ApiaryMenu } from './apiary-menu';
+import { ConditionStrip, countColonies } from './condition-strip';
+import { HiveRow } from './hive-row';
+import { type ApiaryDetail, loadApiaryDetail } from './queries';
+
+function ApiarySummary({ detail: { apiary, hives } }: { detail: ApiaryDetail }) {
+  const { t } = useTranslation();
+  const coordinates = getCoordinates(apiary);
+  return (
+    <Card>
+      <Heading>{t('apiaries.hiveCount', { count: countColonies(hives) })}</Heading>
+      <ConditionStrip hives={hives} />
+      {apiary.notes ? <Text selectable>{apiary.notes}</Text> : null}
+      {coordinates && (
+        <Text variant="caption" color="muted" selectable>
+          {formatCoordinates(coordinates)}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+export function ApiaryScreen({ route, navigation }: ScreenProps<'ApiaryDetail'>) {
+  const { t } = useTranslation();
+  const isWide = useIsWideLayout();
+  const detail = useStoreQuery(loadApiaryDetail, route.params.id, useNow());
+  if (!detail) return <FallbackScreen result={detail} />;
+
+  const { apiary, hives, access } = detail;
+  return (
+    <ListScreen
+      title={apiary.name}
+      subtitle={<SyncLine />}
+      actions={<ApiaryMenu detail={detail} />}
+      aside={
+        isWide ? (
+          <ApiarySummary detail={detail} />
+        ) : (
+          apiary.notes !== '' && (
+            <Text color="muted" selectable>
+              {apiary.notes}
+            </Text>
+          )
+        )
+      }
+      items={hives}
+      getKey={({ hive }) => hive.id}
+      renderItem={(overview) => <HiveRow overview={overview} canVisit={access.canRecordOnHive(overview.hive)} />}
+      emptyState={<EmptyState icon={Hexagon} title={t('apiaries.emptyTitle')} message={t('apiaries.emptyMessage')} />}
+      footer={
+        canAddHives(detail) && (
+          <Button
+            variant={hives.length === 0 ? 'primary' : 'secondary'}
+            icon={Plus}
+            label={t('hives.add')}
+            onPress={() => navigation.navigate('HiveForm', { apiaryId: apiary.id })}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/button';
+import { CardList } from '../../ui/card';
+import { useFormatter } from '../../ui/formatter';
+import { Row } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { useAppNavigation } from '../../ui/navigation';
+import { Text } from '../../ui/text';
+import { ConditionLabel } from '../hives/condition-label';
+import { QueenMark } from '../hives/queen-mark';
+import type { HiveOverview } from '../hives/queries';
+
+export function HiveRow({
+  overview: { hive, summary, condition },
+  canVisit,
+}: {
+  overview: HiveOverview;
+  canVisit: boolean;
+}) {
+  const { t } = useTranslation();
+  const { formatRelativeDate } = useFormatter();
+  const navigation = useAppNavigation();
+  const visitButton = (
+    <Button
+      variant="tinted"
+      size="glove"
+      label={t('visits.visit')}
+      accessibleLabel={t('visits.visitHive', { name: hive.name })}
+      onPress={() => navigation.navigate('VisitForm', { hiveId: hive.id })}
+    />
+  );
+  return (
+    <CardList>
+      <ListRow
+        title={hive.name}
+        onPress={() => navigation.navigate('HiveDetail', { id: hive.id })}
+        trailingControl={canVisit && hive.status === 'active' && visitButton}
+      >
+        <ConditionLabel condition={condition} />
+        <Row wraps gap="md" style={{ rowGap: 0 }}>
+          {summary && (
+            <Text variant="caption" color="muted">
+              {formatRelativeDate(summary.lastVisitAt)}
+            </Text>
+          )}
+          {hive.queenYear !== null && <QueenMark year={hive.queenYear} isCompact />}
+        </Row>
+      </ListRow>
+    </CardList>
+  );
+}

@@ -1,0 +1,13 @@
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import type { ScreenAction } from '../../ui/screen-actions';
+import type { HiveDetail } from './queries';
+
+/** The hive's "Add" sheet, in display order. */
+export const HIVE_ACTIONS: ScreenAction<HiveDetail>[] = [
+  {
+    labelKey: 'visits.addNote',
+    icon: NotebookPen,
+    isAvailable: ({ hive, access }) => access.canRecordOnHive(hive),
+    openScreen: (navigation, { hive }) => navigation.navigate('VisitForm', { hiveId: hive.id, step: 'notes' }),
+  },
+];

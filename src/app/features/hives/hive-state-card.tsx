@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../ui/card';
+import { useFormatter } from '../../ui/formatter';
+import { Row, Stack } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { ScoreGrid } from '../visits/score-grid';
+import { ConditionLabel } from './condition-label';
+import { QueenMark } from './queen-mark';
+import type { HiveDetail } from './queries';
+
+export function HiveStateCard({ detail: { hive, summary, condition } }: { detail: HiveDetail }) {
+  const { t } = useTranslation();
+  const { formatRelativeDate, formatDay } = useFormatter();
+  const lastVisit = summary && { label: t('hives.lastVisit'), value: formatRelativeDate(summary.lastVisitAt) };
+  const dateLine = hive.endedOn ? { label: t('hives.endedOn'), value: formatDay(hive.endedOn) } : lastVisit;
+  return (
+    <Card>
+      <Stack gap="xs">
+        <ConditionLabel condition={condition} isLarge />
+        {dateLine && (
+          <Text variant="caption" color="muted">
+            {t('common.labelledValue', dateLine)}
+          </Text>
+        )}
+        <Row wraps gap="md" style={{ rowGap: 0 }}>
+          <Text variant="caption" color="muted">
+            {[t(`hiveTerms.types.${hive.type}`), hive.origin].filter(Boolean).join(' · ')}
+          </Text>
+          {hive.queenYear !== null && <QueenMark year={hive.queenYear} />}
+        </Row>
+      </Stack>
+      {summary && hive.status === 'active' && <ScoreGrid answers={summary} />}
+    </Card>
+  );
+}

@@ -1,0 +1,48 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { useNow } from '../../data/use-now';
+import { useStoreQuery } from '../../data/use-store-query';
+import { Button } from '../../ui/button';
+import { Section } from '../../ui/card';
+import { EmptyState } from '../../ui/empty-state';
+import { useAppNavigation } from '../../ui/navigation';
+import { FallbackScreen, ListScreen } from '../../ui/screen';
+import { ApiaryCard } from '../apiaries/apiary-card';
+import { listApiaryOverviews } from '../apiaries/queries';
+import { SyncLine } from '../sync/sync-line';
+import { SyncNotices } from '../sync/sync-notices';
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const overviews = useStoreQuery(listApiaryOverviews, useNow());
+  if (!overviews) return <FallbackScreen result={overviews} />;
+
+  const addApiary = () => navigation.navigate('ApiaryForm');
+  return (
+    <ListScreen
+      title={t('home.title')}
+      subtitle={<SyncLine />}
+      header={
+        <>
+          <SyncNotices />
+          {overviews.length > 0 && (
+            <Section
+              title={t('home.apiaries')}
+              action={<Button variant="plain" icon={Plus} label={t('apiaries.add')} onPress={addApiary} />}
+            />
+          )}
+        </>
+      }
+      items={overviews}
+      getKey={({ apiary }) => apiary.id}
+      renderItem={(overview) => <ApiaryCard overview={overview} />}
+      emptyState={
+        <EmptyState icon={MapPin} title={t('home.emptyTitle')} message={t('home.emptyMessage')}>
+          <Button variant="primary" icon={Plus} label={t('home.addFirstApiary')} onPress={addApiary} />
+        </EmptyState>
+      }
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { useMutation } from '@tanstack/react-query';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../data/contexts';
+import { loadUnsentWork } from '../../data/sync/unsent-work';
+import { Button } from '../../ui/button';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+
+/** Syncs first. Work that is still unsent is deleted only after a confirmation that counts it. */
+export function SignOutButton() {
+  const { t } = useTranslation();
+  const { store, syncAll, signOut } = useAccount();
+  const attempt = useMutation({
+    async mutationFn() {
+      await Promise.allSettled([syncAll()]);
+      const { totalCount } = await store.runQuery(loadUnsentWork);
+      if (totalCount === 0) await signOut();
+      return totalCount;
+    },
+  });
+  const unsentCount = attempt.data ?? 0;
+  return (
+    <>
+      <Button icon={LogOut} label={t('settings.signOut')} isBusy={attempt.isPending} onPress={attempt.mutate} />
+      {unsentCount > 0 && (
+        <Sheet title={t('settings.unsentTitle')} onClose={attempt.reset}>
+          <Text>{t('settings.unsent', { count: unsentCount })}</Text>
+          <Button variant="primary" label={t('settings.staySignedIn')} onPress={attempt.reset} />
+          <Button variant="danger" label={t('settings.discardAndSignOut')} onPress={signOut} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import { createLazyComponent } from '../../ui/lazy-component';
+import type { RouteTable } from '../../ui/navigation';
+
+interface VisitRouteParams {
+  /** A new visit needs `hiveId`. With `step: 'notes'`, it opens on the last step. */
+  VisitForm: { id?: string; hiveId?: string; step?: 'notes' } | undefined;
+}
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends VisitRouteParams {}
+  }
+}
+
+export const visitRoutes: RouteTable<VisitRouteParams> = {
+  VisitForm: {
+    path: 'visits/edit',
+    editsTable: 'visits',
+    screen: createLazyComponent(async () => (await import('./visit-form-screen')).VisitFormScreen),
+  },
+};

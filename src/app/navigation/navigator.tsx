@@ -1,0 +1,92 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, type LinkingOptions, NavigationContainer, type ParamListBase } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { memo, useEffect, useState } from 'react';
+import { SECOND_MS } from '../../domain/time';
+import { ObservableValue } from '../data/observable-value';
+import { FormRoutesContext, type RouteDefinition } from '../ui/navigation';
+import { DARK_COLORS, useColors } from '../ui/theme';
+import { type UndoOffer, UndoOfferContext } from '../ui/undo-bar';
+import { BottomTabBar, SideRailLayout } from './main-navigation';
+import { STACK_ROUTES, TABS } from './registry';
+
+const PRELOAD_DELAY_MS = SECOND_MS;
+
+const stackRoutes = Object.entries(STACK_ROUTES) as [name: string, route: RouteDefinition][];
+const formRoutes = new Map(
+  stackRoutes.flatMap(([name, { editsTable }]) => (editsTable ? [[editsTable, name] as const] : [])),
+);
+
+const linking = {
+  prefixes: ['hivelog://'],
+  config: {
+    // A screen opened by its address has Home beneath it, so that Back always leads somewhere.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: Object.fromEntries(TABS.map(({ name, path }) => [name, path])) },
+      ...Object.fromEntries(stackRoutes.map(([name, { path }]) => [name, path])),
+    },
+  },
+} as LinkingOptions<ParamListBase>;
+
+const Tab = createBottomTabNavigator();
+const RootStack = createNativeStackNavigator();
+
+function TabNavigator() {
+  return (
+    <Tab.Navigator
+      backBehavior="fullHistory"
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <BottomTabBar {...props} />}
+    >
+      {TABS.map(({ name, screen }) => (
+        <Tab.Screen key={name} name={name} component={screen} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+/** One at a time, so that the first screen stays responsive. A failure shows when that screen is opened. */
+async function preloadScreens(): Promise<void> {
+  for (const { screen } of [...stackRoutes.map(([, route]) => route), ...TABS])
+    await Promise.allSettled([screen.preloadModule?.()]);
+}
+
+/** A screen for another record is another instance, so that a form never keeps the values of the previous one. */
+function getScreenId({ params = {} }: { params?: object }): string {
+  return JSON.stringify(Object.entries(params).filter(([name]) => name === 'id' || name.endsWith('Id')));
+}
+
+export const Navigator = memo(function Navigator() {
+  const colors = useColors();
+  const [undoOffer] = useState(() => new ObservableValue<UndoOffer | null>(null));
+  const theme = {
+    ...DefaultTheme,
+    dark: colors === DARK_COLORS,
+    colors: { ...DefaultTheme.colors, background: colors.paper },
+  };
+
+  useEffect(() => {
+    const timer = setTimeout(preloadScreens, PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <UndoOfferContext value={undoOffer}>
+      <FormRoutesContext value={formRoutes}>
+        <NavigationContainer
+          theme={theme}
+          linking={linking}
+          documentTitle={{ formatter: (options) => [options?.title, 'Hivelog'].filter(Boolean).join(' · ') }}
+        >
+          <RootStack.Navigator screenOptions={{ headerShown: false }} layout={(props) => <SideRailLayout {...props} />}>
+            <RootStack.Screen name="Tabs" component={TabNavigator} />
+            {stackRoutes.map(([name, { screen }]) => (
+              <RootStack.Screen key={name} name={name} component={screen} getId={getScreenId} />
+            ))}
+          </RootStack.Navigator>
+        </NavigationContainer>
+      </FormRoutesContext>
+    </UndoOfferContext>
+  );
+});

@@ -1,0 +1,20 @@
+import { apiaryRoutes } from '../features/apiaries/routes';
+import { hiveRoutes } from '../features/hives/routes';
+import { homeTab } from '../features/home/routes';
+import { settingsRoutes, settingsTab } from '../features/settings/routes';
+import { signInRoutes } from '../features/sign-in/routes';
+import { syncRoutes } from '../features/sync/routes';
+import { visitRoutes } from '../features/visits/routes';
+import type { RouteParams, RouteTable, TabDefinition } from '../ui/navigation';
+
+export const TABS: TabDefinition[] = [homeTab, settingsTab];
+
+/** The screens that open above the tabs. */
+export const STACK_ROUTES: RouteTable<Omit<RouteParams, 'Tabs'>> = {
+  ...apiaryRoutes,
+  ...hiveRoutes,
+  ...settingsRoutes,
+  ...signInRoutes,
+  ...syncRoutes,
+  ...visitRoutes,
+};

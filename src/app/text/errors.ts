@@ -1,0 +1,24 @@
+import { defineText } from '../../domain/text/define-text';
+
+export const errors = defineText({
+  en: {
+    offline: 'This needs a connection. Try again when you have a signal.',
+    unknown: 'The server could not do that. Try again in a moment.',
+    rateLimited: 'Too many attempts. Try again later.',
+    wrongCode: 'That code is not right. Check the latest email.',
+    codeExpired: 'That code no longer works. Ask for a new one.',
+    mailFailed: 'The email could not be sent. Check the address, then try again.',
+    sessionEnded: 'Sign in again from Home, then try again.',
+    forbidden: 'You are not allowed to do that.',
+  },
+  fr: {
+    offline: 'Il faut une connexion. Réessayez quand vous aurez du réseau.',
+    unknown: 'Le serveur n’a pas pu répondre. Réessayez dans un instant.',
+    rateLimited: 'Trop de tentatives. Réessayez plus tard.',
+    wrongCode: 'Ce code n’est pas le bon. Vérifiez le dernier e-mail.',
+    codeExpired: 'Ce code n’est plus valable. Demandez-en un nouveau.',
+    mailFailed: 'L’e-mail n’a pas pu partir. Vérifiez l’adresse, puis réessayez.',
+    sessionEnded: 'Reconnectez-vous depuis l’accueil, puis réessayez.',
+    forbidden: 'Vous n’avez pas le droit de faire cela.',
+  },
+});

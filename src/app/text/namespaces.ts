@@ -1,0 +1,15 @@
+export { hiveTerms } from '../../domain/text/hive-terms';
+export { visitTerms } from '../../domain/text/visit-terms';
+export { apiaries } from './apiaries';
+export { browser } from './browser';
+export { common } from './common';
+export { errors } from './errors';
+export { hives } from './hives';
+export { home } from './home';
+export { photos } from './photos';
+export { recordTypes } from './record-types';
+export { settings } from './settings';
+export { signIn } from './sign-in';
+export { sync } from './sync';
+export { validation } from './validation';
+export { visits } from './visits';

@@ -1,0 +1,112 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type GestureResponderEvent, View } from 'react-native';
+import { IconButton } from '../button';
+import { Row, Stack } from '../layout';
+import { createLazyComponent } from '../lazy-component';
+import { Text } from '../text';
+import { type ColorName, createThemedStyles, useColors } from '../theme';
+import { type ChartProps, type ChartSeries, PLOT_PADDING } from './chart-types';
+
+const VictoryPlot = createLazyComponent(async () => (await import('./victory-plot')).VictoryPlot);
+
+function listMeasuredXValues(series: ChartSeries[]): number[] {
+  const xValues = series.flatMap(({ points }) => points.filter((point) => point.y !== null).map((point) => point.x));
+  return [...new Set(xValues)].sort((left, right) => left - right);
+}
+
+function LegendItem({ color, label }: { color: ColorName; label: string }) {
+  const colors = useColors();
+  return (
+    <Row>
+      <View style={{ width: 16, height: 4, borderRadius: 2, backgroundColor: colors[color] }} />
+      <Text variant="caption">{label}</Text>
+    </Row>
+  );
+}
+
+/** A plot with labelled axes and a legend. The legend reads out the point chosen by touch or with the arrows. */
+export function Chart({ title, series, markers, xAxis, yAxis, height = 200 }: ChartProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [width, setWidth] = useState(0);
+  const [chosenX, setChosenX] = useState<number>();
+  const xValues = useMemo(() => listMeasuredXValues(series), [series]);
+  const selectedIndex =
+    chosenX !== undefined && xValues.includes(chosenX) ? xValues.indexOf(chosenX) : xValues.length - 1;
+  const selectedX = xValues[selectedIndex];
+  const [minX, maxX] = xAxis.domain;
+  const pixelsPerUnit = (width - PLOT_PADDING.left - PLOT_PADDING.right) / (maxX - minX);
+
+  function selectTouchedPoint({ nativeEvent }: GestureResponderEvent): void {
+    const touchedX = minX + (nativeEvent.locationX - PLOT_PADDING.left) / pixelsPerUnit;
+    const getDistance = (x: number) => Math.abs(x - touchedX);
+    setChosenX(
+      xValues.reduce((nearest, x) => (getDistance(x) < getDistance(nearest) ? x : nearest), Number.POSITIVE_INFINITY),
+    );
+  }
+
+  function describeSeries({ label, points }: ChartSeries): string {
+    const y = points.find((point) => point.x === selectedX && point.y !== null)?.y ?? null;
+    return y === null ? label : t('common.labelledValue', { label, value: yAxis.formatValue(y) });
+  }
+
+  return (
+    <Stack gap="sm" role="group" aria-label={title}>
+      <Text variant="strong">{title}</Text>
+      <View
+        style={{ height }}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={selectTouchedPoint}
+        onResponderMove={selectTouchedPoint}
+      >
+        {width > 0 && (
+          <View aria-hidden style={styles.plot}>
+            {selectedX !== undefined && (
+              <View style={[styles.cursor, { left: PLOT_PADDING.left + (selectedX - minX) * pixelsPerUnit }]} />
+            )}
+            <VictoryPlot series={series} markers={markers} xAxis={xAxis} yAxis={yAxis} width={width} height={height} />
+          </View>
+        )}
+      </View>
+      <Row gap="none">
+        <Stack gap="xs" fills aria-live="polite">
+          {selectedX !== undefined && <Text variant="label">{xAxis.formatValue(selectedX)}</Text>}
+          {series.map((item) => (
+            <LegendItem key={item.label} color={item.color} label={describeSeries(item)} />
+          ))}
+          {markers?.map(
+            ({ label, color, values }) => values.length > 0 && <LegendItem key={label} color={color} label={label} />,
+          )}
+        </Stack>
+        <IconButton
+          label={t('common.previousValue')}
+          icon={ChevronLeft}
+          isDisabled={selectedIndex <= 0}
+          onPress={() => setChosenX(xValues[selectedIndex - 1])}
+        />
+        <IconButton
+          label={t('common.nextValue')}
+          icon={ChevronRight}
+          isDisabled={selectedIndex === xValues.length - 1}
+          onPress={() => setChosenX(xValues[selectedIndex + 1])}
+        />
+      </Row>
+    </Stack>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  // Touches go to the parent, so that `locationX` is relative to it.
+  plot: { position: 'absolute', pointerEvents: 'none' },
+  cursor: {
+    position: 'absolute',
+    top: PLOT_PADDING.top,
+    bottom: PLOT_PADDING.bottom,
+    width: 1,
+    backgroundColor: colors.outline,
+  },
+}));

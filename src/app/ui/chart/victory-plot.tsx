@@ -1,0 +1,88 @@
+import { memo } from 'react';
+import { Platform } from 'react-native';
+import Svg from 'react-native-svg';
+import { VictoryAxis, VictoryBar, VictoryLine, VictoryScatter } from 'victory-native';
+import { useColors } from '../theme';
+import { type ChartProps, PLOT_PADDING } from './chart-types';
+
+const TICK_FONT_FAMILY = Platform.select({ ios: 'System', android: 'sans-serif', default: 'system-ui, sans-serif' });
+const MAX_BAR_WIDTH = 28;
+
+type VictoryPlotProps = Omit<ChartProps, 'title'> & { width: number; height: number };
+
+/** The only module that imports victory-native. `Chart` loads it on first use. */
+export const VictoryPlot = memo(function VictoryPlot({
+  series,
+  markers = [],
+  xAxis,
+  yAxis,
+  width,
+  height,
+}: VictoryPlotProps) {
+  const colors = useColors();
+  const frame = {
+    standalone: false,
+    width,
+    height,
+    padding: PLOT_PADDING,
+    domain: { x: xAxis.domain, y: yAxis.domain },
+  };
+  const tickLabels = { fill: colors.muted, fontSize: 13, fontFamily: TICK_FONT_FAMILY, padding: 6 };
+  const plotWidth = width - PLOT_PADDING.left - PLOT_PADDING.right;
+
+  return (
+    <Svg width={width} height={height}>
+      <VictoryAxis
+        {...frame}
+        dependentAxis
+        tickValues={yAxis.tickValues}
+        tickFormat={(value: number) => yAxis.formatTick(value)}
+        style={{ axis: { stroke: 'none' }, grid: { stroke: colors.line }, tickLabels }}
+      />
+      <VictoryAxis
+        {...frame}
+        tickValues={xAxis.tickValues}
+        tickFormat={(value: number) => xAxis.formatTick(value)}
+        style={{ axis: { stroke: colors.outline }, ticks: { stroke: colors.outline, size: 4 }, tickLabels }}
+      />
+      {markers.map(({ label, color, axis, values }) => {
+        const data = values.flatMap((value) => [
+          ...(axis === 'x' ? yAxis.domain.map((y) => ({ x: value, y })) : xAxis.domain.map((x) => ({ x, y: value }))),
+          { x: xAxis.domain[1], y: null },
+        ]);
+        const style = { data: { stroke: colors[color], strokeWidth: 1.5, strokeDasharray: '4,4' } };
+        // A constant sort key keeps the segments in the given order.
+        return values.length > 0 && <VictoryLine key={label} {...frame} data={data} sortKey={() => 0} style={style} />;
+      })}
+      {series.map(({ label, color, kind, points }) =>
+        kind === 'bar' ? (
+          <VictoryBar
+            key={label}
+            {...frame}
+            data={points}
+            barWidth={Math.min(MAX_BAR_WIDTH, (0.7 * plotWidth) / points.length)}
+            style={{ data: { fill: colors[color] } }}
+          />
+        ) : (
+          <VictoryLine
+            key={label}
+            {...frame}
+            data={points}
+            style={{ data: { stroke: colors[color], strokeWidth: 2.5 } }}
+          />
+        ),
+      )}
+      {series
+        .filter(({ kind }) => kind === 'markedLine')
+        .map(({ label, color, points }) => (
+          <VictoryScatter
+            key={label}
+            {...frame}
+            data={points.filter((point) => point.y !== null)}
+            size={3.5}
+            style={{ data: { fill: colors[color] } }}
+          />
+        ))}
+    </Svg>
+  );
+});

@@ -1,0 +1,42 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { Component, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from './button';
+import { EmptyState } from './empty-state';
+import { StandalonePage } from './standalone-page';
+import { Text } from './text';
+
+function ErrorPage({ error, onRetry }: { error: unknown; onRetry(): void }) {
+  const { t } = useTranslation();
+  return (
+    <StandalonePage>
+      <EmptyState icon={TriangleAlert} title={t('common.crash.title')} message={t('common.crash.message')}>
+        <Button variant="primary" label={t('common.retry')} onPress={onRetry} />
+        <Text variant="caption" color="muted" isCentered selectable>
+          {String(error)}
+        </Text>
+      </EmptyState>
+    </StandalonePage>
+  );
+}
+
+interface ErrorBoundaryState {
+  failure: { error: unknown } | null;
+}
+
+export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundaryState> {
+  override state: ErrorBoundaryState = { failure: null };
+
+  static getDerivedStateFromError(error: unknown): ErrorBoundaryState {
+    return { failure: { error } };
+  }
+
+  override render() {
+    const { failure } = this.state;
+    return failure ? (
+      <ErrorPage error={failure.error} onRetry={() => this.setState({ failure: null })} />
+    ) : (
+      this.props.children
+    );
+  }
+}

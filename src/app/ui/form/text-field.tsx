@@ -1,0 +1,18 @@
+import type { FieldValues } from 'react-hook-form';
+import type { TextInputProps } from 'react-native';
+import { TextBox } from './text-box';
+import { type FieldProps, useField } from './use-field';
+
+type TextFieldProps<Values extends FieldValues> = FieldProps<Values, string> & Omit<TextInputProps, 'style'>;
+
+export function TextField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  onEdit,
+  ...inputProps
+}: TextFieldProps<Values>) {
+  const { value, setValue, ref, frameProps } = useField<Values, string>({ control, name, label, hint, onEdit });
+  return <TextBox {...inputProps} {...frameProps} ref={ref} value={value ?? ''} onChangeText={setValue} />;
+}

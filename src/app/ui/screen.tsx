@@ -1,0 +1,190 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { EmptyState } from './empty-state';
+import { Row, Stack } from './layout';
+import { Heading, Text } from './text';
+import { CONTENT_MAX_WIDTH, createThemedStyles, SPACE, useIsWideLayout } from './theme';
+import { UndoBar } from './undo-bar';
+
+export interface ScreenFrameProps {
+  title: string;
+  /** A string, or an element such as the sync line. */
+  subtitle?: ReactNode;
+  /** Icon buttons at the end of the header. */
+  actions?: ReactNode;
+  /** The main action. It stays under the thumb, and above the keyboard. */
+  footer?: ReactNode;
+  /** Forms are `narrow`. Lists and dashboards are `wide`, and use two columns from 900 px. */
+  width?: keyof typeof CONTENT_MAX_WIDTH;
+}
+
+function getColumnStyle(width: ScreenFrameProps['width'] = 'narrow') {
+  return { width: '100%', maxWidth: CONTENT_MAX_WIDTH[width], alignSelf: 'center' } as const;
+}
+
+/** Header, footer and safe areas around content that does its own scrolling. */
+export function ScreenFrame({
+  title,
+  subtitle,
+  actions,
+  footer,
+  width,
+  children,
+}: PropsWithChildren<ScreenFrameProps>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
+  // A tab's screen has no Back button, and the tab bar below it covers the bottom inset.
+  const isTabScreen = navigation.getParent() !== undefined;
+  const safeAreaPadding = {
+    paddingTop: insets.top + (isWide ? SPACE.md : 0),
+    paddingBottom: isTabScreen && !isWide ? 0 : insets.bottom,
+    paddingLeft: isWide ? 0 : insets.left,
+    paddingRight: insets.right,
+  };
+
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <Stack gap="none" fills role="main" style={safeAreaPadding}>
+        <Row gap="none" style={[styles.header, isTabScreen && styles.tabHeader, getColumnStyle(width)]}>
+          {!isTabScreen && <IconButton label={t('common.back')} icon={ArrowLeft} onPress={navigation.goBack} />}
+          <Stack gap="none" fills>
+            <Heading
+              level={1}
+              variant={isTabScreen || isWide ? 'title' : 'heading'}
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.5}
+            >
+              {title}
+            </Heading>
+            {typeof subtitle === 'string' ? (
+              <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+                {subtitle}
+              </Text>
+            ) : (
+              subtitle
+            )}
+          </Stack>
+          {actions}
+        </Row>
+        <Stack gap="none" fills>
+          {children}
+        </Stack>
+        <UndoBar />
+        {footer ? (
+          <View style={styles.footer}>
+            <Stack gap="sm" style={[styles.footerContent, getColumnStyle('narrow')]}>
+              {footer}
+            </Stack>
+          </View>
+        ) : null}
+      </Stack>
+    </KeyboardAvoidingView>
+  );
+}
+
+export function Screen({ children, ...frameProps }: PropsWithChildren<ScreenFrameProps>) {
+  const styles = useStyles();
+  return (
+    <ScreenFrame {...frameProps}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, getColumnStyle(frameProps.width)]}
+      >
+        {children}
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
+
+export interface ListScreenProps<Item> extends ScreenFrameProps {
+  /** Scrolls with the list, above its first item. */
+  header?: ReactNode;
+  /** Beside the list in the wide layout, and above `header` on a phone. */
+  aside?: ReactNode;
+  items: readonly Item[];
+  getKey(item: Item): string;
+  renderItem(item: Item): ReactElement;
+  emptyState?: ReactElement | null;
+}
+
+/** A screen around a virtualized list. Use it for anything that grows with the account. */
+export function ListScreen<Item>({
+  header,
+  aside,
+  items,
+  getKey,
+  renderItem,
+  emptyState,
+  ...frameProps
+}: ListScreenProps<Item>) {
+  const styles = useStyles();
+  const isAsideBeside = useIsWideLayout() && Boolean(aside);
+  const width = frameProps.width ?? (aside ? 'wide' : 'narrow');
+  const inlineAside = isAsideBeside ? null : aside;
+  return (
+    <ScreenFrame {...frameProps} width={width}>
+      <View style={[styles.panes, isAsideBeside && getColumnStyle(width)]}>
+        {isAsideBeside && (
+          <ScrollView style={styles.aside} contentContainerStyle={styles.listContent}>
+            {aside}
+          </ScrollView>
+        )}
+        <FlatList
+          data={items}
+          keyExtractor={getKey}
+          renderItem={({ item }) => renderItem(item)}
+          ListHeaderComponent={
+            inlineAside || header ? (
+              <Stack>
+                {inlineAside}
+                {header}
+              </Stack>
+            ) : null
+          }
+          ListEmptyComponent={emptyState}
+          initialNumToRender={8}
+          windowSize={7}
+          keyboardShouldPersistTaps="handled"
+          style={styles.list}
+          contentContainerStyle={[styles.listContent, getColumnStyle(width)]}
+        />
+      </View>
+    </ScreenFrame>
+  );
+}
+
+/** Replaces a screen whose query has no result yet (undefined) or found nothing to show (null). */
+export function FallbackScreen({ result }: { result: null | undefined }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (result === undefined) return <View style={styles.screen} />;
+  return (
+    <Screen title={t('common.unavailable.title')}>
+      <EmptyState icon={SearchX} title={t('common.unavailable.heading')} message={t('common.unavailable.message')} />
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.paper },
+  header: { minHeight: 60, paddingHorizontal: SPACE.xs, paddingVertical: SPACE.xs },
+  tabHeader: { paddingLeft: SPACE.lg, paddingTop: SPACE.md },
+  content: { flexGrow: 1, gap: SPACE.xl, padding: SPACE.lg, paddingTop: SPACE.sm },
+  panes: { flex: 1, flexDirection: 'row' },
+  aside: { flexGrow: 0, flexBasis: 380 },
+  list: { flex: 1 },
+  listContent: { gap: SPACE.md, padding: SPACE.lg, paddingTop: SPACE.sm },
+  footer: { borderTopWidth: 1, borderTopColor: colors.line },
+  footerContent: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+}));

@@ -1,0 +1,28 @@
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import { type ColorName, TYPOGRAPHY, useColors } from './theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof TYPOGRAPHY;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export function Text({ variant = 'body', color = 'ink', isCentered, style, ...props }: TextProps) {
+  const colors = useColors();
+  return (
+    <NativeText
+      {...props}
+      style={[styles.text, TYPOGRAPHY[variant], { color: colors[color] }, isCentered && styles.centered, style]}
+    />
+  );
+}
+
+export function Heading({ level = 2, ...props }: TextProps & { level?: 1 | 2 | 3 }) {
+  return <Text variant={level === 1 ? 'title' : 'heading'} role="heading" aria-level={level} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  // In a row, native text overflows instead of wrapping unless it may shrink.
+  text: { flexShrink: 1 },
+  centered: { textAlign: 'center' },
+});

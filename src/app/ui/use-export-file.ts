@@ -1,0 +1,19 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { ApiError, NetworkError } from '../data/api/http';
+import { useDevice } from '../data/contexts';
+import type { ExportedFile } from '../device';
+import { describeRequestError } from './describe-request-error';
+
+/** Returns a mutation that builds a file and hands it to the user. A failure shows as a toast. */
+export function useExportFile<Input = void>(buildFile: (input: Input) => Promise<ExportedFile> | ExportedFile) {
+  const { t } = useTranslation();
+  const { exportFile, showToast } = useDevice();
+  return useMutation({
+    mutationFn: async (input: Input) => exportFile(await buildFile(input)),
+    onError(error) {
+      const isRequestError = error instanceof ApiError || error instanceof NetworkError;
+      showToast(isRequestError ? describeRequestError(t, error) : t('common.exportFailed'), 'error');
+    },
+  });
+}

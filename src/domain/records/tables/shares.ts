@@ -1,0 +1,19 @@
+import { LINE_FIELD } from '../common-fields';
+import { declareRecord } from '../declaration';
+
+export const SHARE_ROLES = ['editor', 'viewer'] as const;
+export const SHARE_STATUSES = ['pending', 'accepted', 'revoked'] as const;
+
+/** The synced copy of a row of the server's `shares` table. Exactly one of `hiveId` and `apiaryId` is set. */
+export const shares = declareRecord({
+  scope: 'share',
+  serverOwned: true,
+  fields: {
+    hiveId: { kind: 'id' },
+    apiaryId: { kind: 'id' },
+    userId: { kind: 'id', required: true },
+    role: { kind: 'enum', values: SHARE_ROLES, required: true },
+    status: { kind: 'enum', values: SHARE_STATUSES, required: true },
+    ownerName: LINE_FIELD,
+  },
+});

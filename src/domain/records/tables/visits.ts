@@ -1,0 +1,37 @@
+import { MAX_PHOTOS_PER_VISIT } from '../../limits';
+import { LINE_FIELD, NOTES_FIELD, PARENT_HIVE_FIELD } from '../common-fields';
+import { declareRecord } from '../declaration';
+
+export const SCORE_NAMES = ['population', 'brood', 'reserves', 'aggressiveness'] as const;
+export const SCORE_VALUES = [1, 2, 3, 4, 5] as const;
+export const SWARMING_SIGNS = ['none', 'queenCells', 'swarmed'] as const;
+
+export type ScoreName = (typeof SCORE_NAMES)[number];
+
+/** Null means "not checked". */
+const SCORE_FIELD = { kind: 'integer', min: 1, max: 5 } as const;
+
+export const visits = declareRecord({
+  scope: 'hiveChild',
+  fields: {
+    hiveId: PARENT_HIVE_FIELD,
+    at: { kind: 'instant', required: true },
+    population: SCORE_FIELD,
+    brood: SCORE_FIELD,
+    reserves: SCORE_FIELD,
+    aggressiveness: SCORE_FIELD,
+    swarming: { kind: 'enum', values: SWARMING_SIGNS },
+    queenSeen: { kind: 'boolean' },
+    notes: NOTES_FIELD,
+    weather: {
+      kind: 'object',
+      fields: {
+        tempC: { kind: 'decimal', min: -70, max: 60 },
+        conditions: LINE_FIELD,
+        windKph: { kind: 'decimal', min: 0, max: 400 },
+        humidity: { kind: 'decimal', min: 0, max: 100 },
+      },
+    },
+    photoIds: { kind: 'idList', max: MAX_PHOTOS_PER_VISIT },
+  },
+});

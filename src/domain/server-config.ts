@@ -1,0 +1,12 @@
+/** The body of `GET /config`: deployment settings that the app needs. It holds no secret. */
+export interface ServerConfig {
+  /** Raster tile URL template with `{z}`, `{x}` and `{y}`. */
+  mapTileUrl: string;
+  mapAttribution: string;
+  weatherAttribution: string | null;
+}
+
+export const DEFAULT_MAP_CONFIG = {
+  mapTileUrl: 'https://tile.openstreetmap.org/{z}/{x}/{y}.png',
+  mapAttribution: '© OpenStreetMap contributors',
+};

@@ -1,0 +1,67 @@
+import { listFields, type RecordFields, type TableName } from '../records/registry';
+import { type Columns, decodeRow, encodeColumns, type Row } from '../records/row';
+import { validateFields } from '../records/validation';
+import { BASE_STAMP_KEY, encodeStamps, getFieldStamp, getNextStamp, readStamps } from './stamps';
+
+/** Columns of a row that belong to the protocol or to WatermelonDB, and are not fields. */
+const METADATA_COLUMNS = new Set(['id', 'updatedAt', 'stamps', 'rev', 'revoked', '_status', '_changed', '$loki']);
+
+export function isFieldName(columnName: string): boolean {
+  return !METADATA_COLUMNS.has(columnName);
+}
+
+/** Takes each field of `incoming` whose stamp is greater. Returns `base` itself when there is none. */
+export function mergeRows(base: Row, incoming: Row): Row {
+  const stamps = readStamps(base);
+  const incomingStamps = readStamps(incoming);
+  const newerColumns: Columns = {};
+  for (const name of Object.keys(incoming).filter(isFieldName)) {
+    const incomingStamp = getFieldStamp(incomingStamps, name);
+    if (incomingStamp <= getFieldStamp(stamps, name)) continue;
+    newerColumns[name] = incoming[name];
+    stamps.set(name, incomingStamp);
+  }
+  return Object.keys(newerColumns).length === 0 ? base : { ...base, ...newerColumns, ...encodeStamps(stamps) };
+}
+
+/** Creates or updates one record. On an update, `fields` holds only what changes. */
+export interface Edit<Table extends TableName = TableName> {
+  table: Table;
+  id: string;
+  fields: Partial<RecordFields<Table>>;
+}
+
+export type AnyEdit = { [Table in TableName]: Edit<Table> }[TableName];
+
+function listFieldsToStamp(table: TableName, before: Columns, after: Columns): string[] {
+  const fields = listFields(table);
+  const changedGroups = fields.filter(([name]) => before[name] !== after[name]).map(([, field]) => field.stampGroup);
+  return fields
+    .filter(
+      ([name, { stampGroup }]) => before[name] !== after[name] || (stampGroup && changedGroups.includes(stampGroup)),
+    )
+    .map(([name]) => name);
+}
+
+/**
+ * Validates `edit` against `current` and stamps the fields that it changes.
+ * Returns `current` itself when nothing changes.
+ * @throws ValidationError
+ */
+export function applyEdit(current: Row | undefined, { table, id, fields }: AnyEdit, now: number): Row {
+  const stamp = getNextStamp(current, now);
+  if (!current) {
+    const columns = encodeColumns(validateFields(table, { createdAt: now, ...fields }));
+    return { ...columns, id, ...encodeStamps(new Map([[BASE_STAMP_KEY, stamp]])) };
+  }
+
+  const currentRecord = decodeRow(table, current);
+  const definedFields = Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
+  const columns = encodeColumns(validateFields(table, { ...currentRecord, ...definedFields }));
+  const fieldNames = listFieldsToStamp(table, encodeColumns(currentRecord), columns);
+  if (fieldNames.length === 0) return current;
+
+  const stamps = readStamps(current);
+  for (const name of fieldNames) stamps.set(name, stamp);
+  return { ...current, ...columns, id, ...encodeStamps(stamps) };
+}

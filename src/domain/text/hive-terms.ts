@@ -1,0 +1,15 @@
+import { defineText } from './define-text';
+
+/** Words for stored values, shared by the app and by what the server writes for people. */
+export const hiveTerms = defineText({
+  en: {
+    types: { Dadant: 'Dadant', Langstroth: 'Langstroth', Warré: 'Warré', nucleus: 'Nucleus', other: 'Other' },
+    statuses: { active: 'Active', dead: 'Dead', sold: 'Sold' },
+    queenColors: { white: 'white', yellow: 'yellow', red: 'red', green: 'green', blue: 'blue' },
+  },
+  fr: {
+    types: { Dadant: 'Dadant', Langstroth: 'Langstroth', Warré: 'Warré', nucleus: 'Ruchette', other: 'Autre' },
+    statuses: { active: 'Active', dead: 'Morte', sold: 'Vendue' },
+    queenColors: { white: 'blanc', yellow: 'jaune', red: 'rouge', green: 'vert', blue: 'bleu' },
+  },
+});

@@ -1,0 +1,21 @@
+import { Migrator, sql } from 'kysely';
+import type { Database } from './connection';
+import { ACCOUNTS_MIGRATION } from './migrations/001-accounts';
+import { SYNC_MIGRATION } from './migrations/002-sync';
+
+/** Applied in name order. A released migration never changes. */
+const MIGRATIONS = {
+  '001-accounts': ACCOUNTS_MIGRATION,
+  '002-sync': SYNC_MIGRATION,
+};
+
+/** Safe when several processes start together: Kysely holds an advisory lock. */
+export async function migrateDatabase(db: Database): Promise<void> {
+  const migrations = Object.entries(MIGRATIONS).map(([name, statements]) => [
+    name,
+    { up: (transaction: Database) => sql.raw(statements).execute(transaction) },
+  ]);
+  const provider = { getMigrations: async () => Object.fromEntries(migrations) };
+  const { error } = await new Migrator({ db, provider, allowUnorderedMigrations: true }).migrateToLatest();
+  if (error) throw error;
+}

@@ -1,0 +1,51 @@
+import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
+import type { Language } from '../../domain/language';
+import type { Share, TableName } from '../../domain/records/registry';
+import type { Row } from '../../domain/records/row';
+
+export interface Tables {
+  users: {
+    id: string;
+    email: string;
+    display_name: string;
+    locale: Language;
+    /** The last sequence number given out in this user's feed. */
+    feed_sequence: Generated<number>;
+    created_at: Generated<Date>;
+  };
+  sessions: {
+    id: string;
+    user_id: string;
+    /** The highest refresh token generation that has been presented. */
+    generation: Generated<number>;
+    refreshed_at: Generated<Date>;
+  };
+  sign_in_codes: { email: string; code_hmac: string; attempt_count: number; expires_at: Date };
+  rate_counters: { key: string; count: number; expires_at: Date };
+  records: {
+    type: TableName;
+    id: string;
+    owner_id: string;
+    body: ColumnType<Row, string, string>;
+    hive_id: GeneratedAlways<string | null>;
+    apiary_id: GeneratedAlways<string | null>;
+  };
+  feed: {
+    user_id: string;
+    type: TableName;
+    id: string;
+    sequence: number;
+    /** What the user receives in place of the record: a redacted copy or a `revoked` stub. */
+    view: ColumnType<Row | null, string | null, string | null>;
+  };
+  sync_epoch: { epoch: number };
+  shares: {
+    id: string;
+    owner_id: string;
+    user_id: string;
+    hive_id: string | null;
+    apiary_id: string | null;
+    role: Share['role'];
+    status: Share['status'];
+  };
+}

@@ -1,0 +1,46 @@
+import sharp from 'sharp';
+import type { Photo } from '../../../domain/records/registry';
+import type { ServerContext } from '../../context';
+import { HttpError } from '../../http/http-error';
+import { runWrite } from '../sync/run-write';
+
+const THUMBNAIL_EDGE_PIXELS = 320;
+const MAX_PHOTO_PIXELS = 50_000_000;
+const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
+
+// Each photo is decoded once, so libvips's operation cache would only hold memory.
+sharp.cache(false);
+
+export function getThumbnailPath(storagePath: string): string {
+  return storagePath.replace(/\.jpg$/, '.thumbnail.jpg');
+}
+
+/** Decodes the whole image, which also proves that it is a complete JPEG. */
+async function createThumbnail(jpeg: Buffer): Promise<Buffer> {
+  if (!jpeg.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) {
+    throw new HttpError(415, 'invalidJpeg', 'The body does not start with the JPEG signature.');
+  }
+  try {
+    return await sharp(jpeg, { limitInputPixels: MAX_PHOTO_PIXELS, failOn: 'error', autoOrient: true })
+      .resize(THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS, { withoutEnlargement: true })
+      .jpeg({ quality: 75 })
+      .toBuffer();
+  } catch {
+    throw new HttpError(
+      415,
+      'invalidJpeg',
+      `The JPEG is truncated, corrupt or larger than ${MAX_PHOTO_PIXELS} pixels.`,
+    );
+  }
+}
+
+/** Stores the file and its thumbnail, and only then marks the record as uploaded. */
+export async function storePhoto(context: ServerContext, photo: Photo, jpeg: Buffer): Promise<void> {
+  const { files } = context.services;
+  const storagePath = `users/${photo.authorId}/visits/${photo.visitId}/${photo.id}.jpg`;
+  const thumbnail = await createThumbnail(jpeg);
+  await Promise.all([files.writeFile(storagePath, jpeg), files.writeFile(getThumbnailPath(storagePath), thumbnail)]);
+  await runWrite(context, [String(photo.ownerId)], (transaction) =>
+    transaction.editRecord({ table: 'photos', id: photo.id, fields: { uploadState: 'uploaded', storagePath } }),
+  );
+}

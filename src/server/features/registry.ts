@@ -1,0 +1,17 @@
+import type { ServerFeature } from '../context';
+import { accountsFeature } from './accounts/feature';
+import { hivesFeature } from './hives/feature';
+import { mediaFeature } from './media/feature';
+import { statusFeature } from './status/feature';
+import { syncFeature } from './sync/feature';
+import { weatherFeature } from './weather/feature';
+
+/** Write hooks run in this order. */
+export const SERVER_FEATURES: ServerFeature[] = [
+  statusFeature,
+  accountsFeature,
+  syncFeature,
+  hivesFeature,
+  mediaFeature,
+  weatherFeature,
+];

@@ -1,0 +1,28 @@
+import Joi from 'joi';
+import { MAX_PUSH_BYTES } from '../../../domain/limits';
+import type { ServerFeature } from '../../context';
+import { pullChanges } from './pull';
+import { type PushedChanges, pushChanges } from './push';
+
+const pullBody = Joi.object<{ lastPulledAt: number | null }>({
+  lastPulledAt: Joi.number().integer().min(0).allow(null).default(null),
+}).unknown();
+
+const pushBody = Joi.object<{ changes: PushedChanges }>({
+  changes: Joi.object()
+    .pattern(Joi.string().max(60), Joi.object({ created: Joi.array(), updated: Joi.array(), deleted: Joi.array() }))
+    .required(),
+}).unknown();
+
+export const syncFeature: ServerFeature = {
+  registerRoutes({ userRouter }, context) {
+    userRouter.post('/sync/pull', { schema: { body: pullBody } }, async (request, reply) => {
+      const json = await pullChanges(context.pool, request.caller.userId, request.body.lastPulledAt);
+      return reply.type('application/json').send(json);
+    });
+
+    userRouter.post('/sync/push', { bodyLimit: MAX_PUSH_BYTES, schema: { body: pushBody } }, (request) =>
+      pushChanges(context, request.caller.userId, request.body.changes),
+    );
+  },
+};

@@ -1,0 +1,149 @@
+import type { Grants } from '../../../domain/access/grants';
+import { canWriteRow, getRowView } from '../../../domain/access/permissions';
+import { isId } from '../../../domain/id';
+import { getDeclaration, listFields, type RecordKey, type TableName } from '../../../domain/records/registry';
+import { listParentKeys, type Row } from '../../../domain/records/row';
+import { ValidationError } from '../../../domain/records/validation';
+import { mergeRows } from '../../../domain/sync/merge';
+import type { Deferral, PushResponse } from '../../../domain/sync/protocol';
+import { getNextStamp } from '../../../domain/sync/stamps';
+import { HttpError } from '../../http/http-error';
+import type { LockedAccount } from './account-locks';
+import { isFutureStamp, parsePushedRow, validateRow } from './pushed-row';
+import type { WriteHooks, WriteTransaction } from './write-transaction';
+
+export interface PushedRecord {
+  table: TableName;
+  input: Record<string, unknown>;
+}
+
+class ForbiddenError extends Error {
+  constructor({ table, id }: RecordKey) {
+    super(`This user may not make this change to ${table} record ${id}.`);
+  }
+}
+
+/** Lists the record's own key and those of its parents. `input` is not validated yet. */
+function listRelatedKeys({ table, input }: PushedRecord): RecordKey[] {
+  const parentKeys = listFields(table).flatMap(([name, field]) =>
+    'parent' in field ? { table: field.parent, id: input[name] } : [],
+  );
+  return [{ table, id: input.id }, ...parentKeys].filter((key): key is RecordKey => isId(key.id));
+}
+
+/** Merges the records of one push. A record that cannot be stored is reported, and never blocks the others. */
+export class PushProcessor {
+  private readonly grantsCache = new Map<string, Grants>();
+
+  constructor(
+    private readonly transaction: WriteTransaction,
+    private readonly caller: LockedAccount,
+    private readonly writeHooks: WriteHooks[],
+  ) {}
+
+  /** @param records parents first @throws HttpError 409 when a record carries an outdated `rev` */
+  async processRecords(records: PushedRecord[]): Promise<PushResponse> {
+    const relatedRows = await this.transaction.loadRows(records.flatMap(listRelatedKeys));
+    await this.transaction.requireOwners([...new Set(relatedRows.flatMap((row) => (row ? String(row.ownerId) : [])))]);
+
+    const response: PushResponse = { rejected: [], deferred: [] };
+    for (const record of records) {
+      try {
+        const deferral = await this.mergeRecord(record);
+        if (deferral) response.deferred.push(deferral);
+      } catch (error) {
+        const isInvalid = error instanceof ValidationError;
+        if (!isInvalid && !(error instanceof ForbiddenError)) throw error;
+        response.rejected.push({
+          table: record.table,
+          id: typeof record.input.id === 'string' ? record.input.id : '',
+          code: isInvalid ? 'invalid' : 'forbidden',
+          message: error.message,
+          issues: isInvalid ? error.issues : [],
+          current: await this.findCurrentView(record),
+        });
+      }
+    }
+    return response;
+  }
+
+  private async mergeRecord({ table, input }: PushedRecord): Promise<Deferral | null> {
+    const { transaction } = this;
+    const current = await this.findCurrentRow({ table, input });
+    const maxStamp = getNextStamp(current, transaction.now);
+    const incoming = parsePushedRow(table, input, { now: transaction.now, nextStamp: maxStamp });
+    const key = { table, id: incoming.id };
+    // Checked before the merge, so that no answer depends on the content of a record that the caller may not write.
+    if (input.isPartialView || (current && !(await this.canWrite(table, current, current))))
+      throw new ForbiddenError(key);
+
+    if (current && typeof input.rev === 'number' && input.rev > 0 && input.rev < Number(current.rev)) {
+      throw new HttpError(
+        409,
+        'conflict',
+        `${table} record ${key.id} has rev ${current.rev}, not ${input.rev}. Pull, then retry.`,
+      );
+    }
+    if (isFutureStamp(Number(incoming.updatedAt), transaction.now) && Number(incoming.updatedAt) > maxStamp) {
+      return { ...key, code: 'futureStamp', maxStamp };
+    }
+
+    const merged = current ? mergeRows(current, incoming) : incoming;
+    if (merged === current) return null;
+    const validated = validateRow(table, merged);
+
+    const parentKeys = listParentKeys(table, validated);
+    const parents = await transaction.loadRows(parentKeys);
+    const missingParent = parentKeys.find((_, index) => !parents[index]);
+    if (missingParent) return { ...key, code: 'missingParent', parent: missingParent };
+
+    const row = current ? validated : this.assignOwnership(table, validated, parents[0]);
+    await transaction.requireOwners([String(row.ownerId)]);
+    const hasOneOwner = parents.every((parent) => parent?.ownerId === row.ownerId);
+    if (!hasOneOwner || !(await this.canWrite(table, row, current))) throw new ForbiddenError(key);
+
+    for (const { beforePush } of this.writeHooks) {
+      const deriveColumns = beforePush?.[table];
+      if (deriveColumns) Object.assign(row, await deriveColumns(transaction, row, current));
+    }
+    transaction.stageRow(table, row);
+    return null;
+  }
+
+  /** A new record belongs to the owner of its parent, or to the caller when it has none. */
+  private assignOwnership(table: TableName, row: Row, parent: Row | undefined): Row {
+    const ownerId = parent?.ownerId ?? this.caller.id;
+    const inheritsHive = getDeclaration(table).scope === 'hiveChild' && !row.hiveId;
+    return {
+      ...row,
+      ...(inheritsHive && { hiveId: parent?.hiveId }),
+      createdAt: row.createdAt ?? this.transaction.now,
+      ownerId,
+      authorId: this.caller.id,
+      authorName: ownerId === this.caller.id ? '' : this.caller.displayName,
+    };
+  }
+
+  /** Cached per table: the hives of a push change what its later tables may refer to. */
+  private async getGrants(table: TableName, row: Row): Promise<Grants> {
+    const cacheKey = `${table}.${row.ownerId}`;
+    const grants =
+      this.grantsCache.get(cacheKey) ?? (await this.transaction.loadGrants(this.caller.id, String(row.ownerId)));
+    this.grantsCache.set(cacheKey, grants);
+    return grants;
+  }
+
+  private async canWrite(table: TableName, next: Row, current: Row | undefined): Promise<boolean> {
+    return canWriteRow(await this.getGrants(table, next), table, next, current);
+  }
+
+  private async findCurrentRow({ table, input: { id } }: PushedRecord): Promise<Row | undefined> {
+    const [current] = await this.transaction.loadRows(isId(id) ? [{ table, id }] : []);
+    return current;
+  }
+
+  private async findCurrentView(record: PushedRecord): Promise<Row | null> {
+    const current = await this.findCurrentRow(record);
+    return current ? getRowView(await this.getGrants(record.table, current), record.table, current) : null;
+  }
+}

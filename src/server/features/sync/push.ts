@@ -1,0 +1,54 @@
+import { MAX_PUSH_RECORDS } from '../../../domain/limits';
+import { isTableName, TABLE_NAMES } from '../../../domain/records/registry';
+import type { PushResponse, Rejection } from '../../../domain/sync/protocol';
+import type { ServerContext } from '../../context';
+import { HttpError } from '../../http/http-error';
+import { PushProcessor } from './push-processor';
+import { runWrite } from './run-write';
+
+interface PushedTable {
+  created?: unknown[];
+  updated?: unknown[];
+  deleted?: unknown[];
+}
+
+export type PushedChanges = Partial<Record<string, PushedTable>>;
+
+function countRecords({ created = [], updated = [], deleted = [] }: PushedTable = {}): number {
+  return created.length + updated.length + deleted.length;
+}
+
+/** Ids under `deleted` become soft deletes. An item that is not an object becomes a record without an id. */
+function listInputs({ created = [], updated = [], deleted = [] }: PushedTable = {}): Record<string, unknown>[] {
+  const inputs = [...created, ...updated].map((item) => (typeof item === 'object' ? { ...item } : {}));
+  return [...inputs, ...deleted.map((id) => ({ id, deleted: true }))];
+}
+
+function rejectUnknownTable(table: string, { id }: Record<string, unknown>): Rejection {
+  const message = `Unknown table "${table}".`;
+  return { table, id: typeof id === 'string' ? id : '', code: 'invalid', message, issues: [], current: null };
+}
+
+/** Merges `changes` on behalf of `userId`, with every access check. Resolves after the commit. */
+export async function pushChanges(
+  context: ServerContext,
+  userId: string,
+  changes: PushedChanges,
+): Promise<PushResponse> {
+  const recordCount = Object.values(changes).reduce((sum, table) => sum + countRecords(table), 0);
+  if (recordCount > MAX_PUSH_RECORDS) {
+    throw new HttpError(413, 'tooLarge', `changes holds ${recordCount} records; the limit is ${MAX_PUSH_RECORDS}.`);
+  }
+
+  const records = TABLE_NAMES.flatMap((table) => listInputs(changes[table]).map((input) => ({ table, input })));
+  const { rejected, deferred } = await runWrite(context, [userId], (transaction) => {
+    const caller = transaction.locks.findAccount(userId);
+    if (!caller) throw new HttpError(401, 'unauthorized', `Account ${userId} no longer exists.`);
+    return new PushProcessor(transaction, caller, context.writeHooks).processRecords(records);
+  });
+
+  const unknownTableRejections = Object.keys(changes)
+    .filter((table) => !isTableName(table))
+    .flatMap((table) => listInputs(changes[table]).map((input) => rejectUnknownTable(table, input)));
+  return { rejected: [...rejected, ...unknownTableRejections], deferred };
+}

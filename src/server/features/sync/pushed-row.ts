@@ -1,0 +1,88 @@
+import { isId } from '../../../domain/id';
+import { MAX_UNKNOWN_FIELDS } from '../../../domain/limits';
+import { listFields, type TableName } from '../../../domain/records/registry';
+import { encodeColumns, isJsonField, type Row } from '../../../domain/records/row';
+import { FIELD_NAME_PATTERN, ValidationError, validateFields } from '../../../domain/records/validation';
+import { isFieldName } from '../../../domain/sync/merge';
+import { BASE_STAMP_KEY, encodeStamps } from '../../../domain/sync/stamps';
+import { MINUTE_MS } from '../../../domain/time';
+
+const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
+
+interface ServerClock {
+  now: number;
+  /** A stamp that wins over the stored record. It replaces a missing `updatedAt`. */
+  nextStamp: number;
+}
+
+function rejectField(table: TableName, field: string): never {
+  throw new ValidationError(table, [{ field, code: 'invalid' }]);
+}
+
+function parseJsonColumn(table: TableName, name: string, text: string): unknown {
+  try {
+    return text === '' ? null : JSON.parse(text);
+  } catch {
+    return rejectField(table, name);
+  }
+}
+
+function isStamp(value: unknown): value is number {
+  return Number.isSafeInteger(value) && Number(value) >= 0;
+}
+
+function parseStamps(
+  table: TableName,
+  { stamps, updatedAt }: Record<string, unknown>,
+  { now, nextStamp }: ServerClock,
+) {
+  const baseStamp = updatedAt ?? nextStamp;
+  if (!isStamp(baseStamp)) return rejectField(table, 'updatedAt');
+  const parsed = (typeof stamps === 'string' ? parseJsonColumn(table, 'stamps', stamps) : stamps) ?? {};
+  if (typeof parsed !== 'object') return rejectField(table, 'stamps');
+
+  const entries = Object.entries(parsed);
+  const isValidEntry = ([name, stamp]: [string, unknown]) =>
+    (name === BASE_STAMP_KEY || FIELD_NAME_PATTERN.test(name)) && isStamp(stamp);
+  if (entries.length > listFields(table).length + MAX_UNKNOWN_FIELDS + 1 || !entries.every(isValidEntry)) {
+    return rejectField(table, 'stamps');
+  }
+  // A client that edits a pulled row without knowing about stamps echoes them, and advances only `updatedAt`.
+  const areStampsCurrent = entries.some(([, stamp]) => stamp >= Number(updatedAt ?? 0));
+  // A client without stamps cannot restamp a deferred record, so its future `updatedAt` is clamped instead.
+  const clampedStamp = isFutureStamp(baseStamp, now) ? nextStamp : baseStamp;
+  return encodeStamps(new Map([[BASE_STAMP_KEY, clampedStamp], ...(areStampsCurrent ? entries : [])]));
+}
+
+export function isFutureStamp(stamp: number, now: number): boolean {
+  return stamp > now + MAX_CLOCK_SKEW_MS;
+}
+
+/**
+ * Checks the envelope of a pushed record, and drops the fields that only the server writes.
+ * The result may hold only some fields: `validateRow` checks their values after the merge.
+ * @throws ValidationError
+ */
+export function parsePushedRow(table: TableName, input: Record<string, unknown>, clock: ServerClock): Row {
+  if (!isId(input.id)) return rejectField(table, 'id');
+  const row: Row = { id: input.id, ...parseStamps(table, input, clock) };
+  for (const [name, value] of Object.entries(input)) {
+    if (!isFieldName(name)) continue;
+    const isScalar = value === null || typeof value !== 'object';
+    row[name] = isScalar && FIELD_NAME_PATTERN.test(name) ? (value as Row[string]) : rejectField(table, name);
+  }
+  for (const [name, field] of listFields(table)) {
+    if (field.serverOwned) delete row[name];
+  }
+  return row;
+}
+
+/** Returns `row` with normalized values and defaults. @throws ValidationError */
+export function validateRow(table: TableName, row: Row): Row {
+  const fields: Record<string, unknown> = Object.fromEntries(Object.entries(row).filter(([name]) => isFieldName(name)));
+  for (const [name, field] of listFields(table)) {
+    const value = row[name];
+    if (isJsonField(field) && typeof value === 'string') fields[name] = parseJsonColumn(table, name, value);
+  }
+  return { ...row, ...encodeColumns(validateFields(table, fields)), id: row.id };
+}

@@ -1,0 +1,57 @@
+import { type Grants, resolveGrants, type ShareGrant } from '../../../domain/access/grants';
+import { getRowView } from '../../../domain/access/permissions';
+import type { Hive, RecordOf, TableName } from '../../../domain/records/registry';
+import { decodeRow } from '../../../domain/records/row';
+import { HttpError } from '../../http/http-error';
+import { type Queryable, selectRows } from './record-queries';
+
+export type HivePosition = Pick<Hive, 'id' | 'apiaryId' | 'deleted'>;
+
+/** All that decides who may see one owner's records. */
+export interface SharingState {
+  /** Pending and accepted shares. */
+  shares: ShareGrant[];
+  /** Empty when there is no share. */
+  hives: HivePosition[];
+}
+
+export async function loadSharingState(client: Queryable, ownerId: string): Promise<SharingState> {
+  const { rows: shares } = await client.query<ShareGrant>({
+    name: 'selectShares',
+    text: `select user_id as "userId", hive_id as "hiveId", apiary_id as "apiaryId", role, status
+           from shares where owner_id = $1 and status <> 'revoked'`,
+    values: [ownerId],
+  });
+  if (shares.length === 0) return { shares, hives: [] };
+
+  const { rows: hives } = await client.query<HivePosition>({
+    name: 'selectHivePositions',
+    text: `select id, apiary_id as "apiaryId", (body->'deleted')::boolean as deleted
+           from records where owner_id = $1 and type = 'hives'`,
+    values: [ownerId],
+  });
+  return { shares, hives };
+}
+
+/** Loads what `userId` holds on the records of `ownerId`. */
+export async function loadGrants(client: Queryable, userId: string, ownerId: string): Promise<Grants> {
+  if (userId === ownerId) return resolveGrants(userId, [], []);
+  const { shares, hives } = await loadSharingState(client, ownerId);
+  return resolveGrants(userId, shares, hives);
+}
+
+/**
+ * Returns the record as `userId` may see it. Every route that reads a record goes through this check.
+ * @throws HttpError 404, the same for a missing record and a hidden one
+ */
+export async function getVisibleRecord<Table extends TableName>(
+  client: Queryable,
+  userId: string,
+  table: Table,
+  id: string,
+): Promise<RecordOf<Table>> {
+  const [stored] = await selectRows(client, [{ table, id }]);
+  const view = stored && getRowView(await loadGrants(client, userId, String(stored.row.ownerId)), table, stored.row);
+  if (!view) throw new HttpError(404, 'notFound', `No ${table} record with id ${id} is visible to this user.`);
+  return decodeRow(table, view);
+}

@@ -1,0 +1,49 @@
+import { Logger, parseCronItems, run } from 'graphile-worker';
+import { sql } from 'kysely';
+import type { Job, ServerContext } from './context';
+import { createPool, type Database } from './db/connection';
+
+const WORKER_CONCURRENCY = 4;
+
+interface EnqueueOptions {
+  runAt?: Date;
+  /** A waiting job with the same key is replaced. */
+  jobKey?: string;
+  maxAttempts?: number;
+}
+
+/** Adds a job through `db`. Inside a transaction, the job exists only if that transaction commits. */
+export async function enqueueJob<Payload>(
+  db: Database,
+  job: Job<Payload>,
+  payload: Payload,
+  { runAt, jobKey, maxAttempts }: EnqueueOptions = {},
+): Promise<void> {
+  await sql`select 1 from graphile_worker.add_job(
+    ${job.name}, ${JSON.stringify(payload)}::json,
+    run_at := ${runAt ?? null}, job_key := ${jobKey ?? null}, max_attempts := ${maxAttempts ?? null}
+  )`.execute(db);
+}
+
+/** Migrates the queue's schema and starts running `jobs`. Resolves to the function that stops the worker. */
+export async function startWorker(context: ServerContext, jobs: Job[]): Promise<() => Promise<void>> {
+  const pool = createPool(context.settings.databaseUrl, context.log, { max: WORKER_CONCURRENCY + 1 });
+  const runner = await run({
+    pgPool: pool,
+    concurrency: WORKER_CONCURRENCY,
+    noHandleSignals: true,
+    logger: new Logger(() => (level, message) => {
+      if (level === 'error') context.log.error(message);
+    }),
+    taskList: Object.fromEntries(
+      jobs.map((job) => [job.name, (payload: unknown) => job.run(context, payload as never)]),
+    ),
+    parsedCronItems: parseCronItems(
+      jobs.flatMap(({ name, schedule }) => (schedule ? [{ task: name, match: schedule }] : [])),
+    ),
+  });
+  return async () => {
+    await runner.stop();
+    await pool.end();
+  };
+}

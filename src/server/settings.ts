@@ -1,0 +1,23 @@
+export interface RateLimits {
+  requestsPerMinutePerAddress: number;
+  codeMailsPerHourPerAddress: number;
+  codeMailsPerHourPerEmail: number;
+}
+
+export const DEFAULT_RATE_LIMITS: RateLimits = {
+  requestsPerMinutePerAddress: 3000,
+  codeMailsPerHourPerAddress: 100,
+  codeMailsPerHourPerEmail: 10,
+};
+
+export interface ServerSettings {
+  databaseUrl: string;
+  /** The key from which token, code and URL signatures derive. */
+  secret: string;
+  /** The built browser app. Null serves the API only. */
+  appDirectory: string | null;
+  mapTileUrl: string;
+  mapAttribution: string;
+  rateLimits: RateLimits;
+  logLevel: 'silent' | 'error' | 'warn' | 'info';
+}

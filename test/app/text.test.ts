@@ -1,0 +1,21 @@
+import { expect, it } from 'vitest';
+import { createI18n } from '../../src/app/text/i18n';
+import * as namespaces from '../../src/app/text/namespaces';
+
+function listPlaceholders(messages) {
+  if (typeof messages === 'string') return [...new Set(messages.match(/\{\{\w+/g))].sort();
+  return Object.fromEntries(Object.entries(messages).map(([key, value]) => [key, listPlaceholders(value)]));
+}
+
+it.each(Object.entries(namespaces))(
+  'gives %s the same keys and placeholders in both languages',
+  (_name, { en, fr }) => {
+    expect(listPlaceholders(fr)).toEqual(listPlaceholders(en));
+  },
+);
+
+it("leaves interpolation syntax in a user's text as it is", () => {
+  expect(createI18n('en').t('visits.visitHive', { name: '$t(common.save) {{name}} <b>' })).toBe(
+    'Visit $t(common.save) {{name}} <b>',
+  );
+});

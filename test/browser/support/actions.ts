@@ -1,0 +1,50 @@
+import { expect } from '@playwright/test';
+import { readSignInCode } from '../../support/api-user';
+import { createJpeg } from '../../support/jpeg';
+
+/** The screen on top. Those beneath it stay in the document, so look for text inside this locator. */
+export const getScreen = (page) => page.getByRole('main');
+
+export const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+export const chooseOption = (page, name) => page.getByRole('radio', { name, exact: true }).click();
+export const selectTab = (page, name) => page.getByRole('tab', { name }).click();
+export const fillField = (page, name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
+
+/** Signs in through the screens, in either language, and waits for the screen at `path`. */
+export async function signIn(page, { email, serverUrl }, path = '/') {
+  await page.goto(path);
+  await fillField(page, /^E-?mail$/, email);
+  await page.keyboard.press('Enter');
+  const codeField = page.getByRole('textbox', { name: /code/i });
+  await codeField.waitFor();
+  await codeField.fill(await readSignInCode(serverUrl, email));
+  await page.keyboard.press('Enter');
+  await page
+    .getByRole('navigation')
+    .or(page.getByRole('button', { name: /^(Back|Retour)$/ }))
+    .first()
+    .waitFor();
+}
+
+/** Waits for the service worker first, so that the app still loads afterwards. */
+export async function goOffline(page) {
+  await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller !== null)).toBe(true);
+  await page.context().setOffline(true);
+}
+
+export const goOnline = (page) => page.context().setOffline(false);
+
+/** Starts a sync now instead of at the next poll. */
+export const triggerSync = (page) => page.evaluate(() => dispatchEvent(new Event('online')));
+
+/** The current screen must show the sync line. */
+export const waitUntilSynced = (page) =>
+  expect(getScreen(page).getByText(/^(All saved|Tout est enregistré)$/)).toBeVisible();
+
+export async function addPhotos(page, photoCount, width?, height?) {
+  const buffer = await createJpeg(width, height);
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, /^(Library|Galerie)$/)]);
+  await fileChooser.setFiles(
+    Array.from({ length: photoCount }, (_, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),
+  );
+}

@@ -1,0 +1,45 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { ApiUser } from '../../support/api-user';
+
+const IGNORED_CONSOLE_PREFIXES = [
+  // Chromium logs every failed request, and the tests go offline on purpose.
+  'Failed to load resource',
+  // WatermelonDB resets a new, empty database while LokiJS's first read is ending. The reset then succeeds.
+  "Deleting database failed because it's blocked",
+];
+
+function collectErrors(context, errors) {
+  context.on('weberror', (webError) => errors.push(webError.error().stack));
+  context.on('console', (message) => {
+    const isIgnored = IGNORED_CONSOLE_PREFIXES.some((prefix) => message.text().startsWith(prefix));
+    if (message.type() === 'error' && !isIgnored) errors.push(message.text());
+  });
+}
+
+export const test = baseTest.extend({
+  baseURL: process.env.TEST_SERVER_URL,
+
+  /** Fails the test on any uncaught exception or console error. A test that expects one empties the list. */
+  pageErrors: [
+    async ({ context }, provideFixture) => {
+      const errors = [];
+      collectErrors(context, errors);
+      await provideFixture(errors);
+      expect(errors).toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  /** A new account, with an HTTP client for arranging and checking its records. */
+  user: async ({ baseURL }, provideFixture) => provideFixture(await ApiUser.signIn(baseURL)),
+
+  /** A page in another browser context, with storage of its own. */
+  secondDevice: async ({ browser, pageErrors }, provideFixture) => {
+    const context = await browser.newContext();
+    collectErrors(context, pageErrors);
+    await provideFixture(await context.newPage());
+    await context.close();
+  },
+});
+
+export { expect };

@@ -1,0 +1,18 @@
+import { onTestFinished } from 'vitest';
+
+/**
+ * Routes each request whose URL contains `urlPart` to `handleRequest(sendRequest)`, until the returned function is
+ * called or the test ends. The handler may send the request, drop its response, or answer in the server's stead.
+ */
+export function interceptFetch(urlPart, handleRequest) {
+  const originalFetch = globalThis.fetch;
+  globalThis.fetch = async (url, options) =>
+    String(url).includes(urlPart) ? handleRequest(() => originalFetch(url, options)) : originalFetch(url, options);
+  const restoreFetch = () => {
+    globalThis.fetch = originalFetch;
+  };
+  onTestFinished(restoreFetch);
+  return restoreFetch;
+}
+
+export const failRequest = () => Promise.reject(new TypeError('Network request failed'));
