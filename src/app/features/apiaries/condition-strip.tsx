@@ -8,8 +8,8 @@ import { Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import type { HiveOverview } from '../hives/queries';
 
-const CELL_WIDTH = 22;
-const ROW_HEIGHT = 19;
+const CELL_WIDTH = 23;
+const ROW_HEIGHT = 20;
 const CELL_MARGIN = 12;
 const CELLS_PER_ROW = 12;
 const MAX_CELL_COUNT = 3 * CELLS_PER_ROW;

@@ -1,3 +1,4 @@
+import { groupByKey } from '../../../domain/collections';
 import { HiveNameSet, suggestHiveName } from '../../../domain/hives/hive-names';
 import type { Hive } from '../../../domain/records/registry';
 import { loadAccess } from '../../data/access';
@@ -12,8 +13,9 @@ export interface HiveFormData {
   canDelete: boolean;
 }
 
-function findNewestHive(hives: Hive[]): Hive | undefined {
-  return [...hives].sort((left, right) => (right.createdAt ?? 0) - (left.createdAt ?? 0))[0];
+function findCommonestType(hives: Hive[]): Hive['type'] {
+  const groups = [...groupByKey(hives, (hive) => hive.type)].sort(([, left], [, right]) => right.length - left.length);
+  return groups[0]?.[0] ?? 'Dadant';
 }
 
 export async function loadHiveForm(
@@ -22,7 +24,7 @@ export async function loadHiveForm(
 ): Promise<HiveFormData | null> {
   const apiaryHives = await reader.listRecords('hives', { apiaryId });
   const name = suggestHiveName(apiaryHives.map((hive) => hive.name));
-  const type = findNewestHive(apiaryHives)?.type ?? 'Dadant';
+  const type = findCommonestType(apiaryHives);
   const source = await loadFormSource(reader, 'hives', { id, defaults: { apiaryId, name, type } });
   if (!source) return null;
 

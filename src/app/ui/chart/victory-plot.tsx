@@ -5,7 +5,11 @@ import { VictoryAxis, VictoryBar, VictoryLine, VictoryScatter } from 'victory-na
 import { useColors } from '../theme';
 import { type ChartProps, PLOT_PADDING } from './chart-types';
 
-const TICK_FONT_FAMILY = Platform.select({ ios: 'System', android: 'sans-serif', default: 'system-ui, sans-serif' });
+const TICK_FONT_FAMILY = Platform.select({
+  ios: 'System',
+  android: 'sans-serif',
+  default: '-apple-system, "Segoe UI", Roboto, sans-serif',
+});
 const MAX_BAR_WIDTH = 28;
 
 type VictoryPlotProps = Omit<ChartProps, 'title'> & { width: number; height: number };
