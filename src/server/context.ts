@@ -14,6 +14,7 @@ export interface ServerContext {
   pool: pg.Pool;
   log: FastifyBaseLogger;
   writeHooks: WriteHooks[];
+  accountDeletionHooks: AccountDeletionHook[];
 }
 
 export interface Job<Payload = never> {
@@ -30,8 +31,15 @@ export interface Routers {
   userRouter: Router;
 }
 
+/**
+ * Deletes the data of `userId` that no foreign key cascades from `users` or `sessions`, in bounded batches.
+ * It runs while the user's records still exist, and again after a failure, so it must be idempotent.
+ */
+export type AccountDeletionHook = (context: ServerContext, userId: string) => Promise<void>;
+
 export interface ServerFeature {
   registerRoutes?(routers: Routers, context: ServerContext): void;
   jobs?: Job[];
   writeHooks?: WriteHooks;
+  deleteAccountData?: AccountDeletionHook;
 }

@@ -26,6 +26,7 @@ export async function createServer(settings: ServerSettings, services: Services)
     db: createDatabase(pool),
     log: router.log,
     writeHooks: SERVER_FEATURES.flatMap((feature) => feature.writeHooks ?? []),
+    accountDeletionHooks: SERVER_FEATURES.flatMap((feature) => feature.deleteAccountData ?? []),
   };
 
   await migrateDatabase(context.db);
