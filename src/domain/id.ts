@@ -8,6 +8,21 @@ export function encodeId(bytes: Uint8Array): string {
   return Array.from(bytes.subarray(0, ID_LENGTH), (byte) => ID_ALPHABET[byte % ID_ALPHABET.length]).join('');
 }
 
+/** An arbitrary base-62 number, coprime to 62, so that a chain of successors never returns to an earlier id. */
+const SUCCESSOR_INCREMENT = 'Mt4xQ9cLw2ZrG7nb';
+
+/** Returns `id` plus a constant, in base 62: the id that every device gives to the record that follows `id`. */
+export function deriveSuccessorId(id: string): string {
+  const digits = new Uint8Array(ID_LENGTH);
+  let carry = 0;
+  for (let index = ID_LENGTH - 1; index >= 0; index -= 1) {
+    const sum = ID_ALPHABET.indexOf(id.charAt(index)) + ID_ALPHABET.indexOf(SUCCESSOR_INCREMENT.charAt(index)) + carry;
+    digits[index] = sum % ID_ALPHABET.length;
+    carry = Math.floor(sum / ID_ALPHABET.length);
+  }
+  return encodeId(digits);
+}
+
 export function isId(value: unknown): value is string {
   return typeof value === 'string' && ID_PATTERN.test(value);
 }

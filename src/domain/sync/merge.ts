@@ -29,6 +29,11 @@ export interface Edit<Table extends TableName = TableName> {
   table: Table;
   id: string;
   fields: Partial<RecordFields<Table>>;
+  /**
+   * For a new record that several devices may derive from one source record: the source's `updatedAt`. Every field
+   * but `deleted` takes that stamp, so that a late copy never overwrites the edits made to an earlier one.
+   */
+  sourceStamp?: number;
 }
 
 export type AnyEdit = { [Table in TableName]: Edit<Table> }[TableName];
@@ -48,11 +53,13 @@ function listFieldsToStamp(table: TableName, before: Columns, after: Columns): s
  * Returns `current` itself when nothing changes.
  * @throws ValidationError
  */
-export function applyEdit(current: Row | undefined, { table, id, fields }: AnyEdit, now: number): Row {
+export function applyEdit(current: Row | undefined, { table, id, fields, sourceStamp }: AnyEdit, now: number): Row {
   const stamp = getNextStamp(current, now);
   if (!current) {
     const columns = encodeColumns(validateFields(table, { createdAt: now, ...fields }));
-    return { ...columns, id, ...encodeStamps(new Map([[BASE_STAMP_KEY, stamp]])) };
+    const initialStamps = new Map([[BASE_STAMP_KEY, Math.min(sourceStamp ?? stamp, stamp)]]);
+    if (sourceStamp !== undefined) initialStamps.set('deleted', stamp);
+    return { ...columns, id, ...encodeStamps(initialStamps) };
   }
 
   const currentRecord = decodeRow(table, current);

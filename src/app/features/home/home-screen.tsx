@@ -12,6 +12,7 @@ import { ApiaryCard } from '../apiaries/apiary-card';
 import { listApiaryOverviews } from '../apiaries/queries';
 import { SyncLine } from '../sync/sync-line';
 import { SyncNotices } from '../sync/sync-notices';
+import { HOME_SECTIONS } from './home-sections';
 
 export function HomeScreen() {
   const { t } = useTranslation();
@@ -20,20 +21,29 @@ export function HomeScreen() {
   if (!overviews) return <FallbackScreen result={overviews} />;
 
   const addApiary = () => navigation.navigate('ApiaryForm');
+  const hasApiaries = overviews.length > 0;
+  const sections = (
+    <>
+      <SyncNotices />
+      {Object.entries(HOME_SECTIONS).map(([name, HomeSection]) => (
+        <HomeSection key={name} />
+      ))}
+    </>
+  );
   return (
     <ListScreen
       title={t('home.title')}
       subtitle={<SyncLine />}
+      aside={hasApiaries && sections}
       header={
-        <>
-          <SyncNotices />
-          {overviews.length > 0 && (
-            <Section
-              title={t('home.apiaries')}
-              action={<Button variant="plain" icon={Plus} label={t('apiaries.add')} onPress={addApiary} />}
-            />
-          )}
-        </>
+        hasApiaries ? (
+          <Section
+            title={t('home.apiaries')}
+            action={<Button variant="plain" icon={Plus} label={t('apiaries.add')} onPress={addApiary} />}
+          />
+        ) : (
+          sections
+        )
       }
       items={overviews}
       getKey={({ apiary }) => apiary.id}

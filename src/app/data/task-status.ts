@@ -1,0 +1,20 @@
+import { deriveSuccessorId } from '../../domain/id';
+import type { Task } from '../../domain/records/registry';
+import type { AnyEdit } from '../../domain/sync/merge';
+import { buildTaskStatusEdits } from '../../domain/tasks/task-edits';
+import type { Reader } from './reader';
+
+/** Resolves to the edits that give `status` to the stored tasks of `taskIds`. Missing and deleted ones are skipped. */
+export async function loadTaskStatusEdits(
+  reader: Reader,
+  taskIds: string[],
+  status: Task['status'],
+): Promise<AnyEdit[]> {
+  const tasks = await reader.listRecords('tasks', { id: taskIds });
+  const successors = await reader.listRecords('tasks', { id: tasks.map((task) => deriveSuccessorId(task.id)) });
+  const successorIds = new Set(successors.map((successor) => successor.id));
+  const now = Date.now();
+  return tasks.flatMap((task) =>
+    buildTaskStatusEdits(task, status, { now, hasSuccessor: successorIds.has(deriveSuccessorId(task.id)) }),
+  );
+}

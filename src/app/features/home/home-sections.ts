@@ -1,0 +1,7 @@
+import type { ComponentType } from 'react';
+
+/**
+ * What needs the keeper today, in display order: alerts, invitations, due reminders, due tasks.
+ * A section runs its own query, bounds its own length, and renders null when it has nothing to show.
+ */
+export const HOME_SECTIONS: Record<string, ComponentType> = {};
