@@ -11,6 +11,7 @@ import type { Services } from '../src/server/services';
 import { DEFAULT_RATE_LIMITS, type RateLimits, type ServerSettings } from '../src/server/settings';
 import { climateTable } from './climate-table';
 import { Mailbox } from './mailbox';
+import { PushInbox } from './push-inbox';
 
 const PAGE_DIRECTORY = path.join(import.meta.dirname, 'page');
 const LOAD_TEST_RATE_LIMIT = 1_000_000_000;
@@ -50,6 +51,7 @@ export async function createDevServer({
   settings,
   services,
 }: DevServerOptions) {
+  const pushInbox = new PushInbox();
   const { router, context } = await createServer(
     {
       ...DEFAULT_MAP_CONFIG,
@@ -60,7 +62,13 @@ export async function createDevServer({
       logLevel: 'warn',
       ...settings,
     },
-    { mailer: mailbox, weather: climateTable, files: createDiskFileStore(dataDirectory), ...services },
+    {
+      mailer: mailbox,
+      weather: climateTable,
+      files: createDiskFileStore(dataDirectory),
+      ...services,
+      push: pushInbox.extendService(services?.push),
+    },
   );
 
   await router.register(staticFiles, { root: PAGE_DIRECTORY, prefix: '/dev/page/', decorateReply: false });
@@ -73,5 +81,7 @@ export async function createDevServer({
     mailbox.listMails(request.query.to),
   );
 
-  return { router, context, mailbox };
+  pushInbox.registerRoute(router);
+
+  return { router, context, mailbox, pushInbox };
 }

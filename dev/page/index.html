@@ -16,7 +16,10 @@
       </p>
       <h2>Mailbox</h2>
       <ul id="mails" data-empty="No mail yet."></ul>
+      <h2>Push inbox</h2>
+      <ul id="pushes" data-empty="No push yet. Reminders, invitations and scale alerts arrive here."></ul>
     </main>
     <script type="module" src="/dev/page/mailbox.js"></script>
+    <script type="module" src="/dev/page/push-inbox.js"></script>
   </body>
 </html>

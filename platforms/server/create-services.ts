@@ -1,3 +1,4 @@
+import { listRegisteredDevices } from '../../src/server/features/notifications/devices';
 import type { Services } from '../../src/server/services';
 import { createDiskFileStore } from './disk-file-store';
 import type { Environment } from './environment';
@@ -8,6 +9,7 @@ export function createServices(environment: Environment): Services {
   return {
     mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
     files: createDiskFileStore(environment.DATA_DIR),
+    push: { senders: {}, webPushPublicKey: null, listDevices: listRegisteredDevices },
     weather: environment.WEATHER_URL
       ? createOpenMeteoSource({
           forecastOrigin: environment.WEATHER_URL,

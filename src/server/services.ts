@@ -1,6 +1,7 @@
 import type { Readable } from 'node:stream';
 import type { Coordinates } from '../domain/coordinates';
 import type { Weather } from '../domain/weather';
+import type { PushService } from './features/notifications/push-service';
 
 export interface Mail {
   to: string;
@@ -34,4 +35,5 @@ export interface Services {
   /** Without a source, `GET /weather` answers blank weather. */
   weather: WeatherSource | null;
   files: FileStore;
+  push: PushService;
 }

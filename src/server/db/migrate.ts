@@ -2,11 +2,13 @@ import { Migrator, sql } from 'kysely';
 import type { Database } from './connection';
 import { ACCOUNTS_MIGRATION } from './migrations/001-accounts';
 import { SYNC_MIGRATION } from './migrations/002-sync';
+import { NOTIFICATIONS_MIGRATION } from './migrations/006-notifications';
 
 /** Applied in name order. A released migration never changes. */
 const MIGRATIONS = {
   '001-accounts': ACCOUNTS_MIGRATION,
   '002-sync': SYNC_MIGRATION,
+  '006-notifications': NOTIFICATIONS_MIGRATION,
 };
 
 /** Safe when several processes start together: Kysely holds an advisory lock. */

@@ -38,6 +38,10 @@ export interface Tables {
     /** What the user receives in place of the record: a redacted copy or a `revoked` stub. */
     view: ColumnType<Row | null, string | null, string | null>;
   };
+  push_devices: { session_id: string; platform: string; token: string; registered_at: Date };
+  /** The reminders that a session's device shows by itself, as `getReminderVersion` formats them. */
+  local_reminders: { session_id: string; versions: string[] };
+  sent_reminders: { user_id: string; task_id: string; remind_at: Date };
   sync_epoch: { epoch: number };
   shares: {
     id: string;

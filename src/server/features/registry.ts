@@ -2,6 +2,7 @@ import type { ServerFeature } from '../context';
 import { accountsFeature } from './accounts/feature';
 import { hivesFeature } from './hives/feature';
 import { mediaFeature } from './media/feature';
+import { notificationsFeature } from './notifications/feature';
 import { statusFeature } from './status/feature';
 import { syncFeature } from './sync/feature';
 import { weatherFeature } from './weather/feature';
@@ -14,4 +15,5 @@ export const SERVER_FEATURES: ServerFeature[] = [
   hivesFeature,
   mediaFeature,
   weatherFeature,
+  notificationsFeature,
 ];
