@@ -1,7 +1,5 @@
 import type { LocationService } from '../../src/app/device';
-import { SECOND_MS } from '../../src/domain/time';
-
-const POSITION_TIMEOUT_MS = 30 * SECOND_MS;
+import { POSITION_TIMEOUT_MS } from '../../src/app/ui/map-view';
 
 export const locationService: LocationService = {
   isPermissionDenied: async () => (await navigator.permissions.query({ name: 'geolocation' })).state === 'denied',

@@ -2,17 +2,9 @@ import 'leaflet/dist/leaflet.css';
 import Leaflet from 'leaflet';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { MapPickerProps } from '../../src/app/device';
-import { getInitialMapView, PIN_ZOOM } from '../../src/app/ui/map-view';
-import { LIGHT_COLORS } from '../../src/app/ui/theme';
+import { getInitialMapView, MAX_TILE_ZOOM, PIN_APPEARANCE, PIN_ZOOM } from '../../src/app/ui/map-view';
 
-const PIN_STYLE = {
-  radius: 11,
-  color: LIGHT_COLORS.ink,
-  weight: 3,
-  fillColor: LIGHT_COLORS.accent,
-  fillOpacity: 1,
-  interactive: false,
-};
+const PIN_STYLE = { ...PIN_APPEARANCE, fillOpacity: 1, interactive: false };
 
 export function MapPicker({ label, pin, initialCenter, tileUrl, onPinChange, onTilesAvailable }: MapPickerProps) {
   const container = useRef<HTMLElement>(null);
@@ -34,7 +26,7 @@ export function MapPicker({ label, pin, initialCenter, tileUrl, onPinChange, onT
       attributionControl: false,
     });
     newMap.on('click', ({ latlng }) => reportPin(latlng.wrap()));
-    Leaflet.tileLayer(tileUrl, { maxZoom: 19 })
+    Leaflet.tileLayer(tileUrl, { maxZoom: MAX_TILE_ZOOM })
       .on('tileload', () => reportTiles(true))
       .on('tileerror', () => reportTiles(false))
       .addTo(newMap);

@@ -6,6 +6,7 @@ export { common } from './common';
 export { errors } from './errors';
 export { hives } from './hives';
 export { home } from './home';
+export { phone } from './phone';
 export { photos } from './photos';
 export { recordTypes } from './record-types';
 export { settings } from './settings';

@@ -1,0 +1,28 @@
+import { getRandomValues } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import type { Device } from '../../src/app/device';
+import { createLazyComponent } from '../../src/app/ui/lazy-component';
+import { openStorage } from './account-storage';
+import { BUILD_SETTINGS } from './build-settings';
+import { DateTimeInput } from './date-time-input';
+import { exportFile } from './export-file';
+import { imagePicker } from './image-picker';
+import { keychain } from './keychain';
+import { locationService } from './location';
+import { createNetwork } from './network';
+import { showToast } from './toasts';
+
+export const phoneDevice: Device = {
+  serverUrl: BUILD_SETTINGS.serverUrl,
+  languageTags: getLocales().map(({ languageTag }) => languageTag),
+  getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
+  secrets: keychain,
+  openStorage,
+  network: createNetwork(),
+  location: locationService,
+  imagePicker,
+  exportFile,
+  showToast,
+  MapPicker: createLazyComponent(async () => (await import('./map-picker')).MapPicker),
+  DateTimeInput,
+};
