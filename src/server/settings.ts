@@ -2,12 +2,14 @@ export interface RateLimits {
   requestsPerMinutePerAddress: number;
   codeMailsPerHourPerAddress: number;
   codeMailsPerHourPerEmail: number;
+  invitationsPerHourPerAccount: number;
 }
 
 export const DEFAULT_RATE_LIMITS: RateLimits = {
   requestsPerMinutePerAddress: 3000,
   codeMailsPerHourPerAddress: 100,
   codeMailsPerHourPerEmail: 10,
+  invitationsPerHourPerAccount: 100,
 };
 
 export interface ServerSettings {

@@ -61,7 +61,10 @@ const getHiveChildView: MemberRules['getView'] = (row, grants) => (canReadHive(g
 
 const MEMBER_RULES: Record<AccessScope, MemberRules> = {
   account: { getView: () => null, canWrite: () => false },
-  share: { getView: (row, grants) => (row.userId === grants.userId ? row : null), canWrite: () => false },
+  share: {
+    getView: (row, grants) => (row.userId === grants.userId && row.status !== 'revoked' ? row : null),
+    canWrite: () => false,
+  },
   apiary: {
     getView: (row, grants) => (grants.visibleApiaryIds.has(row.id) ? pickColumns(row, ['name', 'lat', 'lon']) : null),
     canWrite: () => false,

@@ -3,6 +3,7 @@ import { accountsFeature } from './accounts/feature';
 import { hivesFeature } from './hives/feature';
 import { mediaFeature } from './media/feature';
 import { notificationsFeature } from './notifications/feature';
+import { sharingFeature } from './sharing/feature';
 import { statusFeature } from './status/feature';
 import { syncFeature } from './sync/feature';
 import { weatherFeature } from './weather/feature';
@@ -13,6 +14,7 @@ export const SERVER_FEATURES: ServerFeature[] = [
   accountsFeature,
   syncFeature,
   hivesFeature,
+  sharingFeature,
   mediaFeature,
   weatherFeature,
   notificationsFeature,
