@@ -1,9 +1,11 @@
+export { harvestTerms } from '../../domain/text/harvest-terms';
 export { hiveTerms } from '../../domain/text/hive-terms';
 export { visitTerms } from '../../domain/text/visit-terms';
 export { apiaries } from './apiaries';
 export { browser } from './browser';
 export { common } from './common';
 export { errors } from './errors';
+export { hivePicker } from './hive-picker';
 export { hives } from './hives';
 export { home } from './home';
 export { phone } from './phone';

@@ -16,8 +16,8 @@ interface SheetProps {
   onClose(): void;
 }
 
-/** A bottom sheet on a phone, and a centred dialog in the wide layout. Render it only while it is open. */
-export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps>) {
+/** A `Sheet` around content that does its own scrolling. */
+export function SheetFrame({ title, onClose, children }: PropsWithChildren<SheetProps>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -31,12 +31,22 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
             <Heading>{title}</Heading>
             <IconButton label={t('common.close')} icon={X} onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          {children}
         </View>
       </KeyboardAvoidingView>
     </Modal>
+  );
+}
+
+/** A bottom sheet on a phone, and a centred dialog in the wide layout. Render it only while it is open. */
+export function Sheet({ children, ...frameProps }: PropsWithChildren<SheetProps>) {
+  const styles = useStyles();
+  return (
+    <SheetFrame {...frameProps}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+    </SheetFrame>
   );
 }
 

@@ -21,7 +21,7 @@ export type Field = FieldOptions &
     | { kind: 'enum'; values: readonly string[] }
     // With `parent`, the server requires that record to exist and to have the same owner.
     | { kind: 'id'; parent?: string }
-    | { kind: 'idList'; max: number; parent?: string }
+    | { kind: 'idList'; max: number; parent?: string; allowsDuplicates?: true }
     | { kind: 'object'; fields: Fields }
   );
 
@@ -58,6 +58,11 @@ export type IssueCode =
   | 'tooLong'
   | 'tooMany'
   | 'endBeforeStart'
+  | 'noHiveChosen'
+  | 'noActiveHive'
+  | 'hiveEnded'
+  | 'alreadyInApiary'
+  | 'futureMove'
   | 'nameTaken';
 
 export interface ValidationIssue {

@@ -56,8 +56,10 @@ function buildValueSchema(field: Field): Joi.Schema {
       return Joi.valid(...field.values);
     case 'id':
       return idSchema;
-    case 'idList':
-      return Joi.array().max(field.max).items(idSchema).unique();
+    case 'idList': {
+      const listSchema = Joi.array().max(field.max).items(idSchema);
+      return field.allowsDuplicates ? listSchema : listSchema.unique();
+    }
     case 'object':
       return buildObjectSchema(field.fields);
   }
