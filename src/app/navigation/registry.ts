@@ -2,6 +2,7 @@ import { apiaryRoutes } from '../features/apiaries/routes';
 import { hiveRoutes } from '../features/hives/routes';
 import { homeTab } from '../features/home/routes';
 import { settingsRoutes, settingsTab } from '../features/settings/routes';
+import { sharingRoutes } from '../features/sharing/routes';
 import { signInRoutes } from '../features/sign-in/routes';
 import { syncRoutes } from '../features/sync/routes';
 import { visitRoutes } from '../features/visits/routes';
@@ -14,6 +15,7 @@ export const STACK_ROUTES: RouteTable<Omit<RouteParams, 'Tabs'>> = {
   ...apiaryRoutes,
   ...hiveRoutes,
   ...settingsRoutes,
+  ...sharingRoutes,
   ...signInRoutes,
   ...syncRoutes,
   ...visitRoutes,

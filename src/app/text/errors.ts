@@ -9,6 +9,9 @@ export const errors = defineText({
     codeExpired: 'That code no longer works. Ask for a new one.',
     mailFailed: 'The email could not be sent. Check the address, then try again.',
     sessionEnded: 'Sign in again from Home, then try again.',
+    noAccount: 'No account with that email',
+    ownEmail: 'That is your own email.',
+    shareEnded: 'This invitation or share has ended.',
     forbidden: 'You are not allowed to do that.',
   },
   fr: {
@@ -19,6 +22,9 @@ export const errors = defineText({
     codeExpired: 'Ce code n’est plus valable. Demandez-en un nouveau.',
     mailFailed: 'L’e-mail n’a pas pu partir. Vérifiez l’adresse, puis réessayez.',
     sessionEnded: 'Reconnectez-vous depuis l’accueil, puis réessayez.',
+    noAccount: 'Aucun compte avec cet e-mail',
+    ownEmail: 'C’est votre propre e-mail.',
+    shareEnded: 'Cette invitation ou ce partage a pris fin.',
     forbidden: 'Vous n’avez pas le droit de faire cela.',
   },
 });

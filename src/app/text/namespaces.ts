@@ -12,6 +12,7 @@ export { phone } from './phone';
 export { photos } from './photos';
 export { recordTypes } from './record-types';
 export { settings } from './settings';
+export { sharing } from './sharing';
 export { signIn } from './sign-in';
 export { sync } from './sync';
 export { validation } from './validation';

@@ -1,5 +1,6 @@
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Users from 'lucide-react-native/icons/users';
 import type { ScreenAction } from '../../ui/screen-actions';
 import type { ApiaryDetail } from './queries';
 
@@ -14,6 +15,12 @@ export const APIARY_ACTIONS: ScreenAction<ApiaryDetail>[] = [
     icon: CopyPlus,
     isAvailable: canAddHives,
     openScreen: (navigation, { apiary }) => navigation.navigate('HiveSeriesForm', { apiaryId: apiary.id }),
+  },
+  {
+    labelKey: 'sharing.title',
+    icon: Users,
+    isAvailable: () => true,
+    openScreen: (navigation, { apiary }) => navigation.navigate('ApiarySharing', { apiaryId: apiary.id }),
   },
   {
     labelKey: 'apiaries.edit',

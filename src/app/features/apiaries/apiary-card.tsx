@@ -5,6 +5,7 @@ import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { useAppNavigation } from '../../ui/navigation';
 import { Text } from '../../ui/text';
+import { SharedByBadge } from '../sharing/shared-by-badge';
 import { ConditionStrip, countColonies } from './condition-strip';
 import type { ApiaryOverview } from './queries';
 
@@ -20,6 +21,7 @@ export function ApiaryCard({ overview: { apiary, hives } }: { overview: ApiaryOv
         </Row>
         <Icon glyph={ChevronRight} color="muted" size={20} />
       </Row>
+      <SharedByBadge apiary={apiary} />
       <ConditionStrip hives={hives} />
     </Card>
   );

@@ -5,6 +5,8 @@ import type { ServerContext } from '../../context';
 import { createId } from '../../create-id';
 import { consumeQuota } from '../../db/rate-counters';
 import { HttpError } from '../../http/http-error';
+import { INVITATION_PUSH } from '../../text/invitation-push';
+import { enqueueNotification } from '../notifications/enqueue-notification';
 import { runWrite } from '../sync/run-write';
 import { getVisibleRecord } from '../sync/sharing-state';
 import type { WriteTransaction } from '../sync/write-transaction';
@@ -72,6 +74,20 @@ export async function inviteUser(context: ServerContext, ownerId: string, invita
         status: existingShare?.status ?? 'pending',
       });
       shareIds.push(shareId);
+    }
+
+    const newTargetNames = targets
+      .filter((target) => !sharesByTarget.has(formatRecordKey(target)))
+      .map(({ name }) => name);
+    if (newTargetNames.length > 0) {
+      await enqueueNotification(transaction.db, {
+        userId: invitee.id,
+        category: 'invitation',
+        isUrgent: false,
+        collapseKey: `invitation-${shareIds[0]}`,
+        path: '/',
+        buildText: ({ language }) => INVITATION_PUSH[language](owner.name, newTargetNames, invitation.role),
+      });
     }
     return shareIds;
   });
