@@ -1,15 +1,15 @@
-import { listRegisteredDevices } from '../../src/server/features/notifications/devices';
 import type { Services } from '../../src/server/services';
 import { createDiskFileStore } from './disk-file-store';
 import type { Environment } from './environment';
 import { createOpenMeteoSource } from './open-meteo';
+import { createPushService } from './push/create-push-service';
 import { createSmtpMailer } from './smtp-mailer';
 
 export function createServices(environment: Environment): Services {
   return {
     mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
     files: createDiskFileStore(environment.DATA_DIR),
-    push: { senders: {}, webPushPublicKey: null, listDevices: listRegisteredDevices },
+    push: createPushService(environment),
     weather: environment.WEATHER_URL
       ? createOpenMeteoSource({
           forecastOrigin: environment.WEATHER_URL,

@@ -14,6 +14,15 @@ export interface Environment {
   WEATHER_URL?: string;
   WEATHER_ARCHIVE_URL?: string;
   WEATHER_API_KEY?: string;
+  APNS_KEY_FILE?: string;
+  APNS_KEY_ID?: string;
+  APNS_TEAM_ID?: string;
+  APNS_BUNDLE_ID?: string;
+  APNS_ENVIRONMENT: 'production' | 'sandbox';
+  FCM_SERVICE_ACCOUNT_FILE?: string;
+  VAPID_SUBJECT?: string;
+  VAPID_PUBLIC_KEY?: string;
+  VAPID_PRIVATE_KEY?: string;
   MAP_TILE_URL: string;
   MAP_ATTRIBUTION: string;
 }
@@ -33,11 +42,22 @@ const environmentSchema = Joi.object<Environment, true>({
   WEATHER_URL: httpUrlSchema,
   WEATHER_ARCHIVE_URL: httpUrlSchema,
   WEATHER_API_KEY: textSchema,
+  APNS_KEY_FILE: textSchema,
+  APNS_KEY_ID: textSchema,
+  APNS_TEAM_ID: textSchema,
+  APNS_BUNDLE_ID: textSchema,
+  APNS_ENVIRONMENT: textSchema.valid('production', 'sandbox').default('production'),
+  FCM_SERVICE_ACCOUNT_FILE: textSchema,
+  VAPID_SUBJECT: textSchema.uri({ scheme: ['mailto', 'https'] }),
+  VAPID_PUBLIC_KEY: textSchema,
+  VAPID_PRIVATE_KEY: textSchema,
   MAP_TILE_URL: textSchema
     .pattern(/^https?:\/\/[^/{]+\/.*\{z\}/, 'tile URL template')
     .default(DEFAULT_MAP_CONFIG.mapTileUrl),
   MAP_ATTRIBUTION: textSchema.default(DEFAULT_MAP_CONFIG.mapAttribution),
-});
+})
+  .and('APNS_KEY_FILE', 'APNS_KEY_ID', 'APNS_TEAM_ID', 'APNS_BUNDLE_ID')
+  .and('VAPID_SUBJECT', 'VAPID_PUBLIC_KEY', 'VAPID_PRIVATE_KEY');
 
 /** @throws Error whose message names every missing or invalid variable */
 export function parseEnvironment(variables: NodeJS.ProcessEnv): Environment {

@@ -1,3 +1,4 @@
+import { PUSH_PLATFORMS } from '../../../domain/notifications/message';
 import type { ServerConfig } from '../../../domain/server-config';
 import type { ServerFeature } from '../../context';
 
@@ -11,6 +12,8 @@ export const statusFeature: ServerFeature = {
         mapTileUrl: settings.mapTileUrl,
         mapAttribution: settings.mapAttribution,
         weatherAttribution: services.weather?.attribution ?? null,
+        pushPlatforms: PUSH_PLATFORMS.filter((platform) => services.push.senders[platform]),
+        webPushPublicKey: services.push.webPushPublicKey,
       }),
     );
   },

@@ -1,0 +1,67 @@
+import type { Grants } from '../access/grants';
+import { getRowView } from '../access/permissions';
+import type { Language } from '../language';
+import type { Apiary, Hive, Task } from '../records/registry';
+import { encodeColumns } from '../records/row';
+import { notificationTerms } from '../text/notification-terms';
+import { DAY_MS } from '../time';
+import type { NotificationMessage } from './message';
+
+/** iOS keeps 64 pending notifications per app. */
+export const MAX_SCHEDULED_REMINDERS = 60;
+/** Bounds what a device reports: the scheduled reminders, and those that it showed within `REMINDER_TTL_MS`. */
+export const MAX_REPORTED_REMINDERS = 500;
+/** How long after `remindAt` a reminder is still delivered. */
+export const REMINDER_TTL_MS = DAY_MS;
+
+export type ReminderTask = Task & { remindAt: number };
+
+export interface Reminder {
+  task: ReminderTask;
+  /** The names of the task's hive and apiary, where it has them. */
+  targetNames: string[];
+}
+
+export function hasActiveReminder(task: Task): task is ReminderTask {
+  return task.remindAt !== null && task.status === 'open' && !task.deleted;
+}
+
+/** Returns null when `hive` or `apiary` is deleted. For a hive's task, `apiary` is where the hive stands. */
+export function createReminder(task: ReminderTask, hive?: Hive, apiary?: Apiary): Reminder | null {
+  const targets = [hive, apiary].filter((target) => target !== undefined);
+  return targets.some(({ deleted }) => deleted) ? null : { task, targetNames: targets.map(({ name }) => name) };
+}
+
+export function canReadTask(grants: Grants, task: Task): boolean {
+  return getRowView(grants, 'tasks', { ...encodeColumns(task), id: task.id }) !== null;
+}
+
+/** Returns the assignee. Without one who can still read the task, returns its owner and its author. */
+export function listReminderRecipientIds(
+  { assigneeId, ownerId, authorId }: Pick<Task, 'assigneeId' | 'ownerId' | 'authorId'>,
+  hasAccess: (userId: string) => boolean,
+): string[] {
+  const isReader = (userId: string | null): userId is string => userId !== null && hasAccess(userId);
+  return isReader(assigneeId) ? [assigneeId] : [...new Set([ownerId, authorId])].filter(isReader);
+}
+
+/** Identifies one occurrence: a new `remindAt` is a new reminder. */
+export function getReminderKey({ id, remindAt }: ReminderTask): string {
+  return `reminder-${id}-${remindAt}`;
+}
+
+/** Changes with every edit of the task that changes the time or the text of its reminder. */
+export function getReminderVersion({ id, remindAt, title, hiveId, apiaryId }: ReminderTask): string {
+  return JSON.stringify([id, remindAt, title, hiveId ?? apiaryId]);
+}
+
+export function buildReminderMessage({ task, targetNames }: Reminder, language: Language): NotificationMessage {
+  return {
+    category: 'reminder',
+    isUrgent: true,
+    collapseKey: getReminderKey(task),
+    path: `/tasks/edit?id=${task.id}`,
+    title: task.title,
+    body: [notificationTerms[language].reminder, ...targetNames].join(' · '),
+  };
+}

@@ -1,0 +1,12 @@
+import { defineText } from './define-text';
+
+export const notificationTerms = defineText({
+  en: {
+    reminder: 'Reminder',
+    channels: { urgent: 'Reminders and urgent alerts', quiet: 'Quiet updates' },
+  },
+  fr: {
+    reminder: 'Rappel',
+    channels: { urgent: 'Rappels et alertes urgentes', quiet: 'Informations silencieuses' },
+  },
+});
