@@ -10,6 +10,8 @@ import { createServer } from '../src/server/create-server';
 import type { Services } from '../src/server/services';
 import { DEFAULT_RATE_LIMITS, type RateLimits, type ServerSettings } from '../src/server/settings';
 import { climateTable } from './climate-table';
+import { registerIdentityRoutes } from './identity/routes';
+import { StandInIdentityProvider } from './identity/stand-in-provider';
 import { Mailbox } from './mailbox';
 import { PushInbox } from './push-inbox';
 
@@ -52,6 +54,8 @@ export async function createDevServer({
   services,
 }: DevServerOptions) {
   const pushInbox = new PushInbox();
+  const identityProvider = new StandInIdentityProvider();
+  await identityProvider.startListening();
   const { router, context } = await createServer(
     {
       ...DEFAULT_MAP_CONFIG,
@@ -66,10 +70,14 @@ export async function createDevServer({
       mailer: mailbox,
       weather: climateTable,
       files: createDiskFileStore(dataDirectory),
+      identityProviders: identityProvider.createClients(),
       ...services,
       push: pushInbox.extendService(services?.push),
     },
   );
+
+  router.addHook('onClose', () => identityProvider.router.close());
+  registerIdentityRoutes(router, identityProvider);
 
   await router.register(staticFiles, { root: PAGE_DIRECTORY, prefix: '/dev/page/', decorateReply: false });
   router.get('/dev', async (_request, reply) =>
@@ -83,5 +91,5 @@ export async function createDevServer({
 
   pushInbox.registerRoute(router);
 
-  return { router, context, mailbox, pushInbox };
+  return { router, context, mailbox, identityProvider, pushInbox };
 }

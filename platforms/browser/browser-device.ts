@@ -33,6 +33,7 @@ export const browserDevice: Device = {
     setSecret: (key, value) => set(key, value, secretStore),
     deleteSecret: (key) => del(key, secretStore),
   },
+  signInProviders: [],
   openStorage,
   network: { isOnline: () => navigator.onLine, subscribe: subscribeToNetwork },
   location: locationService,

@@ -10,6 +10,7 @@ import { imagePicker } from './image-picker';
 import { keychain } from './keychain';
 import { locationService } from './location';
 import { createNetwork } from './network';
+import { listSignInProviders } from './sign-in-providers';
 import { showToast } from './toasts';
 
 export const phoneDevice: Device = {
@@ -17,6 +18,7 @@ export const phoneDevice: Device = {
   languageTags: getLocales().map(({ languageTag }) => languageTag),
   getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
   secrets: keychain,
+  signInProviders: listSignInProviders(BUILD_SETTINGS),
   openStorage,
   network: createNetwork(),
   location: locationService,

@@ -1,6 +1,7 @@
 import type { Services } from '../../src/server/services';
 import { createDiskFileStore } from './disk-file-store';
 import type { Environment } from './environment';
+import { createIdentityProviders } from './identity/environment';
 import { createOpenMeteoSource } from './open-meteo';
 import { createPushService } from './push/create-push-service';
 import { createSmtpMailer } from './smtp-mailer';
@@ -10,6 +11,7 @@ export function createServices(environment: Environment): Services {
     mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
     files: createDiskFileStore(environment.DATA_DIR),
     push: createPushService(environment),
+    identityProviders: createIdentityProviders(environment),
     weather: environment.WEATHER_URL
       ? createOpenMeteoSource({
           forecastOrigin: environment.WEATHER_URL,

@@ -1,8 +1,9 @@
 import Joi from 'joi';
 import { DEFAULT_MAP_CONFIG } from '../../src/domain/server-config';
 import type { ServerSettings } from '../../src/server/settings';
+import type { IdentityEnvironment } from './identity/environment';
 
-export interface Environment {
+export interface Environment extends IdentityEnvironment {
   DATABASE_URL: string;
   SECRET_KEY: string;
   DATA_DIR: string;
@@ -55,7 +56,13 @@ const environmentSchema = Joi.object<Environment, true>({
     .pattern(/^https?:\/\/[^/{]+\/.*\{z\}/, 'tile URL template')
     .default(DEFAULT_MAP_CONFIG.mapTileUrl),
   MAP_ATTRIBUTION: textSchema.default(DEFAULT_MAP_CONFIG.mapAttribution),
+  APPLE_CLIENT_ID: textSchema,
+  APPLE_TEAM_ID: textSchema,
+  APPLE_KEY_ID: textSchema,
+  APPLE_KEY_FILE: textSchema,
+  GOOGLE_CLIENT_IDS: textSchema,
 })
+  .and('APPLE_CLIENT_ID', 'APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_KEY_FILE')
   .and('APNS_KEY_FILE', 'APNS_KEY_ID', 'APNS_TEAM_ID', 'APNS_BUNDLE_ID')
   .and('VAPID_SUBJECT', 'VAPID_PUBLIC_KEY', 'VAPID_PRIVATE_KEY');
 

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { Coordinates } from '../domain/coordinates';
 import type { ImageSize } from '../domain/photos';
 import type { DatabaseConnection } from './data/local/local-database';
+import type { SignInProvider } from './sign-in-provider';
 
 export interface SecretStore {
   getSecret(key: string): Promise<string | null>;
@@ -89,6 +90,8 @@ export interface Device {
   languageTags: readonly string[];
   getRandomBytes(byteCount: number): Uint8Array;
   secrets: SecretStore;
+  /** The providers that this device and build have set up. */
+  signInProviders: readonly SignInProvider[];
   openStorage(storageName: string): Promise<AccountStorage>;
   network: Network;
   location: LocationService;

@@ -16,6 +16,8 @@ export interface Tokens {
 
 export interface SignInResponse extends Tokens {
   user: User;
+  /** Answers `previousUserId`. When true, the device must delete that user's records instead of adopting them. */
+  isPreviousAccountDeleted?: boolean;
 }
 
 // Joi's own email rule needs TextEncoder and a TLD list, which the phone build lacks.

@@ -1,3 +1,5 @@
+import type { IdentityProviderName } from './identity';
+
 import type { PushPlatform } from './notifications/message';
 
 /** The body of `GET /config`: deployment settings that the app needs. It holds no secret. */
@@ -6,6 +8,7 @@ export interface ServerConfig {
   mapTileUrl: string;
   mapAttribution: string;
   weatherAttribution: string | null;
+  identityProviders: IdentityProviderName[];
   /** The platforms for which the server has a sender. */
   pushPlatforms: PushPlatform[];
   webPushPublicKey: string | null;

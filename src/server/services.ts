@@ -1,7 +1,9 @@
 import type { Readable } from 'node:stream';
 import type { Coordinates } from '../domain/coordinates';
+import type { IdentityProviderName } from '../domain/identity';
 import type { Weather } from '../domain/weather';
 import type { PushService } from './features/notifications/push-service';
+import type { IdentityProvider } from './identity-provider';
 
 export interface Mail {
   to: string;
@@ -35,5 +37,7 @@ export interface Services {
   /** Without a source, `GET /weather` answers blank weather. */
   weather: WeatherSource | null;
   files: FileStore;
+  /** Holds only the providers that are set up. */
+  identityProviders: Partial<Record<IdentityProviderName, IdentityProvider>>;
   push: PushService;
 }

@@ -13,6 +13,10 @@ export const signIn = defineText({
     invalidCode: 'Enter the six digits from the email.',
     resendCode: 'Send a new code',
     changeEmail: 'Use another email',
+    or: 'or',
+    inProgress: 'Signing in…',
+    confirmEmail: 'One more step: confirm your email with a code. You only do this once.',
+    startOver: 'Start over',
     unreachable: "Can't reach sign-in, try again",
   },
   fr: {
@@ -27,6 +31,10 @@ export const signIn = defineText({
     invalidCode: 'Saisissez les six chiffres de l’e-mail.',
     resendCode: 'Renvoyer un code',
     changeEmail: 'Changer d’adresse',
+    or: 'ou',
+    inProgress: 'Connexion en cours…',
+    confirmEmail: 'Dernière étape\u00a0: confirmez votre e-mail avec un code. Vous ne le ferez qu’une fois.',
+    startOver: 'Recommencer',
     unreachable: 'Connexion impossible, réessayez',
   },
 });

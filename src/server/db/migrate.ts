@@ -3,12 +3,14 @@ import type { Database } from './connection';
 import { ACCOUNTS_MIGRATION } from './migrations/001-accounts';
 import { SYNC_MIGRATION } from './migrations/002-sync';
 import { NOTIFICATIONS_MIGRATION } from './migrations/006-notifications';
+import { IDENTITY_MIGRATION } from './migrations/007-identity';
 
 /** Applied in name order. A released migration never changes. */
 const MIGRATIONS = {
   '001-accounts': ACCOUNTS_MIGRATION,
   '002-sync': SYNC_MIGRATION,
   '006-notifications': NOTIFICATIONS_MIGRATION,
+  '007-identity': IDENTITY_MIGRATION,
 };
 
 /** Safe when several processes start together: Kysely holds an advisory lock. */

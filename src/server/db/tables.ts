@@ -1,4 +1,5 @@
 import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
+import type { IdentityProviderName } from '../../domain/identity';
 import type { Language } from '../../domain/language';
 import type { Share, TableName } from '../../domain/records/registry';
 import type { Row } from '../../domain/records/row';
@@ -21,6 +22,15 @@ export interface Tables {
     refreshed_at: Generated<Date>;
   };
   sign_in_codes: { email: string; code_hmac: string; attempt_count: number; expires_at: Date };
+  identities: {
+    provider: IdentityProviderName;
+    subject: string;
+    user_id: string;
+    /** Apple's, kept for revocation. It is unusable without the server's private key. */
+    refresh_token: string | null;
+  };
+  used_nonces: { nonce: string; expires_at: Date };
+  deleted_accounts: { user_id_hash: string };
   rate_counters: { key: string; count: number; expires_at: Date };
   records: {
     type: TableName;

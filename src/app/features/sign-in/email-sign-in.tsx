@@ -3,39 +3,40 @@ import type { TFunction } from 'i18next';
 import Joi from 'joi';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { emailSchema, signInCodeSchema } from '../../../domain/account';
-import { NetworkError } from '../../data/api/http';
-import { requestSignInCode, verifySignInCode } from '../../data/api/sign-in';
-import { useDevice, useSessionStore } from '../../data/contexts';
+import { emailSchema, type SignInResponse, signInCodeSchema } from '../../../domain/account';
 import { Button } from '../../ui/button';
-import { describeRequestError } from '../../ui/describe-request-error';
 import { TextBox } from '../../ui/form/text-box';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { describeSignInError } from './describe-sign-in-error';
+import { useSignInClient } from './use-sign-in-client';
 
-function describeSignInError(t: TFunction, error: Error | null, invalidInputMessage: string): string | undefined {
-  if (!error) return undefined;
-  if (Joi.isError(error)) return invalidInputMessage;
-  return error instanceof NetworkError ? t('signIn.unreachable') : describeRequestError(t, error);
+interface EmailSignInProps {
+  initialEmail?: string;
+  /** Links a provider's identity to the account that the code confirms. */
+  linkToken?: string;
+  onSignedIn(response: SignInResponse): Promise<void>;
 }
 
-export function EmailSignIn({ initialEmail = '', onSignedIn }: { initialEmail?: string; onSignedIn?(): void }) {
-  const { t, i18n } = useTranslation();
-  const { serverUrl } = useDevice();
-  const sessions = useSessionStore();
+function describeFieldError(t: TFunction, error: Error | null, invalidInputMessage: string): string | undefined {
+  if (!error) return undefined;
+  return Joi.isError(error) ? invalidInputMessage : describeSignInError(t, error);
+}
+
+export function EmailSignIn({ initialEmail = '', linkToken, onSignedIn }: EmailSignInProps) {
+  const { t } = useTranslation();
+  const client = useSignInClient();
   const [email, setEmail] = useState(initialEmail);
   const [code, setCode] = useState('');
   const [isCodeSent, setIsCodeSent] = useState(false);
 
   const verification = useMutation({
     async mutationFn() {
-      await sessions.startSession(
-        await verifySignInCode(serverUrl, i18n.language, email, Joi.attempt(code, signInCodeSchema)),
-      );
+      await onSignedIn(await client.verifyCode(email, Joi.attempt(code, signInCodeSchema), linkToken));
     },
   });
   const codeRequest = useMutation({
-    mutationFn: async () => requestSignInCode(serverUrl, i18n.language, Joi.attempt(email, emailSchema)),
+    mutationFn: async () => client.requestCode(Joi.attempt(email, emailSchema)),
     onSuccess() {
       verification.reset();
       setCode('');
@@ -43,8 +44,8 @@ export function EmailSignIn({ initialEmail = '', onSignedIn }: { initialEmail?: 
     },
   });
   const requestCode = () => codeRequest.mutate();
-  const verifyCode = () => verification.mutate(undefined, { onSuccess: onSignedIn });
-  const requestError = describeSignInError(t, codeRequest.error, t('signIn.invalidEmail'));
+  const verifyCode = () => verification.mutate();
+  const requestError = describeFieldError(t, codeRequest.error, t('signIn.invalidEmail'));
 
   if (!isCodeSent) {
     return (
@@ -71,7 +72,7 @@ export function EmailSignIn({ initialEmail = '', onSignedIn }: { initialEmail?: 
       <Text>{t('signIn.codeSent', { email: email.trim() })}</Text>
       <TextBox
         label={t('signIn.code')}
-        error={describeSignInError(t, verification.error, t('signIn.invalidCode')) ?? requestError}
+        error={describeFieldError(t, verification.error, t('signIn.invalidCode')) ?? requestError}
         value={code}
         onChangeText={setCode}
         onSubmitEditing={verifyCode}

@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../data/contexts';
+import type { SignInResponse } from '../../../domain/account';
+import { useAccount, useSessionStore } from '../../data/contexts';
 import { Logo } from '../../ui/hexagon';
 import { Stack } from '../../ui/layout';
 import type { ScreenProps } from '../../ui/navigation';
 import { Screen } from '../../ui/screen';
 import { StandalonePage } from '../../ui/standalone-page';
 import { Heading, Text } from '../../ui/text';
-import { EmailSignIn } from './email-sign-in';
+import { SignInForm } from './sign-in-form';
 
 export function SignInPage() {
   const { t } = useTranslation();
+  const sessions = useSessionStore();
   return (
     <StandalonePage>
       <Stack>
@@ -19,7 +21,7 @@ export function SignInPage() {
         </Heading>
         <Text color="muted">{t('signIn.tagline')}</Text>
       </Stack>
-      <EmailSignIn />
+      <SignInForm onSignedIn={(response) => sessions.startSession(response)} />
     </StandalonePage>
   );
 }
@@ -28,15 +30,19 @@ export function SignInPage() {
 export function SignInAgainScreen({ navigation }: ScreenProps<'SignInAgain'>) {
   const { t } = useTranslation();
   const { user, sync } = useAccount();
+  const sessions = useSessionStore();
 
-  function resumeSync(): void {
+  async function resumeSync(response: SignInResponse): Promise<void> {
+    await sessions.startSession(response);
+    // Another user id remounts the navigator, and opens an account with its own sync.
+    if (response.user.id !== user.id) return;
     void sync.syncRecords();
     navigation.goBack();
   }
 
   return (
     <Screen title={t('signIn.title')}>
-      <EmailSignIn initialEmail={user.email} onSignedIn={resumeSync} />
+      <SignInForm initialEmail={user.email} onSignedIn={resumeSync} />
     </Screen>
   );
 }

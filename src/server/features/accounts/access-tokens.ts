@@ -1,5 +1,5 @@
 import { errors, jwtVerify, SignJWT } from 'jose';
-import { signMessage } from '../../signatures';
+import { deriveKey } from '../../signatures';
 
 export interface Caller {
   userId: string;
@@ -10,24 +10,26 @@ export interface AccessClaims extends Caller {
   expiresAt: number;
 }
 
-function deriveSigningKey(secret: string): Uint8Array {
-  return Buffer.from(signMessage(secret, ['accessTokenKey']), 'base64url');
-}
+const KEY_PURPOSE = 'accessTokenKey';
 
 export function signAccessToken(secret: string, { userId, sessionId }: Caller): Promise<string> {
   return new SignJWT({ sid: sessionId })
     .setProtectedHeader({ alg: 'HS256' })
     .setSubject(userId)
     .setExpirationTime('1h')
-    .sign(deriveSigningKey(secret));
+    .sign(deriveKey(secret, KEY_PURPOSE));
 }
 
 /** Resolves to undefined when `token` is malformed, forged or expired. */
 export async function verifyAccessToken(secret: string, token: string): Promise<AccessClaims | undefined> {
   try {
-    const { payload } = await jwtVerify<{ sub: string; sid: string; exp: number }>(token, deriveSigningKey(secret), {
-      algorithms: ['HS256'],
-    });
+    const { payload } = await jwtVerify<{ sub: string; sid: string; exp: number }>(
+      token,
+      deriveKey(secret, KEY_PURPOSE),
+      {
+        algorithms: ['HS256'],
+      },
+    );
     return { userId: payload.sub, sessionId: payload.sid, expiresAt: payload.exp * 1000 };
   } catch (error) {
     if (error instanceof errors.JOSEError) return undefined;

@@ -4,13 +4,17 @@ import { createId } from '../../create-id';
 import { HttpError } from '../../http/http-error';
 import { signMessage, verifySignature } from '../../signatures';
 import { type Caller, signAccessToken } from './access-tokens';
+import { isAccountDeleted } from './deleted-accounts';
 
-/** A refresh token is a function of session and generation, so a retried refresh gets the same successor. */
+/**
+ * A refresh token is a function of session and generation, so a retried refresh gets the same successor.
+ * It also names the user, so that it still identifies a deleted account once the session's row is gone.
+ */
 async function issueTokens(secret: string, caller: Caller, generation: number): Promise<Tokens> {
-  const signature = signMessage(secret, ['refreshToken', caller.sessionId, generation]);
+  const signature = signMessage(secret, ['refreshToken', caller.userId, caller.sessionId, generation]);
   return {
     accessToken: await signAccessToken(secret, caller),
-    refreshToken: `${caller.sessionId}.${generation}.${signature}`,
+    refreshToken: `${caller.userId}.${caller.sessionId}.${generation}.${signature}`,
   };
 }
 
@@ -26,9 +30,9 @@ export async function deleteSession({ db }: ServerContext, sessionId: string): P
 
 export async function refreshSession(context: ServerContext, refreshToken: string): Promise<Tokens> {
   const { secret } = context.settings;
-  const [sessionId = '', generationText, signature = ''] = refreshToken.split('.');
+  const [userId = '', sessionId = '', generationText, signature = ''] = refreshToken.split('.');
   const generation = Number(generationText);
-  if (!verifySignature(secret, ['refreshToken', sessionId, generation], signature)) {
+  if (!verifySignature(secret, ['refreshToken', userId, sessionId, generation], signature)) {
     throw new HttpError(401, 'sessionEnded', 'refreshToken is not valid.');
   }
 
@@ -40,6 +44,9 @@ export async function refreshSession(context: ServerContext, refreshToken: strin
     .returning('user_id')
     .executeTakeFirst();
   if (!session) {
+    if (await isAccountDeleted(context.db, userId)) {
+      throw new HttpError(410, 'accountDeleted', 'The account of this refreshToken has been deleted.');
+    }
     // A token presented after its successor was used may be stolen, so the session ends for both holders.
     await deleteSession(context, sessionId);
     throw new HttpError(401, 'sessionEnded', 'The session of this refreshToken has ended. Sign in again.');

@@ -1,12 +1,24 @@
+import type { Selectable } from 'kysely';
 import type { User } from '../../../domain/account';
 import type { Language } from '../../../domain/language';
 import { MAX_NAME_LENGTH } from '../../../domain/limits';
 import { createId } from '../../create-id';
 import type { Database } from '../../db/connection';
+import type { Tables } from '../../db/tables';
 import type { WriteTransaction } from '../sync/write-transaction';
 
-export async function findOrCreateUser(db: Database, email: string, locale: Language): Promise<User> {
-  const displayName = email.slice(0, Math.min(email.indexOf('@'), MAX_NAME_LENGTH));
+export function decodeUser({ id, email, display_name, locale, created_at }: Selectable<Tables['users']>): User {
+  return { id, email, displayName: display_name, locale, createdAt: created_at.getTime() };
+}
+
+/** `locale` and `fullName` apply to a new user only. */
+export async function findOrCreateUser(
+  db: Database,
+  email: string,
+  locale: Language,
+  fullName?: string,
+): Promise<User> {
+  const displayName = (fullName || email.slice(0, email.indexOf('@'))).slice(0, MAX_NAME_LENGTH);
   const row = await db
     .insertInto('users')
     .values({ id: createId(), email, display_name: displayName, locale })
@@ -14,7 +26,7 @@ export async function findOrCreateUser(db: Database, email: string, locale: Lang
     .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
     .returningAll()
     .executeTakeFirstOrThrow();
-  return { id: row.id, email, displayName: row.display_name, locale: row.locale, createdAt: row.created_at.getTime() };
+  return decodeUser(row);
 }
 
 /** Keeps the name and language that mails and pushes use equal to the synced profile. */

@@ -1,0 +1,39 @@
+import type { IdentityProvider } from '../../../src/server/identity-provider';
+import { createIdTokenVerifier, type IdTokenClaims, isEmailVerified } from './id-token-verifier';
+
+export interface GoogleSettings {
+  /** The accepted audiences: the web client id, which Android tokens carry, and the iOS client id. */
+  clientIds: string[];
+  origin?: string;
+}
+
+/** Google verifies a third-party address only once, and the mailbox may have changed hands since. */
+function isEmailAuthoritative(claims: IdTokenClaims): boolean {
+  return /@gmail\.com$/i.test(claims.email ?? '') || (isEmailVerified(claims) && Boolean(claims.hd));
+}
+
+export function createGoogleProvider({
+  clientIds,
+  origin = 'https://www.googleapis.com',
+}: GoogleSettings): IdentityProvider {
+  const verifyClaims = createIdTokenVerifier({
+    keysUrl: new URL('/oauth2/v3/certs', origin),
+    issuers: ['accounts.google.com', 'https://accounts.google.com'],
+    audiences: clientIds,
+  });
+
+  return {
+    // @react-native-google-signin/google-signin takes no nonce.
+    requiresNonce: false,
+    async verifyIdToken(idToken) {
+      const claims = await verifyClaims(idToken);
+      if (!claims) return null;
+      return {
+        subject: claims.sub,
+        email: claims.email,
+        isEmailAuthoritative: isEmailAuthoritative(claims),
+        displayName: claims.name,
+      };
+    },
+  };
+}
