@@ -22,7 +22,7 @@ interface FormTarget<Table extends TableName> {
   defaults?: Partial<RecordValues<Table>>;
 }
 
-async function canCreateRecord(reader: Reader, table: TableName, values: object): Promise<boolean> {
+export async function canCreateRecord(reader: Reader, table: TableName, values: object): Promise<boolean> {
   const [parentKey] = listParentKeys(table, encodeColumns(values));
   if (!parentKey) return true;
   const parent = await reader.findRecord(parentKey.table, parentKey.id);

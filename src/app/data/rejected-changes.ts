@@ -1,6 +1,8 @@
 import { formatRecordKey } from '../../domain/records/registry';
+import type { Row } from '../../domain/records/row';
 import { createValues, decodeRow } from '../../domain/records/row';
 import type { AnyEdit } from '../../domain/sync/merge';
+import { getFieldStamp, readStamps } from '../../domain/sync/stamps';
 import type { PhotoFileStore } from '../device';
 import { saveDraft } from './drafts';
 import type { Batch } from './local/local-database';
@@ -26,8 +28,16 @@ export function getRejectedValues({ table, row }: RejectedChange) {
   return createValues(table, decodeRow(table, row));
 }
 
+/** A field that the last rejected edit left alone, and that someone has changed since, must not be reverted. */
+function isFieldOutdated(name: string, rejected: Row, current: Row): boolean {
+  const stamp = getFieldStamp(readStamps(rejected), name);
+  return stamp < Number(rejected.updatedAt) && stamp < getFieldStamp(readStamps(current), name);
+}
+
 export async function resendRejectedEntry(store: Store, entry: RejectedEntry): Promise<void> {
-  const fields = { ...getRejectedValues(entry), deleted: Boolean(entry.row.deleted) };
+  const [current] = await store.database.findRows(entry.table, { id: entry.row.id });
+  const values = Object.entries({ ...getRejectedValues(entry), deleted: Boolean(entry.row.deleted) });
+  const fields = Object.fromEntries(values.filter(([name]) => !current || !isFieldOutdated(name, entry.row, current)));
   const edit = { table: entry.table, id: entry.row.id, fields } as AnyEdit;
   await store.saveEdits([edit], (batch) => rejectedChanges.deleteValue(batch, entry.id));
 }

@@ -32,6 +32,7 @@ export const sync = defineText({
       intro: 'The server refused these changes. They stay on this device until you decide.',
       emptyTitle: 'Nothing was refused',
       emptyMessage: 'A change that the server refuses is kept here, so that nothing is lost.',
+      deletion: 'Deletion',
       correct: 'Correct',
       resend: 'Send again',
       discard: 'Discard',
@@ -39,7 +40,9 @@ export const sync = defineText({
       discardMessage: 'It exists only on this device, and cannot be brought back.',
       reasons: {
         invalid: 'It breaks a rule.',
-        forbidden: 'You are no longer allowed to make this change.',
+        forbidden:
+          'You are no longer allowed to make this change. If the owner makes you an editor again, you can send it.',
+        accessChanged: 'It was not allowed when it was sent.',
         missingParent: 'What it belongs to no longer exists.',
       },
     },
@@ -75,6 +78,7 @@ export const sync = defineText({
       intro: 'Le serveur a refusé ces modifications. Elles restent sur cet appareil jusqu’à votre décision.',
       emptyTitle: 'Rien n’a été refusé',
       emptyMessage: 'Une modification refusée par le serveur est gardée ici, pour ne rien perdre.',
+      deletion: 'Suppression',
       correct: 'Corriger',
       resend: 'Renvoyer',
       discard: 'Abandonner',
@@ -82,7 +86,9 @@ export const sync = defineText({
       discardMessage: 'Elle n’existe que sur cet appareil et ne pourra pas être récupérée.',
       reasons: {
         invalid: 'Elle enfreint une règle.',
-        forbidden: 'Vous n’avez plus le droit de faire cette modification.',
+        forbidden:
+          'Vous n’avez plus le droit de faire cette modification. Si le propriétaire vous rend le rôle d’éditeur, vous pourrez la renvoyer.',
+        accessChanged: 'Elle n’était pas autorisée au moment de l’envoi.',
         missingParent: 'L’élément auquel elle se rattache n’existe plus.',
       },
     },

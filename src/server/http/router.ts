@@ -54,6 +54,12 @@ export async function createRouter(settings: ServerSettings): Promise<Router> {
   });
   router.setErrorHandler(sendError);
 
+  // Many clients send this content type on every request, also on a DELETE or a POST that has no body.
+  const parseJson = router.getDefaultJsonParser('error', 'error');
+  router.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+
   await router.register(helmet, {
     contentSecurityPolicy: {
       useDefaults: false,

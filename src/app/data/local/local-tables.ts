@@ -1,11 +1,15 @@
 import type { ValidationIssue } from '../../../domain/records/declaration';
-import type { RecordKey, TableName } from '../../../domain/records/registry';
+import type { RecordKey } from '../../../domain/records/registry';
 import type { Row } from '../../../domain/records/row';
 import type { RejectionCode } from '../../../domain/sync/protocol';
 import { JsonTable } from './json-table';
 
-export interface RejectedChange {
-  table: TableName;
+export interface PendingChange extends RecordKey {
+  /** Set once the record's hive has been revoked, and is no longer on the device. */
+  hiveName?: string;
+}
+
+export interface RejectedChange extends Omit<PendingChange, 'id'> {
   row: Row;
   code: RejectionCode;
   issues: ValidationIssue[];
@@ -19,7 +23,7 @@ export interface PhotoUpload {
 export const NEW_PHOTO_UPLOAD: PhotoUpload = { attemptCount: 0, nextAttemptAt: 0 };
 
 /** By `formatRecordKey`: records with edits that the server has not acknowledged. */
-export const pendingChanges = new JsonTable<RecordKey>('pending_changes');
+export const pendingChanges = new JsonTable<PendingChange>('pending_changes');
 
 /** By `formatRecordKey` and edit time: the "Not saved" list. */
 export const rejectedChanges = new JsonTable<RejectedChange>('rejected_changes');

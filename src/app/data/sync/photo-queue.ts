@@ -51,11 +51,15 @@ export class PhotoQueue {
 
   private async uploadPhoto(photoId: string): Promise<void> {
     const { api, photoFiles, store } = this.context;
-    await api.sendAuthorized(`/media/${photoId}`, (url, headers) =>
-      photoFiles.uploadFile(getPhotoFileName(photoId), url, { ...headers, 'content-type': 'image/jpeg' }),
-    );
-    // Only the synced record proves that our server, and not a proxy, accepted the file.
-    await this.syncRecords();
+    const [storedPhoto] = await store.database.findRows('photos', { id: photoId });
+    // It is already uploaded when only the response to an earlier attempt was lost.
+    if (storedPhoto?.uploadState !== 'uploaded') {
+      await api.sendAuthorized(`/media/${photoId}`, (url, headers) =>
+        photoFiles.uploadFile(getPhotoFileName(photoId), url, { ...headers, 'content-type': 'image/jpeg' }),
+      );
+      // Only the synced record proves that our server, and not a proxy, accepted the file.
+      await this.syncRecords();
+    }
     await store.database.runTransaction(async (batch) => {
       const [photo] = await store.database.findRows('photos', { id: photoId });
       if (photo?.uploadState === 'uploaded') photoUploads.deleteValue(batch, photoId);

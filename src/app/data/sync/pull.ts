@@ -10,6 +10,7 @@ import { pendingChanges, photoUploads } from '../local/local-tables';
 import { listPhotoFileNames } from '../photo-file-names';
 import { recordRejection } from '../rejected-changes';
 import { purgeSyncedRow, putSyncedRow } from '../synced-rows';
+import { labelPendingChanges } from './revoked-hives';
 import { SYNC_TIMEOUT_MS, type SyncContext } from './sync-context';
 import { loadSyncState, putSyncState } from './sync-state';
 
@@ -25,6 +26,7 @@ async function applyPulledRows({ store, photoFiles }: SyncContext, batch: Batch,
   );
   const uploads = await photoUploads.findValues(database, table === 'photos' ? localIds : []);
   const revokedPhotoIds: string[] = [];
+  const revokedHives: Row[] = [];
 
   for (const remote of remoteRows) {
     const local = localRows.get(remote.id);
@@ -33,11 +35,20 @@ async function applyPulledRows({ store, photoFiles }: SyncContext, batch: Batch,
       putSyncedRow(batch, table, local && isPending ? mergeRows(remote, local) : remote);
     } else if (local) {
       purgeSyncedRow(batch, table, local);
-      if (isPending || uploads.has(local.id))
-        recordRejection(batch, { table, row: local, code: 'forbidden', issues: [] });
-      else if (table === 'photos') revokedPhotoIds.push(local.id);
+      if (table === 'hives') revokedHives.push(local);
+      if (isPending || uploads.has(local.id)) {
+        const [hive] = await database.findRows('hives', { id: String(local.hiveId) });
+        recordRejection(batch, {
+          table,
+          row: local,
+          hiveName: hive && String(hive.name),
+          code: 'forbidden',
+          issues: [],
+        });
+      } else if (table === 'photos') revokedPhotoIds.push(local.id);
     }
   }
+  if (revokedHives.length > 0) await labelPendingChanges(database, batch, revokedHives);
   if (revokedPhotoIds.length > 0) await photoFiles.deleteFiles(revokedPhotoIds.flatMap(listPhotoFileNames));
 }
 

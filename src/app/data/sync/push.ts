@@ -1,11 +1,11 @@
 import { groupByKey } from '../../../domain/collections';
-import { formatRecordKey, type RecordKey, TABLE_NAMES } from '../../../domain/records/registry';
+import { formatRecordKey, TABLE_NAMES } from '../../../domain/records/registry';
 import type { Row } from '../../../domain/records/row';
 import type { Changes, Deferral, PushResponse, Rejection } from '../../../domain/sync/protocol';
 import { clampStamps } from '../../../domain/sync/stamps';
 import { NetworkError } from '../api/http';
 import type { Batch, LocalDatabase } from '../local/local-database';
-import { pendingChanges } from '../local/local-tables';
+import { type PendingChange, pendingChanges } from '../local/local-tables';
 import { recordRejection } from '../rejected-changes';
 import { findRowsByKey, purgeSyncedRow, putSyncedRow } from '../synced-rows';
 import { SYNC_TIMEOUT_MS, type SyncContext } from './sync-context';
@@ -13,7 +13,7 @@ import { SYNC_TIMEOUT_MS, type SyncContext } from './sync-context';
 const MAX_BATCH_RECORDS = 1000;
 const MAX_BATCH_CHARACTERS = 500_000;
 
-interface PendingRow extends RecordKey {
+interface PendingRow extends PendingChange {
   row: Row;
 }
 
@@ -28,10 +28,10 @@ function splitBySize(pendingRows: PendingRow[]): PendingRow[][] {
 
 function applyRejection(
   batch: Batch,
-  { table, row }: PendingRow,
+  { table, row, hiveName }: PendingRow,
   rejection: Pick<Rejection, 'code' | 'issues' | 'current'>,
 ) {
-  recordRejection(batch, { table, row, code: rejection.code, issues: rejection.issues });
+  recordRejection(batch, { table, row, hiveName, code: rejection.code, issues: rejection.issues });
   if (rejection.current) putSyncedRow(batch, table, rejection.current);
   else purgeSyncedRow(batch, table, row);
 }

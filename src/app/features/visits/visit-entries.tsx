@@ -16,7 +16,7 @@ import { describeAnswer } from './answers';
 import { describeWeather } from './describe-weather';
 import { listHivePhotos, sortVisitPhotos } from './visit-photos';
 
-function AnswerBadges({ visit }: { visit: Visit }) {
+export function AnswerBadges({ visit }: { visit: Visit }) {
   const { t } = useTranslation();
   const { swarming, queenSeen } = visit;
   const badges = [

@@ -1,13 +1,15 @@
 import Joi from 'joi';
+import { canWriteRow } from '../../../domain/access/permissions';
 import { MAX_PHOTO_BYTES } from '../../../domain/limits';
 import type { PhotoUrls } from '../../../domain/photos';
+import type { Photo } from '../../../domain/records/registry';
 import { idSchema } from '../../../domain/records/validation';
-import type { ServerFeature } from '../../context';
+import type { ServerContext, ServerFeature } from '../../context';
 import { HttpError } from '../../http/http-error';
 import type { Router } from '../../http/router';
 import { signedUrlQuery, signUrl, verifySignedUrl } from '../../http/signed-url';
 import { selectRows } from '../sync/record-queries';
-import { getVisibleRecord } from '../sync/sharing-state';
+import { getVisibleRecord, loadGrants } from '../sync/sharing-state';
 import { getThumbnailPath, storePhoto } from './photo-files';
 
 const photoParams = Joi.object<{ photoId: string }>({ photoId: idSchema.required() });
@@ -18,6 +20,15 @@ const fileParams = Joi.object<{ photoId: string; fileName: 'photo.jpg' | 'thumbn
 
 function createNotUploadedError(photoId: string): HttpError {
   return new HttpError(404, 'notUploaded', `The file of photo ${photoId} has not been uploaded.`);
+}
+
+/** An author who has since become a viewer may finish a pending upload, but not replace a file. */
+async function checkUploadAccess({ pool }: ServerContext, userId: string, photo: Photo): Promise<void> {
+  if (photo.authorId !== userId) throw new HttpError(403, 'forbidden', `Only its author may upload photo ${photo.id}.`);
+  if (photo.uploadState !== 'uploaded') return;
+  if (!canWriteRow(await loadGrants(pool, userId, String(photo.ownerId)), 'photos', photo, photo)) {
+    throw new HttpError(403, 'forbidden', `A viewer may not replace the file of photo ${photo.id}.`);
+  }
 }
 
 export const mediaFeature: ServerFeature = {
@@ -33,8 +44,7 @@ export const mediaFeature: ServerFeature = {
         async (request) => {
           const { userId } = request.caller;
           const photo = await getVisibleRecord(pool, userId, 'photos', request.params.photoId);
-          if (photo.authorId !== userId)
-            throw new HttpError(403, 'forbidden', `Only its author may upload photo ${photo.id}.`);
+          await checkUploadAccess(context, userId, photo);
           await storePhoto(context, photo, Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0));
           return {};
         },

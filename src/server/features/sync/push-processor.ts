@@ -31,6 +31,12 @@ function listRelatedKeys({ table, input }: PushedRecord): RecordKey[] {
   return [{ table, id: input.id }, ...parentKeys].filter((key): key is RecordKey => isId(key.id));
 }
 
+/** @throws ValidationError when `next` changes a field that is declared `immutable` */
+function checkImmutableFields(table: TableName, next: Row, current: Row): void {
+  const changedField = listFields(table).find(([name, field]) => field.immutable && next[name] !== current[name]);
+  if (changedField) throw new ValidationError(table, [{ field: changedField[0], code: 'invalid' }]);
+}
+
 /** Merges the records of one push. A record that cannot be stored is reported, and never blocks the others. */
 export class PushProcessor {
   private readonly grantsCache = new Map<string, Grants>();
@@ -101,6 +107,7 @@ export class PushProcessor {
     await transaction.requireOwners([String(row.ownerId)]);
     const hasOneOwner = parents.every((parent) => parent?.ownerId === row.ownerId);
     if (!hasOneOwner || !(await this.canWrite(table, row, current))) throw new ForbiddenError(key);
+    if (current) checkImmutableFields(table, row, current);
 
     for (const { beforePush } of this.writeHooks) {
       const deriveColumns = beforePush?.[table];
