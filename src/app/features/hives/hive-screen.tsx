@@ -51,7 +51,7 @@ function HiveFooter({ detail }: { detail: HiveDetail }) {
 export function HiveScreen({ route, navigation }: ScreenProps<'HiveDetail'>) {
   const { t } = useTranslation();
   const detail = useStoreQuery(loadHiveDetail, route.params.id, useNow());
-  const timeline = useStoreQuery(loadTimeline, route.params.id);
+  const timeline = useStoreQuery(loadTimeline, route.params.id, t('sharing.formerMember'));
   if (!detail) return <FallbackScreen result={detail} />;
 
   const { hive, apiary, access } = detail;

@@ -1,24 +1,26 @@
 import { loadAccess } from '../../data/access';
+import { findOwnerName } from '../../data/owner-name';
 import type { Reader } from '../../data/reader';
 import { loadVisitEntries } from '../visits/visit-entries';
 import type { TimelineContext, TimelineEntry, TimelineSource } from './timeline-card';
 
 const TIMELINE_SOURCES: TimelineSource[] = [loadVisitEntries];
 
-/** Lists everything recorded on one hive, newest first. */
-export async function loadTimeline(reader: Reader, hiveId: string): Promise<TimelineEntry[]> {
+/** Lists everything recorded on one hive, newest first. `formerMemberLabel` names a deleted account. */
+export async function loadTimeline(
+  reader: Reader,
+  hiveId: string,
+  formerMemberLabel: string,
+): Promise<TimelineEntry[]> {
   const hive = await reader.findRecord('hives', hiveId);
   if (!hive) return [];
-  const [access, [share]] = await Promise.all([
-    loadAccess(reader),
-    reader.listRecords('shares', { ownerId: hive.ownerId }),
-  ]);
+  const [access, ownerName] = await Promise.all([loadAccess(reader), findOwnerName(reader, hive.ownerId)]);
   const context: TimelineContext = {
     hive,
     access,
     getAuthorName({ authorId, authorName }) {
       if (authorId === reader.userId) return '';
-      return authorId === hive.ownerId ? (share?.ownerName ?? '') : authorName;
+      return authorId === hive.ownerId ? ownerName : authorName || formerMemberLabel;
     },
   };
   const entries = await Promise.all(TIMELINE_SOURCES.map((loadEntries) => loadEntries(reader, context)));
