@@ -4,12 +4,19 @@ import { pushChanges } from '../../src/server/features/sync/push';
 import { ChangeSet } from '../change-set';
 import { SeededRandom } from '../random';
 import { addDemoApiaries } from './demo-apiaries';
+import { addDemoInventory } from './demo-inventory';
 import type { DemoPlan } from './demo-plan';
+import { addDemoTasks } from './demo-tasks';
 import { addDemoVisits } from './demo-visits';
 
 export const DEMO_EMAIL = 'demo@example.org';
 
-const DEMO_PARTS: ((plan: DemoPlan) => void | Promise<void>)[] = [addDemoApiaries, addDemoVisits];
+const DEMO_PARTS: ((plan: DemoPlan) => void | Promise<void>)[] = [
+  addDemoApiaries,
+  addDemoVisits,
+  addDemoTasks,
+  addDemoInventory,
+];
 
 /** Fills the demo account through the same push as any device, unless it already holds records. */
 export async function createDemoAccount(context: ServerContext): Promise<void> {

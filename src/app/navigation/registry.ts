@@ -1,22 +1,28 @@
 import { apiaryRoutes } from '../features/apiaries/routes';
 import { hiveRoutes } from '../features/hives/routes';
 import { homeTab } from '../features/home/routes';
+import { inventoryRoutes, inventoryTab } from '../features/inventory/routes';
+import { searchRoutes } from '../features/search/routes';
 import { settingsRoutes, settingsTab } from '../features/settings/routes';
 import { sharingRoutes } from '../features/sharing/routes';
 import { signInRoutes } from '../features/sign-in/routes';
 import { syncRoutes } from '../features/sync/routes';
+import { taskRoutes, tasksTab } from '../features/tasks/routes';
 import { visitRoutes } from '../features/visits/routes';
 import type { RouteParams, RouteTable, TabDefinition } from '../ui/navigation';
 
-export const TABS: TabDefinition[] = [homeTab, settingsTab];
+export const TABS: TabDefinition[] = [homeTab, tasksTab, inventoryTab, settingsTab];
 
 /** The screens that open above the tabs. */
 export const STACK_ROUTES: RouteTable<Omit<RouteParams, 'Tabs'>> = {
   ...apiaryRoutes,
   ...hiveRoutes,
+  ...inventoryRoutes,
+  ...searchRoutes,
   ...settingsRoutes,
   ...sharingRoutes,
   ...signInRoutes,
   ...syncRoutes,
+  ...taskRoutes,
   ...visitRoutes,
 };

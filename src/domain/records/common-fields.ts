@@ -3,7 +3,7 @@ import type { Field, Fields } from './declaration';
 
 export const NAME_FIELD = { kind: 'text', max: MAX_NAME_LENGTH, required: true } as const satisfies Field;
 export const LINE_FIELD = { kind: 'text', max: MAX_LINE_LENGTH } as const satisfies Field;
-export const NOTES_FIELD = { kind: 'text', max: MAX_NOTES_LENGTH } as const satisfies Field;
+export const NOTES_FIELD = { kind: 'text', max: MAX_NOTES_LENGTH, searchable: true } as const satisfies Field;
 
 /** The `hiveId` of a table whose scope is `hiveChild`. */
 export const PARENT_HIVE_FIELD = {

@@ -7,6 +7,8 @@ interface FieldOptions {
   since?: number;
   /** Fields with the same group name are stamped together, so a merge never mixes two edits of them. */
   stampGroup?: string;
+  /** Search finds the record by this text. */
+  searchable?: true;
   /** Only the server writes the field. A pushed value is ignored. */
   serverOwned?: true;
   /** The value cannot change once the record is stored. */

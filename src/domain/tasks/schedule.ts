@@ -50,6 +50,12 @@ export function setDueDay(schedule: TaskSchedule, day: CalendarDay): TaskSchedul
   };
 }
 
+/** Counts `dayCount` from the due day, or from `today` when that is later. */
+export function postponeSchedule(schedule: TaskSchedule, dayCount: number, today: CalendarDay): TaskSchedule {
+  const dueDay = getDueDay(schedule);
+  return setDueDay(schedule, addCalendarDays(dueDay > today ? dueDay : today, dayCount));
+}
+
 /** A reminder at its default time follows the new `timeOfDay`. Any other stays as the user set it. */
 export function setDueTime(schedule: TaskSchedule, timeOfDay: string | null): TaskSchedule {
   const due = buildDue(getDueDay(schedule), timeOfDay);

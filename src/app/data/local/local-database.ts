@@ -14,8 +14,8 @@ export interface DatabaseConnection {
 
 export type AnyTableName = TableName | LocalTableName;
 
-/** Column equals the value, or is one of the listed strings. Put an indexed column first. */
-export type RowFilter = Record<string, Scalar | string[]>;
+/** Column equals the value, is one of the listed strings, or differs from `not`. Put an indexed column first. */
+export type RowFilter = Record<string, Scalar | string[] | { not: Scalar }>;
 
 /** Collects the writes of one transaction. A null row is a deletion. */
 export class Batch {
@@ -34,6 +34,11 @@ export class Batch {
     this.rowsByTable.set(table, rows);
     return rows;
   }
+}
+
+function buildComparison(value: RowFilter[string]) {
+  if (Array.isArray(value)) return Q.oneOf([...value]);
+  return typeof value === 'object' && value !== null ? Q.notEq(value.not) : value;
 }
 
 function sanitizeRow(table: AnyTableName, row: object) {
@@ -109,9 +114,7 @@ export class LocalDatabase {
   }
 
   private buildQuery(table: AnyTableName, filter: RowFilter) {
-    const clauses = Object.entries(filter).map(([column, value]) =>
-      Q.where(column, Array.isArray(value) ? Q.oneOf([...value]) : value),
-    );
+    const clauses = Object.entries(filter).map(([column, value]) => Q.where(column, buildComparison(value)));
     return this.database.get(table).query(clauses);
   }
 }

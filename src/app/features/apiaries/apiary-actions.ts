@@ -2,6 +2,7 @@ import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Users from 'lucide-react-native/icons/users';
 import type { ScreenAction } from '../../ui/screen-actions';
+import { APIARY_TASK_ACTION } from '../tasks/task-actions';
 import type { ApiaryDetail } from './queries';
 
 export function canAddHives({ apiary, access }: ApiaryDetail): boolean {
@@ -10,6 +11,7 @@ export function canAddHives({ apiary, access }: ApiaryDetail): boolean {
 
 /** The apiary's menu, in display order. */
 export const APIARY_ACTIONS: ScreenAction<ApiaryDetail>[] = [
+  APIARY_TASK_ACTION,
   {
     labelKey: 'hives.series.add',
     icon: CopyPlus,

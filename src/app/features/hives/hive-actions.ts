@@ -1,5 +1,6 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ScreenAction } from '../../ui/screen-actions';
+import { HIVE_TASK_ACTION } from '../tasks/task-actions';
 import type { HiveDetail } from './queries';
 
 /** The hive's "Add" sheet, in display order. */
@@ -10,4 +11,5 @@ export const HIVE_ACTIONS: ScreenAction<HiveDetail>[] = [
     isAvailable: ({ hive, access }) => access.canRecordOnHive(hive),
     openScreen: (navigation, { hive }) => navigation.navigate('VisitForm', { hiveId: hive.id, step: 'notes' }),
   },
+  HIVE_TASK_ACTION,
 ];

@@ -1,9 +1,10 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../data/use-now';
 import { useStoreQuery } from '../../data/use-store-query';
-import { Button } from '../../ui/button';
+import { Button, IconButton } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { useAppNavigation } from '../../ui/navigation';
@@ -34,6 +35,7 @@ export function HomeScreen() {
     <ListScreen
       title={t('home.title')}
       subtitle={<SyncLine />}
+      actions={<IconButton label={t('search.title')} icon={Search} onPress={() => navigation.navigate('Search')} />}
       aside={hasApiaries && sections}
       header={
         hasApiaries ? (

@@ -1,8 +1,9 @@
 import type { ComponentType } from 'react';
 import { InvitationsSection } from '../sharing/invitations-section';
+import { DueTasksSection } from '../tasks/due-tasks-section';
 
 /**
  * What needs the keeper today, in display order: alerts, invitations, due reminders, due tasks.
  * A section runs its own query, bounds its own length, and renders null when it has nothing to show.
  */
-export const HOME_SECTIONS: Record<string, ComponentType> = { InvitationsSection };
+export const HOME_SECTIONS: Record<string, ComponentType> = { InvitationsSection, DueTasksSection };

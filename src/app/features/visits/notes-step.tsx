@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import type { Photo } from '../../../domain/records/registry';
 import { useAccount } from '../../data/contexts';
 import { getPhotoFileName } from '../../data/photo-file-names';
+import { Banner } from '../../ui/banner';
 import { InstantField } from '../../ui/form/date-field';
 import { DeleteButton } from '../../ui/form/form-screen';
 import { TextField } from '../../ui/form/text-field';
 import { PhotoInput } from '../photos/photo-input';
+import { FollowUpFields } from './follow-up-fields';
 import { listFormPhotos, type VisitForm, type VisitFormData } from './use-visit-form';
 import { WeatherFields } from './weather-fields';
 
@@ -41,12 +43,14 @@ interface NotesStepProps {
   onFillWeather: (() => void) | null;
 }
 
-export function NotesStep({ form, data: { source, storedPhotos }, onFillWeather }: NotesStepProps) {
+export function NotesStep({ form, data: { source, storedPhotos, visitTask }, onFillWeather }: NotesStepProps) {
   const { t } = useTranslation();
   return (
     <>
+      {visitTask && <Banner message={t('tasks.completedByVisit', { title: visitTask.title })} />}
       <TextField control={form.control} name="notes" label={t('common.notes')} multiline />
       <VisitPhotoField form={form} storedPhotos={storedPhotos} />
+      <FollowUpFields form={form} />
       <WeatherFields form={form} onFill={onFillWeather} />
       <InstantField control={form.control} name="at" label={t('common.date')} />
       {source.record && (

@@ -2,8 +2,8 @@ import { createLazyComponent } from '../../ui/lazy-component';
 import type { RouteTable } from '../../ui/navigation';
 
 interface VisitRouteParams {
-  /** A new visit needs `hiveId`. With `step: 'notes'`, it opens on the last step. */
-  VisitForm: { id?: string; hiveId?: string; step?: 'notes' } | undefined;
+  /** A new visit needs `hiveId`. With `step: 'notes'`, it opens on the last step. Saving it completes `taskId`. */
+  VisitForm: { id?: string; hiveId?: string; step?: 'notes'; taskId?: string } | undefined;
 }
 
 declare global {

@@ -1,16 +1,25 @@
 import { useTranslation } from 'react-i18next';
+import { toCalendarDay } from '../../../domain/calendar-day';
 import { MAX_PHOTOS_PER_VISIT } from '../../../domain/limits';
-import type { Apiary, Hive, Photo, RecordValues } from '../../../domain/records/registry';
+import type { Apiary, Hive, Photo, RecordValues, Task } from '../../../domain/records/registry';
 import type { AnyEdit } from '../../../domain/sync/merge';
+import {
+  buildFollowUpEdits,
+  createFollowUpValues,
+  type FollowUpValues,
+  findFollowUpIssues,
+} from '../../../domain/tasks/follow-up';
 import { ANSWER_NAMES, type VisitSummary } from '../../../domain/visits/visit-summary';
 import { isBlankWeather } from '../../../domain/weather';
 import { useAccount } from '../../data/contexts';
 import { type FormSource, loadFormSource } from '../../data/form-source';
 import { getPhotoFileName } from '../../data/photo-file-names';
 import type { Reader } from '../../data/reader';
+import { loadTaskStatusEdits } from '../../data/task-status';
 import { loadVisitSummaries } from '../../data/visit-summaries';
 import type { DraftForm } from '../../ui/form/use-draft-form';
 import { useRecordForm } from '../../ui/form/use-record-form';
+import { useStableIds } from '../../ui/form/use-stable-ids';
 import type { RouteParams } from '../../ui/navigation';
 import type { NewPhoto } from '../photos/photo-input';
 import type { DisplayedPhoto } from '../photos/use-photo-uri';
@@ -27,9 +36,11 @@ export interface VisitFormData {
   previousAnswers: VisitSummary | null;
   storedPhotos: Photo[];
   initialStepIndex: number;
+  /** The open visit task of this hive that the form was opened from. */
+  visitTask: Task | null;
 }
 
-interface VisitExtraValues {
+interface VisitExtraValues extends FollowUpValues {
   stepIndex: number;
   newPhotos: NewPhoto[];
   removedPhotoIds: string[];
@@ -44,21 +55,23 @@ export type VisitForm = DraftForm<VisitValues>;
 
 export async function loadVisitForm(
   reader: Reader,
-  { id, hiveId = '', step }: RouteParams['VisitForm'] = {},
+  { id, hiveId = '', step, taskId }: RouteParams['VisitForm'] = {},
 ): Promise<VisitFormData | null> {
   const source = await loadFormSource(reader, 'visits', { id, defaults: { hiveId, at: Date.now() } });
   const hive = source && (await reader.findRecord('hives', source.baseline.hiveId));
   if (!source || !hive) return null;
 
-  const [apiary, summaries, photos] = await Promise.all([
+  const [apiary, summaries, photos, [visitTask = null]] = await Promise.all([
     reader.findRecord('apiaries', hive.apiaryId),
     loadVisitSummaries(reader, id ? [] : [hive.id]),
     id ? listHivePhotos(reader, hive.id) : [],
+    taskId ? reader.listRecords('tasks', { id: taskId, hiveId: hive.id, type: 'visit', status: 'open' }) : [],
   ]);
   return {
     source,
     hive,
     apiary,
+    visitTask,
     previousAnswers: summaries.get(hive.id) ?? null,
     storedPhotos: sortVisitPhotos(
       source.baseline,
@@ -84,11 +97,23 @@ function buildPhotoEdits({ hiveId, newPhotos, removedPhotoIds }: VisitValues, vi
   ];
 }
 
-export function useVisitForm({ source, storedPhotos, initialStepIndex }: VisitFormData): VisitForm {
+export function useVisitForm({ source, storedPhotos, initialStepIndex, visitTask }: VisitFormData): VisitForm {
   const { t } = useTranslation();
-  const { photoFiles } = useAccount();
+  const { store, photoFiles } = useAccount();
+  const getStableId = useStableIds();
+
+  async function buildRelatedEdits(values: VisitValues, visitId: string): Promise<AnyEdit[]> {
+    const defaultTitle = t(`tasks.followUp.titles.${values.followUpType}`);
+    return [
+      ...buildPhotoEdits(values, visitId),
+      ...buildFollowUpEdits(values, { id: getStableId('followUp'), hiveId: values.hiveId, defaultTitle }),
+      ...(visitTask ? await store.runQuery(loadTaskStatusEdits, [visitTask.id], 'done') : []),
+    ];
+  }
+
   return useRecordForm<'visits', VisitExtraValues>(source, {
     extraValues: {
+      ...createFollowUpValues(toCalendarDay(Date.now())),
       stepIndex: initialStepIndex,
       newPhotos: [],
       removedPhotoIds: [],
@@ -103,7 +128,8 @@ export function useVisitForm({ source, storedPhotos, initialStepIndex }: VisitFo
         .slice(0, MAX_PHOTOS_PER_VISIT)
         .map((photo) => photo.id),
     }),
-    buildRelatedEdits: buildPhotoEdits,
+    findIssues: findFollowUpIssues,
+    buildRelatedEdits,
     getFeedback: () => ({ message: t('visits.saved') }),
     onDiscard: ({ newPhotos }) => void photoFiles.deleteFiles(newPhotos.map((photo) => getPhotoFileName(photo.id))),
   });

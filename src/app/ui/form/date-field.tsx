@@ -56,21 +56,33 @@ export function DayField<Values extends FieldValues>({ shortcuts, ...fieldProps 
   return <DayPicker {...frameProps} day={value} shortcuts={shortcuts} onChange={setValue} />;
 }
 
+interface InstantFieldProps<Values extends FieldValues>
+  extends FieldProps<Values, number>,
+    Pick<DayPickerProps, 'shortcuts'> {
+  /** For a form with two times. */
+  timeLabel?: string;
+}
+
 /** A required date and time. An incomplete entry leaves the value as it was. */
-export function InstantField<Values extends FieldValues>(props: FieldProps<Values, number>) {
+export function InstantField<Values extends FieldValues>({
+  shortcuts,
+  timeLabel,
+  ...fieldProps
+}: InstantFieldProps<Values>) {
   const { t } = useTranslation();
   const { DateTimeInput } = useDevice();
-  const { value, setValue, frameProps } = useField(props);
+  const { value, setValue, frameProps } = useField<Values, number>(fieldProps);
   const instant = value ?? Date.now();
   return (
     <DayPicker
       {...frameProps}
       day={toCalendarDay(instant)}
+      shortcuts={shortcuts}
       onChange={(day) => day && isCalendarDay(day) && setValue(setCalendarDay(instant, day))}
     >
       <DateTimeInput
         mode="time"
-        label={t('common.time')}
+        label={timeLabel ?? t('common.time')}
         value={getTimeOfDay(instant)}
         onChange={(time) => time && setValue(setTimeOfDay(instant, time))}
       />

@@ -1,0 +1,116 @@
+import Clock from 'lucide-react-native/icons/clock';
+import X from 'lucide-react-native/icons/x';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { addCalendarDays, isCalendarDay, toCalendarDay } from '../../../domain/calendar-day';
+import { TASK_REPEATS } from '../../../domain/records/tables/tasks';
+import { getDefaultRemindAt, getDueDay, getDueTime, setDueDay, setDueTime } from '../../../domain/tasks/schedule';
+import { useDevice } from '../../data/contexts';
+import { useNow } from '../../data/use-now';
+import { Button, IconButton } from '../../ui/button';
+import { Checkbox } from '../../ui/checkbox';
+import { ChoiceField } from '../../ui/form/choice-field';
+import { DayPicker, InstantField } from '../../ui/form/date-field';
+import { NumberField } from '../../ui/form/number-field';
+import { useField } from '../../ui/form/use-field';
+import { Row, Stack } from '../../ui/layout';
+import { setTaskValues, type TaskForm } from './task-form-data';
+
+const DEFAULT_DUE_TIME = '10:00';
+const DEFAULT_REPEAT_DAYS = 7;
+
+function useSchedule({ control }: TaskForm) {
+  const [dueAt, dueOn, remindAt] = useWatch({ control, name: ['dueAt', 'dueOn', 'remindAt'] });
+  return { dueAt, dueOn, remindAt };
+}
+
+export function DueField({ form }: { form: TaskForm }) {
+  const { t } = useTranslation();
+  const { DateTimeInput } = useDevice();
+  const { frameProps } = useField({ control: form.control, name: 'dueAt', label: t('tasks.dueDate') });
+  const schedule = useSchedule(form);
+  const today = toCalendarDay(Date.now());
+  const dueTime = getDueTime(schedule);
+  const changeTime = (time: string | null) => setTaskValues(form, setDueTime(schedule, time));
+  return (
+    <DayPicker
+      {...frameProps}
+      day={getDueDay(schedule)}
+      shortcuts={[
+        { value: today, label: t('common.today') },
+        { value: addCalendarDays(today, 1), label: t('common.tomorrow') },
+        { value: addCalendarDays(today, 7), label: t('common.inDays', { days: 7 }) },
+      ]}
+      onChange={(day) => day && isCalendarDay(day) && setTaskValues(form, setDueDay(schedule, day))}
+    >
+      {dueTime === null ? (
+        <Button variant="plain" icon={Clock} label={t('tasks.addTime')} onPress={() => changeTime(DEFAULT_DUE_TIME)} />
+      ) : (
+        <Row gap="none">
+          <Stack fills>
+            <DateTimeInput
+              mode="time"
+              label={t('common.time')}
+              value={dueTime}
+              onChange={(time) => time && changeTime(time)}
+            />
+          </Stack>
+          <IconButton label={t('tasks.removeTime')} icon={X} onPress={() => changeTime(null)} />
+        </Row>
+      )}
+    </DayPicker>
+  );
+}
+
+export function ReminderFields({ form }: { form: TaskForm }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const schedule = useSchedule(form);
+  const dueDay = getDueDay(schedule);
+
+  function toggleReminder(isEnabled: boolean): void {
+    setTaskValues(form, { remindAt: isEnabled ? getDefaultRemindAt(schedule) : null });
+  }
+
+  return (
+    <Stack gap="sm">
+      <Checkbox label={t('tasks.setReminder')} isChecked={schedule.remindAt !== null} onChange={toggleReminder} />
+      {schedule.remindAt !== null && (
+        <InstantField
+          control={form.control}
+          name="remindAt"
+          label={t('tasks.reminderDate')}
+          timeLabel={t('tasks.reminderTime')}
+          hint={schedule.remindAt < now ? t('tasks.reminderPassed') : undefined}
+          shortcuts={[
+            { value: dueDay, label: t('tasks.sameDay') },
+            { value: addCalendarDays(dueDay, -1), label: t('tasks.dayBefore') },
+            { value: addCalendarDays(dueDay, -7), label: t('tasks.weekBefore') },
+          ]}
+        />
+      )}
+    </Stack>
+  );
+}
+
+export function RepeatFields({ form }: { form: TaskForm }) {
+  const { t } = useTranslation();
+  const [repeat, repeatDays] = useWatch({ control: form.control, name: ['repeat', 'repeatDays'] });
+  return (
+    <>
+      <ChoiceField
+        control={form.control}
+        name="repeat"
+        label={t('tasks.repeat')}
+        hint={repeat ? t('tasks.repeatHint') : undefined}
+        choices={[null, ...TASK_REPEATS].map((value) => ({ value, label: t(`tasks.repeats.${value ?? 'never'}`) }))}
+        onEdit={(value) =>
+          setTaskValues(form, { repeatDays: value === 'days' ? (repeatDays ?? DEFAULT_REPEAT_DAYS) : null })
+        }
+      />
+      {repeat === 'days' && (
+        <NumberField control={form.control} name="repeatDays" label={t('tasks.repeatDays')} keyboard="integer" />
+      )}
+    </>
+  );
+}
