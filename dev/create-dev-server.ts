@@ -14,6 +14,7 @@ import { registerIdentityRoutes } from './identity/routes';
 import { StandInIdentityProvider } from './identity/stand-in-provider';
 import { Mailbox } from './mailbox';
 import { PushInbox } from './push-inbox';
+import { registerScaleRoutes } from './scales/routes';
 
 const PAGE_DIRECTORY = path.join(import.meta.dirname, 'page');
 const LOAD_TEST_RATE_LIMIT = 1_000_000_000;
@@ -90,6 +91,7 @@ export async function createDevServer({
   );
 
   pushInbox.registerRoute(router);
+  registerScaleRoutes(router, context);
 
   return { router, context, mailbox, identityProvider, pushInbox };
 }

@@ -6,6 +6,6 @@ export default defineConfig({
     ssr: true,
     target: 'node20',
     outDir: 'dist/server',
-    rolldownOptions: { input: ['platforms/server/main.ts'] },
+    rolldownOptions: { input: ['platforms/server/main.ts', 'platforms/server/register-scales.ts'] },
   },
 });

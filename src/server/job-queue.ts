@@ -4,6 +4,8 @@ import type { Job, ServerContext } from './context';
 import { createPool, type Database } from './db/connection';
 
 const WORKER_CONCURRENCY = 4;
+/** Bounds the lateness of a job with a `runAt`. Other jobs start at once. */
+const POLL_INTERVAL_MS = 500;
 
 interface EnqueueOptions {
   runAt?: Date;
@@ -31,6 +33,7 @@ export async function startWorker(context: ServerContext, jobs: Job[]): Promise<
   const runner = await run({
     pgPool: pool,
     concurrency: WORKER_CONCURRENCY,
+    pollInterval: POLL_INTERVAL_MS,
     noHandleSignals: true,
     logger: new Logger(() => (level, message) => {
       if (level === 'error') context.log.error(message);

@@ -3,6 +3,8 @@ export interface RateLimits {
   codeMailsPerHourPerAddress: number;
   codeMailsPerHourPerEmail: number;
   invitationsPerHourPerAccount: number;
+  pairingChangesPerHourPerAccount: number;
+  uploadsPerMinutePerScale: number;
 }
 
 export const DEFAULT_RATE_LIMITS: RateLimits = {
@@ -10,6 +12,8 @@ export const DEFAULT_RATE_LIMITS: RateLimits = {
   codeMailsPerHourPerAddress: 100,
   codeMailsPerHourPerEmail: 10,
   invitationsPerHourPerAccount: 100,
+  pairingChangesPerHourPerAccount: 600,
+  uploadsPerMinutePerScale: 600,
 };
 
 export interface ServerSettings {

@@ -1,7 +1,8 @@
 import { roundToDecimals } from '../numbers';
 import type { AccessScope } from '../records/declaration';
 import { getDeclaration, type TableName } from '../records/registry';
-import { type Columns, parseIdList, type Row, type Scalar } from '../records/row';
+import { type Columns, decodeRow, encodeColumns, parseIdList, type Row, type Scalar } from '../records/row';
+import { isFieldName } from '../sync/merge';
 import type { Grants } from './grants';
 
 /** How a user who is not the owner may read and write the records of one scope. */
@@ -98,9 +99,19 @@ export function getRowView(grants: Grants, table: TableName, row: Row): Row | nu
   return row.ownerId === grants.userId ? row : MEMBER_RULES[getDeclaration(table).scope].getView(row, grants);
 }
 
+function changesEditableFieldsOnly(table: TableName, next: Row, current: Row | undefined): boolean {
+  const { editableFields } = getDeclaration(table);
+  if (!editableFields || !current) return false;
+  const stored: Columns = { ...current, ...encodeColumns(decodeRow(table, current)) };
+  return Object.keys(next).every(
+    (name) => !isFieldName(name) || editableFields.includes(name) || next[name] === stored[name],
+  );
+}
+
 /** Decides whether `grants.userId` may replace `current` (undefined for a new record) with `next`. */
 export function canWriteRow(grants: Grants, table: TableName, next: Row, current: Row | undefined): boolean {
   const { scope, serverOwned } = getDeclaration(table);
-  if (serverOwned || (table === 'profiles' && next.id !== grants.userId)) return false;
+  if (serverOwned && !changesEditableFieldsOnly(table, next, current)) return false;
+  if (table === 'profiles' && next.id !== grants.userId) return false;
   return next.ownerId === grants.userId || MEMBER_RULES[scope].canWrite(next, current, grants);
 }

@@ -83,6 +83,8 @@ export interface RecordDeclaration<Declared extends Fields = Fields> {
   since?: number;
   /** Only the server writes records of this table. */
   serverOwned?: true;
+  /** The fields of a server-owned table that users may still change, on records that exist. */
+  editableFields?: readonly string[];
   fields: Declared;
   /** Checks rules that span fields, once each field is valid. */
   findIssue?(values: FieldValues<Declared>): ValidationIssue | null;

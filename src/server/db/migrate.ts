@@ -2,6 +2,7 @@ import { Migrator, sql } from 'kysely';
 import type { Database } from './connection';
 import { ACCOUNTS_MIGRATION } from './migrations/001-accounts';
 import { SYNC_MIGRATION } from './migrations/002-sync';
+import { SENSORS_MIGRATION } from './migrations/005-sensors';
 import { NOTIFICATIONS_MIGRATION } from './migrations/006-notifications';
 import { IDENTITY_MIGRATION } from './migrations/007-identity';
 
@@ -9,6 +10,7 @@ import { IDENTITY_MIGRATION } from './migrations/007-identity';
 const MIGRATIONS = {
   '001-accounts': ACCOUNTS_MIGRATION,
   '002-sync': SYNC_MIGRATION,
+  '005-sensors': SENSORS_MIGRATION,
   '006-notifications': NOTIFICATIONS_MIGRATION,
   '007-identity': IDENTITY_MIGRATION,
 };

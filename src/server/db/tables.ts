@@ -3,8 +3,9 @@ import type { IdentityProviderName } from '../../domain/identity';
 import type { Language } from '../../domain/language';
 import type { Share, TableName } from '../../domain/records/registry';
 import type { Row } from '../../domain/records/row';
+import type { SensorTables } from './sensor-tables';
 
-export interface Tables {
+export interface Tables extends SensorTables {
   users: {
     id: string;
     email: string;

@@ -3,6 +3,7 @@ import { accountsFeature } from './accounts/feature';
 import { hivesFeature } from './hives/feature';
 import { mediaFeature } from './media/feature';
 import { notificationsFeature } from './notifications/feature';
+import { sensorsFeature } from './sensors/feature';
 import { sharingFeature } from './sharing/feature';
 import { statusFeature } from './status/feature';
 import { syncFeature } from './sync/feature';
@@ -18,4 +19,5 @@ export const SERVER_FEATURES: ServerFeature[] = [
   mediaFeature,
   weatherFeature,
   notificationsFeature,
+  sensorsFeature,
 ];

@@ -16,6 +16,13 @@ export const hives = declareRecord({
     startedOn: { kind: 'day' },
     endedOn: { kind: 'day', stampGroup: 'status' },
     sensorId: { kind: 'id', serverOwned: true },
+    hasReadings: { kind: 'boolean', default: false, serverOwned: true },
+    // Null applies the default threshold.
+    dropThresholdKg: { kind: 'decimal', min: 0.5, max: 50 },
+    riseThresholdKg: { kind: 'decimal', min: 0.5, max: 50 },
+    notifyWeightDrop: { kind: 'boolean', default: true },
+    notifyWeightRise: { kind: 'boolean', default: true },
+    notifyTempIn: { kind: 'boolean', default: true },
   },
   findIssue: ({ startedOn, endedOn }) =>
     startedOn && endedOn && endedOn < startedOn ? { field: 'endedOn', code: 'endBeforeStart' } : null,

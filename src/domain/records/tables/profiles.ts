@@ -11,6 +11,8 @@ export const profiles = declareRecord({
     locale: { kind: 'enum', values: LANGUAGES },
     weightUnit: { kind: 'enum', values: ['kg', 'lb'], default: 'kg' },
     temperatureUnit: { kind: 'enum', values: ['celsius', 'fahrenheit'], default: 'celsius' },
+    // An IANA name, which the app records so that a push can give a local time.
+    timeZone: { kind: 'text', max: MAX_NAME_LENGTH },
     notifyReminders: { kind: 'boolean', default: true },
     notifyInvitations: { kind: 'boolean', default: true },
     notifyAlerts: { kind: 'boolean', default: true },

@@ -1,0 +1,36 @@
+import { mergeFindings } from '../../src/domain/sensors/alert-merging';
+import { applyEvidence, listFindings } from '../../src/domain/sensors/detector';
+import { type Finding, isUrgentCause } from '../../src/domain/sensors/finding';
+import { listThresholdHits, listWeighings } from '../../src/domain/sensors/weight-events';
+import type { Series } from './load-series';
+
+/** Runs the server's rules over recorded series, as if each reading had arrived at its own time. */
+export class Replay {
+  private readonly findingsBySeries: Map<Series, Finding[]>;
+
+  constructor(readonly allSeries: Series[]) {
+    this.findingsBySeries = new Map(
+      allSeries.map((series) => [series, listFindings(series.readings, series.site, true)]),
+    );
+  }
+
+  /** Each result rings at its `judgedAt`. `findings` replaces those of the recorded readings. */
+  listRings(series: Series, findings = this.findingsBySeries.get(series) ?? []): Finding[] {
+    const neighborFindings = [...this.findingsBySeries]
+      .filter(([other]) => other !== series && other.apiary === series.apiary)
+      .map(([, otherFindings]) => otherFindings);
+    const judged = findings.map((finding) => applyEvidence(finding, { neighborFindings, workTimes: [] }));
+    return mergeFindings([], judged)
+      .map(({ finding }) => finding)
+      .filter(({ cause }) => isUrgentCause(cause));
+  }
+}
+
+/** The baseline: every hit of the weight thresholds rings, at most once per kind in 6 hours. */
+export function listThresholdRings({ readings, site }: Series): Finding[] {
+  const weighings = listWeighings(readings);
+  const findings = weighings
+    .flatMap((weighing) => listThresholdHits(weighings, weighing, site))
+    .map(({ kind, weighing: { at } }): Finding => ({ kind, at, judgedAt: at, cause: 'unexplained', value: 0 }));
+  return mergeFindings([], findings).map(({ finding }) => finding);
+}

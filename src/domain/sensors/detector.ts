@@ -1,0 +1,44 @@
+import { HOUR_MS } from '../time';
+import { type Finding, sliceByTime } from './finding';
+import type { Reading } from './reading';
+import { listTemperatureFindings } from './temperature-rules';
+import { type HiveSite, judgeWeightHit } from './weight-causes';
+import { listWeighings, listWeightEvents } from './weight-events';
+
+export const NEIGHBOR_WINDOW_MS = 3 * HOUR_MS;
+const MIN_DISTURBED_NEIGHBORS = 2;
+const WORK_WINDOW_MS = HOUR_MS;
+
+export type DetectorReading = Pick<Reading, 'at' | 'weightKg' | 'tempInC' | 'tempOutC'>;
+
+/** Signs, from outside the hive's own readings, that the keeper was at work. */
+export interface HandlingEvidence {
+  /** The findings of each other scale in the apiary. */
+  neighborFindings: Finding[][];
+  /** When visits and harvests of this hive were logged. */
+  workTimes: number[];
+}
+
+/**
+ * Applies every rule to the readings of one pairing. Both the readings and the result are sorted by time.
+ * @param isSilent whether the scale has sent nothing for `SILENCE_TIMEOUT_MS` since its last reading
+ */
+export function listFindings(readings: readonly DetectorReading[], site: HiveSite, isSilent = false): Finding[] {
+  const weighings = listWeighings(readings);
+  const weightFindings = listWeightEvents(weighings, site, isSilent).flatMap((event) =>
+    event.hits.map((hit) => judgeWeightHit(weighings, event, hit, site)),
+  );
+  return [...weightFindings, ...listTemperatureFindings(readings)].sort((left, right) => left.at - right.at);
+}
+
+/** Neighbours explain a swarm away, but not an empty scale or a change at night: a thief disturbs several hives too. */
+export function applyEvidence(finding: Finding, { neighborFindings, workTimes }: HandlingEvidence): Finding {
+  const { kind, cause, at, judgedAt } = finding;
+  if (kind === 'tempIn' || cause === 'unsettled' || finding.hasLittleHistory) return finding;
+  const isDisturbed = (findings: Finding[]) =>
+    sliceByTime(findings, at - NEIGHBOR_WINDOW_MS, judgedAt - 1).some((other) => other.kind !== 'tempIn');
+  const isHandling =
+    workTimes.some((workTime) => Math.abs(workTime - at) <= WORK_WINDOW_MS) ||
+    (cause === 'swarm' && neighborFindings.filter(isDisturbed).length >= MIN_DISTURBED_NEIGHBORS);
+  return isHandling ? { ...finding, cause: 'handling' } : finding;
+}

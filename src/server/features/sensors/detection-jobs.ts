@@ -1,0 +1,89 @@
+import { sql } from 'kysely';
+import { COMPARISON_WINDOW_MS } from '../../../domain/sensors/finding';
+import { SILENCE_TIMEOUT_MS } from '../../../domain/sensors/weight-events';
+import { DAY_MS } from '../../../domain/time';
+import type { Job } from '../../context';
+import { enqueueJob } from '../../job-queue';
+import { runWrite } from '../sync/run-write';
+import { isLastReadingOutdated, publishLastReading } from './last-reading';
+import { raiseAlerts } from './raise-alerts';
+import { findSensorSubject, listPeriodFindings, type Period } from './sensor-findings';
+
+interface Detection {
+  sensorId: string;
+  /** Sorted by time. */
+  periods: Period[];
+  lastReadingAt: number;
+  /** Set by the silence timer: the time of the reading that left the weight unsettled. */
+  silentAfter?: number;
+}
+
+/** Each period loads days of history, so close ones are judged together. */
+function joinClosePeriods(periods: Period[]): Period[] {
+  const joined: Period[] = [];
+  for (const period of periods) {
+    const previous = joined.at(-1);
+    if (previous && period.from - previous.to < DAY_MS) previous.to = period.to;
+    else joined.push({ ...period });
+  }
+  return joined;
+}
+
+export const detectAlertsJob: Job<Detection> = {
+  name: 'detectAlerts',
+  async run(context, { sensorId, periods, lastReadingAt, silentAfter }) {
+    const { db } = context;
+    const subject = await findSensorSubject(db, sensorId);
+    if (!subject) return;
+
+    const findingsByPeriod = [];
+    for (const period of periods) findingsByPeriod.push(await listPeriodFindings(db, subject, period, silentAfter));
+    const findings = findingsByPeriod.flat();
+
+    for (const { at, judgedAt } of findings.filter(({ cause }) => cause === 'unsettled')) {
+      const detection = { sensorId, periods: [{ from: at, to: judgedAt }], lastReadingAt, silentAfter: judgedAt };
+      await enqueueJob(db, detectAlertsJob, detection, {
+        runAt: new Date(Date.now() + SILENCE_TIMEOUT_MS),
+        jobKey: `silenceTimer.${sensorId}.${judgedAt}`,
+      });
+    }
+
+    const isOutdated = isLastReadingOutdated(subject.sensor, lastReadingAt);
+    if (findings.length === 0 && !isOutdated) return;
+    await runWrite(context, [String(subject.hive.ownerId)], async (transaction) => {
+      // The account may have been deleted since `subject` was read.
+      if (!(await transaction.findRecord('sensors', sensorId))) return;
+      if (findings.length > 0) await raiseAlerts(transaction, subject, findings);
+      if (isOutdated || transaction.listWrites('alerts').length > 0)
+        await publishLastReading(transaction, sensorId, lastReadingAt);
+    });
+  },
+};
+
+/** Ingest queues it once per burst of readings. It only hands the periods on, so that ingest never waits for the rules. */
+export const claimPeriodsJob: Job<{ sensorId: string }> = {
+  name: 'claimPeriods',
+  run: ({ db }, { sensorId }) =>
+    db.transaction().execute(async (transaction) => {
+      const { rows: periods } = await sql<Period>`
+        with claimed as (delete from pending_detections where sensor_id = ${sensorId} returning periods)
+        select lower(period) as "from", upper(period) as "to" from claimed, unnest(periods) as period order by 1`.execute(
+        transaction,
+      );
+      const lastPeriod = periods.at(-1);
+      if (!lastPeriod) return;
+
+      const newestAt = Math.min(lastPeriod.to - COMPARISON_WINDOW_MS, Date.now());
+      const pairing = await transaction
+        .updateTable('pairings')
+        .set({
+          last_reading_at: sql`greatest(last_reading_at, ${newestAt})`,
+          next_detection_at: sql`now() + interval '1 second'`,
+        })
+        .where('sensor_id', '=', sensorId)
+        .returning('last_reading_at')
+        .executeTakeFirstOrThrow();
+      const lastReadingAt = pairing.last_reading_at ?? newestAt;
+      await enqueueJob(transaction, detectAlertsJob, { sensorId, periods: joinClosePeriods(periods), lastReadingAt });
+    }),
+};

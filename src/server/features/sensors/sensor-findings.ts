@@ -1,0 +1,108 @@
+import { sql } from 'kysely';
+import { toCalendarDay } from '../../../domain/calendar-day';
+import type { Hive, RecordOf } from '../../../domain/records/registry';
+import { decodeRow } from '../../../domain/records/row';
+import {
+  applyEvidence,
+  type DetectorReading,
+  listFindings,
+  NEIGHBOR_WINDOW_MS,
+} from '../../../domain/sensors/detector';
+import { type Finding, HISTORY_DAY_COUNT, isUrgentCause } from '../../../domain/sensors/finding';
+import { MAX_EVENT_DURATION_MS, SILENCE_TIMEOUT_MS } from '../../../domain/sensors/weight-events';
+import { DAY_MS } from '../../../domain/time';
+import type { Database } from '../../db/connection';
+
+const LOOKBACK_MS = HISTORY_DAY_COUNT * DAY_MS + 2 * MAX_EVENT_DURATION_MS;
+const LOOKAHEAD_MS = MAX_EVENT_DURATION_MS + SILENCE_TIMEOUT_MS;
+
+export interface Period {
+  from: number;
+  to: number;
+}
+
+export interface SensorSubject {
+  sensor: RecordOf<'sensors'>;
+  hive: Hive;
+  longitude: number | null;
+}
+
+/** Resolves to null when the hive or its account has been deleted. */
+export async function findSensorSubject(db: Database, sensorId: string): Promise<SensorSubject | null> {
+  const rows = await db
+    .selectFrom('records as sensor')
+    .innerJoin('records as hive', (join) => join.onRef('hive.id', '=', 'sensor.hive_id').on('hive.type', '=', 'hives'))
+    .innerJoin('records as apiary', (join) =>
+      join.onRef('apiary.id', '=', 'hive.apiary_id').on('apiary.type', '=', 'apiaries'),
+    )
+    .select(['sensor.body as sensor', 'hive.body as hive', 'apiary.body as apiary'])
+    .where('sensor.type', '=', 'sensors')
+    .where('sensor.id', '=', sensorId)
+    .executeTakeFirst();
+  if (!rows || rows.hive.deleted) return null;
+  return {
+    sensor: decodeRow('sensors', rows.sensor),
+    hive: decodeRow('hives', rows.hive),
+    longitude: decodeRow('apiaries', rows.apiary).lon,
+  };
+}
+
+/** Keeps the lightest and the heaviest reading of each minute, which bounds the work for a scale that sends more. */
+async function selectReadings(db: Database, hiveId: string, sensorId: string, { from, to }: Period) {
+  const { rows } = await sql<DetectorReading>`
+    select at, weight_kg as "weightKg", temp_in_c as "tempInC", temp_out_c as "tempOutC" from (
+      select *, lag(at) over minute is null or lead(at) over minute is null as is_extreme
+      from readings where hive_id = ${hiveId} and sensor_id = ${sensorId} and at between ${from - LOOKBACK_MS} and ${to}
+      window minute as (partition by at / 60000, weight_kg is null, temp_in_c is null order by weight_kg, temp_in_c)
+    ) as ranked where is_extreme order by at`.execute(db);
+  return rows;
+}
+
+async function listWorkTimes(db: Database, hive: Hive, at: number): Promise<number[]> {
+  const { rows } = await sql<{ at: number }>`
+    select (body->'at')::bigint as at from records where type = 'visits' and hive_id = ${hive.id} and body->'deleted' = 'false'
+    union all
+    select (body->'createdAt')::bigint from records
+    where type = 'harvests' and owner_id = ${hive.ownerId} and body->'deleted' = 'false'
+      and jsonb_typeof(body->'createdAt') = 'number' and strpos(body->>'hiveIds', ${hive.id}) > 0
+      and body->>'date' >= ${toCalendarDay(at - DAY_MS)}`.execute(db);
+  return rows.map((row) => row.at);
+}
+
+async function listNeighborFindings(db: Database, { hive, longitude }: SensorSubject, finding: Finding) {
+  const rows = await db
+    .selectFrom('records')
+    .select('body')
+    .where('type', '=', 'hives')
+    .where('apiary_id', '=', hive.apiaryId)
+    .execute();
+  const period = { from: finding.at - NEIGHBOR_WINDOW_MS, to: finding.judgedAt };
+  const neighborFindings: Finding[][] = [];
+  for (const neighbor of rows.map(({ body }) => decodeRow('hives', body))) {
+    if (neighbor.id === hive.id || !neighbor.sensorId) continue;
+    const readings = await selectReadings(db, neighbor.id, neighbor.sensorId, period);
+    neighborFindings.push(listFindings(readings, { ...neighbor, longitude }));
+  }
+  return neighborFindings;
+}
+
+/** Lists the findings that the readings of `period` may have caused or changed. */
+export async function listPeriodFindings(
+  db: Database,
+  subject: SensorSubject,
+  period: Period,
+  silentAfter?: number,
+): Promise<Finding[]> {
+  const { sensor, hive, longitude } = subject;
+  const readings = await selectReadings(db, hive.id, sensor.id, { from: period.from, to: period.to + LOOKAHEAD_MS });
+  const findings: Finding[] = [];
+  for (const finding of listFindings(readings, { ...hive, longitude }, readings.at(-1)?.at === silentAfter)) {
+    if (finding.judgedAt < period.from || finding.at > period.to) continue;
+    // Evidence can only silence a finding, so it is loaded for urgent ones alone.
+    const workTimes = isUrgentCause(finding.cause) ? await listWorkTimes(db, hive, finding.at) : [];
+    const neighborFindings =
+      finding.cause === 'swarm' && !finding.hasLittleHistory ? await listNeighborFindings(db, subject, finding) : [];
+    findings.push(applyEvidence(finding, { workTimes, neighborFindings }));
+  }
+  return findings;
+}
