@@ -1,34 +1,9 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { afterAll } from 'vitest';
-import { createDevServer } from '../../dev/create-dev-server';
-import { createTemporaryDatabase } from '../../dev/databases';
-import { ApiUser, sendRequest } from './api-user';
+import { startTemporaryServer } from './temporary-server';
 
 /** Starts the real server on its own database and port, until the end of the file. Call it at the top level. */
-export async function startTestServer({ settings, services } = {}) {
-  const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
-  const dataDirectory = await mkdtemp(path.join(tmpdir(), 'hivelog-'));
-  const devServer = await createDevServer({
-    databaseUrl,
-    dataDirectory,
-    services,
-    settings: { logLevel: 'error', ...settings },
-  });
-  const url = await devServer.router.listen({ host: '127.0.0.1', port: 0 });
-
-  afterAll(async () => {
-    await devServer.router.close();
-    await dropDatabase();
-    await rm(dataDirectory, { recursive: true });
-  });
-
-  return {
-    ...devServer,
-    url,
-    dataDirectory,
-    signIn: (email?) => ApiUser.signIn(url, email),
-    sendRequest: (method, requestPath, body?, headers?) => sendRequest(url, method, requestPath, body, headers),
-  };
+export async function startTestServer(options?) {
+  const server = await startTemporaryServer(options);
+  afterAll(server.stopServer);
+  return server;
 }

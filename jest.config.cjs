@@ -1,0 +1,39 @@
+/** Packages that publish ES modules, JSX, Flow or TypeScript, by the start of their name. */
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'lucide-react-native',
+  'victory-native',
+];
+
+function defineProject(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    roots: ['<rootDir>/test/phone'],
+    setupFiles: ['<rootDir>/test/phone/support/hermes-globals.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/phone/support/setup.ts'],
+    // Metro follows joi's "browser" field, and jest does not.
+    moduleNameMapper: { '^joi$': `joi/${require('joi/package.json').browser}` },
+    transform: {
+      '\\.(m?js|tsx?)$': [
+        'babel-jest',
+        {
+          presets: ['babel-preset-expo'],
+          plugins: ['@babel/plugin-transform-dynamic-import'],
+          caller: { name: 'jest', platform },
+        },
+      ],
+    },
+    transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(defineProject),
+  globalSetup: '<rootDir>/test/phone/support/global-setup.cjs',
+  globalTeardown: '<rootDir>/test/phone/support/global-teardown.cjs',
+  testTimeout: 180_000,
+};
