@@ -4,6 +4,7 @@ import { pushChanges } from '../../src/server/features/sync/push';
 import { ChangeSet } from '../change-set';
 import { SeededRandom } from '../random';
 import { addDemoApiaries } from './demo-apiaries';
+import { addDemoHarvests } from './demo-harvests';
 import { addDemoInventory } from './demo-inventory';
 import type { DemoPlan } from './demo-plan';
 import { addDemoTasks } from './demo-tasks';
@@ -14,6 +15,7 @@ export const DEMO_EMAIL = 'demo@example.org';
 const DEMO_PARTS: ((plan: DemoPlan) => void | Promise<void>)[] = [
   addDemoApiaries,
   addDemoVisits,
+  addDemoHarvests,
   addDemoTasks,
   addDemoInventory,
 ];

@@ -3,7 +3,10 @@ import { decodeRow, type Row } from '../../domain/records/row';
 import type { AnyTableName, LocalDatabase, RowFilter } from './local/local-database';
 
 export type RecordFilter<Table extends TableName> = {
-  [Name in keyof RecordOf<Table>]?: RecordOf<Table>[Name] | Extract<RecordOf<Table>[Name], string>[];
+  [Name in keyof RecordOf<Table>]?:
+    | RecordOf<Table>[Name]
+    | Extract<RecordOf<Table>[Name], string>[]
+    | { includes: string };
 };
 
 /** A plain function that reads the device database. `useStoreQuery` runs it again when a table that it read changes. */

@@ -1,7 +1,9 @@
 import { apiaryRoutes } from '../features/apiaries/routes';
+import { harvestRoutes, harvestsTab } from '../features/harvests/routes';
 import { hiveRoutes } from '../features/hives/routes';
 import { homeTab } from '../features/home/routes';
 import { inventoryRoutes, inventoryTab } from '../features/inventory/routes';
+import { moveRoutes } from '../features/moves/routes';
 import { searchRoutes } from '../features/search/routes';
 import { settingsRoutes, settingsTab } from '../features/settings/routes';
 import { sharingRoutes } from '../features/sharing/routes';
@@ -11,12 +13,14 @@ import { taskRoutes, tasksTab } from '../features/tasks/routes';
 import { visitRoutes } from '../features/visits/routes';
 import type { RouteParams, RouteTable, TabDefinition } from '../ui/navigation';
 
-export const TABS: TabDefinition[] = [homeTab, tasksTab, inventoryTab, settingsTab];
+export const TABS: TabDefinition[] = [homeTab, tasksTab, harvestsTab, inventoryTab, settingsTab];
 
 /** The screens that open above the tabs. */
 export const STACK_ROUTES: RouteTable<Omit<RouteParams, 'Tabs'>> = {
   ...apiaryRoutes,
+  ...harvestRoutes,
   ...hiveRoutes,
+  ...moveRoutes,
   ...inventoryRoutes,
   ...searchRoutes,
   ...settingsRoutes,

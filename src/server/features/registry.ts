@@ -1,5 +1,6 @@
 import type { ServerFeature } from '../context';
 import { accountsFeature } from './accounts/feature';
+import { harvestsFeature } from './harvests/feature';
 import { hivesFeature } from './hives/feature';
 import { mediaFeature } from './media/feature';
 import { notificationsFeature } from './notifications/feature';
@@ -15,6 +16,7 @@ export const SERVER_FEATURES: ServerFeature[] = [
   accountsFeature,
   syncFeature,
   hivesFeature,
+  harvestsFeature,
   sharingFeature,
   mediaFeature,
   weatherFeature,

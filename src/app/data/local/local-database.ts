@@ -14,8 +14,11 @@ export interface DatabaseConnection {
 
 export type AnyTableName = TableName | LocalTableName;
 
-/** Column equals the value, is one of the listed strings, or differs from `not`. Put an indexed column first. */
-export type RowFilter = Record<string, Scalar | string[] | { not: Scalar }>;
+/**
+ * Column equals the value, is one of the listed strings, differs from `not`, or contains the text `includes`.
+ * Put an indexed column first.
+ */
+export type RowFilter = Record<string, Scalar | string[] | { not: Scalar } | { includes: string }>;
 
 /** Collects the writes of one transaction. A null row is a deletion. */
 export class Batch {
@@ -38,7 +41,8 @@ export class Batch {
 
 function buildComparison(value: RowFilter[string]) {
   if (Array.isArray(value)) return Q.oneOf([...value]);
-  return typeof value === 'object' && value !== null ? Q.notEq(value.not) : value;
+  if (typeof value !== 'object' || value === null) return value;
+  return 'not' in value ? Q.notEq(value.not) : Q.includes(value.includes);
 }
 
 function sanitizeRow(table: AnyTableName, row: object) {

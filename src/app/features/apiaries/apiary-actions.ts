@@ -2,6 +2,8 @@ import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Users from 'lucide-react-native/icons/users';
 import type { ScreenAction } from '../../ui/screen-actions';
+import { HARVEST_APIARY_ACTION } from '../harvests/harvest-actions';
+import { MOVE_HIVES_ACTION } from '../moves/move-actions';
 import { APIARY_TASK_ACTION } from '../tasks/task-actions';
 import type { ApiaryDetail } from './queries';
 
@@ -11,6 +13,8 @@ export function canAddHives({ apiary, access }: ApiaryDetail): boolean {
 
 /** The apiary's menu, in display order. */
 export const APIARY_ACTIONS: ScreenAction<ApiaryDetail>[] = [
+  HARVEST_APIARY_ACTION,
+  MOVE_HIVES_ACTION,
   APIARY_TASK_ACTION,
   {
     labelKey: 'hives.series.add',

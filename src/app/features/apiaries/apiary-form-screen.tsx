@@ -21,11 +21,11 @@ async function loadApiaryForm(reader: Reader, id: string | undefined): Promise<A
   return source && { source, mapCenter: knownPins.find(Boolean) ?? null };
 }
 
-function ApiaryForm({ source, mapCenter }: ApiaryFormData) {
+function ApiaryForm({ source, mapCenter, goesBack }: ApiaryFormData & { goesBack: boolean }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const form = useRecordForm(source, {
-    onSaved: (id) => (source.record ? navigation.goBack() : navigation.replace('ApiaryDetail', { id })),
+    onSaved: (id) => (source.record || goesBack ? navigation.goBack() : navigation.replace('ApiaryDetail', { id })),
   });
   return (
     <FormScreen form={form} title={t(source.record ? 'apiaries.edit' : 'apiaries.newTitle')}>
@@ -38,5 +38,9 @@ function ApiaryForm({ source, mapCenter }: ApiaryFormData) {
 
 export function ApiaryFormScreen({ route }: ScreenProps<'ApiaryForm'>) {
   const data = useStoreSnapshot(loadApiaryForm, route.params?.id);
-  return data ? <ApiaryForm {...data} /> : <FallbackScreen result={data} />;
+  return data ? (
+    <ApiaryForm {...data} goesBack={route.params?.afterSave === 'back'} />
+  ) : (
+    <FallbackScreen result={data} />
+  );
 }

@@ -3,7 +3,8 @@ import type { RouteTable } from '../../ui/navigation';
 
 interface ApiaryRouteParams {
   ApiaryDetail: { id: string };
-  ApiaryForm: { id?: string } | undefined;
+  /** A new apiary opens once saved, unless `afterSave` returns to the form that asked for it. */
+  ApiaryForm: { id?: string; afterSave?: 'back' } | undefined;
 }
 
 declare global {

@@ -1,5 +1,7 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ScreenAction } from '../../ui/screen-actions';
+import { HARVEST_HIVE_ACTION } from '../harvests/harvest-actions';
+import { MOVE_HIVE_ACTION } from '../moves/move-actions';
 import { HIVE_TASK_ACTION } from '../tasks/task-actions';
 import type { HiveDetail } from './queries';
 
@@ -12,4 +14,6 @@ export const HIVE_ACTIONS: ScreenAction<HiveDetail>[] = [
     openScreen: (navigation, { hive }) => navigation.navigate('VisitForm', { hiveId: hive.id, step: 'notes' }),
   },
   HIVE_TASK_ACTION,
+  HARVEST_HIVE_ACTION,
+  MOVE_HIVE_ACTION,
 ];

@@ -1,10 +1,12 @@
 import { loadAccess } from '../../data/access';
 import { findOwnerName } from '../../data/owner-name';
 import type { Reader } from '../../data/reader';
+import { loadHarvestEntries } from '../harvests/harvest-entries';
+import { loadMoveEntries } from '../moves/move-entries';
 import { loadVisitEntries } from '../visits/visit-entries';
 import type { TimelineContext, TimelineEntry, TimelineSource } from './timeline-card';
 
-const TIMELINE_SOURCES: TimelineSource[] = [loadVisitEntries];
+const TIMELINE_SOURCES: TimelineSource[] = [loadVisitEntries, loadHarvestEntries, loadMoveEntries];
 
 /** Lists everything recorded on one hive, newest first. `formerMemberLabel` names a deleted account. */
 export async function loadTimeline(

@@ -25,10 +25,16 @@ export interface DraftFormOptions<Values> {
   onDiscard?(values: Values): void;
 }
 
+interface SubmitOptions<Values> {
+  onInvalid?(): void;
+  /** Replaces the form's `onSaved` for this submission. */
+  onSaved?(values: Values): void;
+}
+
 export interface DraftForm<Values extends FieldValues> extends UseFormReturn<Values> {
   isDraftRestored: boolean;
   discardDraft(): void;
-  submitForm(options?: { onInvalid(): void }): Promise<void>;
+  submitForm(options?: SubmitOptions<Values>): Promise<void>;
 }
 
 export function pickChangedValues<Values extends object>(baseline: Values, values: Values): Partial<Values> {
@@ -64,7 +70,7 @@ export function useDraftForm<Values extends FieldValues>(options: DraftFormOptio
     return subscribe({ formState: { values: true }, callback: () => void requestDraftSave().catch(console.error) });
   }, [subscribe]);
 
-  async function saveValues(values: Values): Promise<void> {
+  async function saveValues(values: Values, onSaved = options.onSaved): Promise<void> {
     const edits = await options.buildEdits(values);
     if (isSaving.current) return;
     isSaving.current = true;
@@ -72,7 +78,7 @@ export function useDraftForm<Values extends FieldValues>(options: DraftFormOptio
       completeDraft(batch, draftKey, rejectedChangeId),
     );
     if (!isSaved) isSaving.current = false;
-    else if (options.onSaved) options.onSaved(values);
+    else if (onSaved) onSaved(values);
     else navigation.goBack();
   }
 
@@ -86,6 +92,7 @@ export function useDraftForm<Values extends FieldValues>(options: DraftFormOptio
     ...form,
     isDraftRestored,
     discardDraft,
-    submitForm: (submitOptions) => form.handleSubmit(saveValues, submitOptions?.onInvalid)(),
+    submitForm: (submitOptions) =>
+      form.handleSubmit((values) => saveValues(values, submitOptions?.onSaved), submitOptions?.onInvalid)(),
   };
 }

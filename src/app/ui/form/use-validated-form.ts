@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import {
   type DefaultValues,
   type FieldErrors,
@@ -13,7 +14,7 @@ export function useValidatedForm<Values extends FieldValues>(
   initialValues: Values,
   findIssues: (values: Values) => ValidationIssue[],
 ): UseFormReturn<Values> {
-  return useForm<Values>({
+  const form = useForm<Values>({
     defaultValues: initialValues as DefaultValues<Values>,
     resolver(values) {
       const issues = findIssues(values);
@@ -25,4 +26,10 @@ export function useValidatedForm<Values extends FieldValues>(
       return { values: {}, errors };
     },
   });
+
+  // react-hook-form refreshes only the edited field's error, but a rule that spans fields can be met from another one.
+  const { watch, trigger } = form;
+  const hasErrors = Object.keys(form.formState.errors).length > 0;
+  useEffect(() => (hasErrors ? watch(() => void trigger()).unsubscribe : undefined), [hasErrors, watch, trigger]);
+  return form;
 }

@@ -16,16 +16,24 @@ type HiveFilter = (hive: Hive, access: Access) => boolean;
 
 const isRecordable: HiveFilter = (hive, access) => hive.status === 'active' && access.canRecordOnHive(hive);
 
-/** Lists the hives that pass `canPick`: by default, the living ones on which the user may record. */
-export async function loadPickableHives(reader: Reader, canPick = isRecordable): Promise<PickableHive[]> {
+/**
+ * Lists the hives that pass `canPick`: by default, the living ones on which the user may record.
+ * @param storedIds the hives of a record being edited, which are listed even when deleted
+ */
+export async function loadPickableHives(
+  reader: Reader,
+  canPick = isRecordable,
+  storedIds: readonly string[] = [],
+): Promise<PickableHive[]> {
   const [hives, apiaries, access] = await Promise.all([
-    reader.listRecords('hives'),
+    reader.listWithDeleted('hives'),
     reader.listWithDeleted('apiaries'),
     loadAccess(reader),
   ]);
   const apiariesById = indexById(apiaries);
+  const storedIdSet = new Set(storedIds);
   return hives
-    .filter((hive) => canPick(hive, access))
+    .filter((hive) => storedIdSet.has(hive.id) || (!hive.deleted && canPick(hive, access)))
     .map((hive) => ({ ...hive, apiaryName: apiariesById.get(hive.apiaryId)?.name ?? '' }));
 }
 

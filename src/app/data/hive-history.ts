@@ -1,0 +1,7 @@
+import { HiveHistory } from '../../domain/hives/hive-history';
+import type { Reader } from './reader';
+
+export async function loadHiveHistory(reader: Reader): Promise<HiveHistory> {
+  const [hives, moves] = await Promise.all([reader.listWithDeleted('hives'), reader.listWithDeleted('moves')]);
+  return new HiveHistory(hives, moves);
+}

@@ -1,0 +1,75 @@
+import Droplet from 'lucide-react-native/icons/droplet';
+import { useTranslation } from 'react-i18next';
+import { getStartOfDay, setTimeOfDay, toCalendarDay } from '../../../domain/calendar-day';
+import { getGrams, getHiveGrams, type Harvest } from '../../../domain/harvests/yields';
+import { loadRecordNames } from '../../data/record-names';
+import { Badge } from '../../ui/banner';
+import { useFormatter } from '../../ui/formatter';
+import { Row } from '../../ui/layout';
+import { useAppNavigation } from '../../ui/navigation';
+import { Text } from '../../ui/text';
+import { TimelineCard, type TimelineContext, type TimelineSource } from '../hives/timeline-card';
+import { useHoneyFormatter } from './use-honey-formatter';
+
+interface HarvestCardProps {
+  harvest: Harvest;
+  flowName: string;
+  context: TimelineContext;
+}
+
+function HarvestCard({ harvest, flowName, context: { hive, access, getAuthorName } }: HarvestCardProps) {
+  const { t } = useTranslation();
+  const { formatGrams, formatHoneyType } = useHoneyFormatter();
+  const navigation = useAppNavigation();
+  const date = useFormatter().formatDay(harvest.date);
+  const { hiveIds, isPartialView, supers, notes } = harvest;
+  const isPart = isPartialView || hiveIds.length > 1;
+  return (
+    <TimelineCard
+      icon={Droplet}
+      title={t('recordTypes.harvests')}
+      details={[date, flowName, getAuthorName(harvest)]}
+      editAction={
+        access.canEdit('harvests', harvest) && {
+          label: t('harvests.editOn', { date }),
+          onPress: () => navigation.navigate('HarvestForm', { id: harvest.id }),
+        }
+      }
+    >
+      <Row wraps>
+        <Text variant="heading">{formatGrams(getHiveGrams(harvest, hive.id))}</Text>
+        <Badge label={formatHoneyType(harvest.honeyType)} />
+        {!isPart && supers !== null && <Badge label={t('harvests.supers', { count: supers })} />}
+      </Row>
+      {isPart && (
+        <Text variant="caption" color="muted">
+          {isPartialView
+            ? t('harvests.partialView')
+            : t('harvests.partOf', { weight: formatGrams(getGrams(harvest)), hiveCount: hiveIds.length })}
+        </Text>
+      )}
+      {notes ? <Text selectable>{notes}</Text> : null}
+    </TimelineCard>
+  );
+}
+
+/** A harvest has no time. It sorts by its creation when it was entered on its day, and otherwise at noon. */
+function getSortInstant({ date, createdAt }: Harvest): number {
+  return createdAt !== null && toCalendarDay(createdAt) === date
+    ? createdAt
+    : setTimeOfDay(getStartOfDay(date), '12:00');
+}
+
+export const loadHarvestEntries: TimelineSource = async (reader, context) => {
+  const [harvests, flowNames] = await Promise.all([
+    reader.listRecords('harvests', { hiveIds: { includes: context.hive.id } }),
+    loadRecordNames(reader, ['honey_flows']),
+  ]);
+  return harvests.map((harvest) => ({
+    key: harvest.id,
+    at: getSortInstant(harvest),
+    renderCard: () => (
+      <HarvestCard harvest={harvest} flowName={flowNames.get(harvest.flowId ?? '') ?? ''} context={context} />
+    ),
+  }));
+};

@@ -1,0 +1,27 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getHoneyTypeName } from '../../../domain/harvests/honey-types';
+import { estimateLitres, toKilograms } from '../../../domain/harvests/yields';
+import { selectLanguage } from '../../../domain/language';
+import { useFormatter } from '../../ui/formatter';
+
+/** From this weight on, a second decimal is noise. */
+const LARGE_WEIGHT_GRAMS = 100_000;
+
+export function useHoneyFormatter() {
+  const { t } = useTranslation();
+  const { locale, formatWeight, formatNumber } = useFormatter();
+  return useMemo(() => {
+    const language = selectLanguage([locale]);
+    const formatGrams = (grams: number) => formatWeight(toKilograms(grams), grams < LARGE_WEIGHT_GRAMS ? 2 : 1);
+    return {
+      language,
+      formatGrams,
+      formatPerHive: (grams: number) => t('harvests.perHive', { weight: formatGrams(grams) }),
+      formatLitres: (grams: number) => t('harvests.litres', { litres: formatNumber(estimateLitres(grams)) }),
+      formatHoneyType: (honeyType: string) => getHoneyTypeName(honeyType, language),
+    };
+  }, [t, locale, formatWeight, formatNumber]);
+}
+
+export type HoneyFormatter = ReturnType<typeof useHoneyFormatter>;
