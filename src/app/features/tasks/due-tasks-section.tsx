@@ -8,6 +8,7 @@ import { CardList, Section } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { useAppNavigation } from '../../ui/navigation';
 import { useIsWideLayout } from '../../ui/theme';
+import { useHeldValue } from '../../ui/use-held-value';
 import { listDueTaskEntries } from './queries';
 import { TaskRow } from './task-row';
 
@@ -24,7 +25,8 @@ export function DueTasksSection() {
   const navigation = useAppNavigation();
   const isWide = useIsWideLayout();
   const now = useNow();
-  const { entries = [], hasApiaries = false } = useStoreQuery(loadDueTasks, now) ?? {};
+  const [dueTasks, holdRows] = useHeldValue(useStoreQuery(loadDueTasks, now));
+  const { entries = [], hasApiaries = false } = dueTasks ?? {};
   // Home's second column would be blank without this section.
   const fillsColumn = isWide && hasApiaries;
   if (entries.length === 0 && !fillsColumn) return null;
@@ -39,7 +41,7 @@ export function DueTasksSection() {
     >
       <CardList>
         {visibleEntries.map((entry) => (
-          <TaskRow key={entry.task.id} entry={entry} now={now} />
+          <TaskRow key={entry.task.id} entry={entry} now={now} onToggle={holdRows} />
         ))}
         {hiddenCount > 0 && <ListRow title={t('tasks.moreDue', { count: hiddenCount })} onPress={openTasks} />}
         {entries.length === 0 && <ListRow icon={CalendarCheck} title={t('tasks.nothingDue')} />}

@@ -1,5 +1,3 @@
-import Clock from 'lucide-react-native/icons/clock';
-import X from 'lucide-react-native/icons/x';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { addCalendarDays, isCalendarDay, toCalendarDay } from '../../../domain/calendar-day';
@@ -7,13 +5,12 @@ import { TASK_REPEATS } from '../../../domain/records/tables/tasks';
 import { getDefaultRemindAt, getDueDay, getDueTime, setDueDay, setDueTime } from '../../../domain/tasks/schedule';
 import { useDevice } from '../../data/contexts';
 import { useNow } from '../../data/use-now';
-import { Button, IconButton } from '../../ui/button';
 import { Checkbox } from '../../ui/checkbox';
 import { ChoiceField } from '../../ui/form/choice-field';
 import { DayPicker, InstantField } from '../../ui/form/date-field';
 import { NumberField } from '../../ui/form/number-field';
 import { useField } from '../../ui/form/use-field';
-import { Row, Stack } from '../../ui/layout';
+import { Stack } from '../../ui/layout';
 import { setTaskValues, type TaskForm } from './task-form-data';
 
 const DEFAULT_DUE_TIME = '10:00';
@@ -33,32 +30,31 @@ export function DueField({ form }: { form: TaskForm }) {
   const dueTime = getDueTime(schedule);
   const changeTime = (time: string | null) => setTaskValues(form, setDueTime(schedule, time));
   return (
-    <DayPicker
-      {...frameProps}
-      day={getDueDay(schedule)}
-      shortcuts={[
-        { value: today, label: t('common.today') },
-        { value: addCalendarDays(today, 1), label: t('common.tomorrow') },
-        { value: addCalendarDays(today, 7), label: t('common.inDays', { days: 7 }) },
-      ]}
-      onChange={(day) => day && isCalendarDay(day) && setTaskValues(form, setDueDay(schedule, day))}
-    >
-      {dueTime === null ? (
-        <Button variant="plain" icon={Clock} label={t('tasks.addTime')} onPress={() => changeTime(DEFAULT_DUE_TIME)} />
-      ) : (
-        <Row gap="none">
-          <Stack fills>
-            <DateTimeInput
-              mode="time"
-              label={t('common.time')}
-              value={dueTime}
-              onChange={(time) => time && changeTime(time)}
-            />
-          </Stack>
-          <IconButton label={t('tasks.removeTime')} icon={X} onPress={() => changeTime(null)} />
-        </Row>
+    <Stack gap="sm">
+      <DayPicker
+        {...frameProps}
+        day={getDueDay(schedule)}
+        shortcuts={[
+          { value: today, label: t('common.today') },
+          { value: addCalendarDays(today, 1), label: t('common.tomorrow') },
+          { value: addCalendarDays(today, 7), label: t('common.inDays', { days: 7 }) },
+        ]}
+        onChange={(day) => day && isCalendarDay(day) && setTaskValues(form, setDueDay(schedule, day))}
+      />
+      <Checkbox
+        label={t('tasks.addTime')}
+        isChecked={dueTime !== null}
+        onChange={(hasTime) => changeTime(hasTime ? DEFAULT_DUE_TIME : null)}
+      />
+      {dueTime !== null && (
+        <DateTimeInput
+          mode="time"
+          label={t('common.time')}
+          value={dueTime}
+          onChange={(time) => time && changeTime(time)}
+        />
       )}
-    </DayPicker>
+    </Stack>
   );
 }
 

@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Task } from '../../../domain/records/registry';
 import { Button } from '../../ui/button';
 import { Checkbox } from '../../ui/checkbox';
 import { Icon } from '../../ui/icon';
@@ -14,33 +15,39 @@ import { getVisitParams, type TaskEntry } from './queries';
 import { useSetTaskStatus } from './use-set-task-status';
 import { STATE_TONES, useTaskDescription } from './use-task-description';
 
-/** The row stays this long after a tap, so that a double tap cannot complete the task that moves into its position. */
-const TOGGLE_DELAY_MS = 350;
+interface TaskRowProps {
+  entry: TaskEntry;
+  now: number;
+  /** Called when the checkbox is pressed, before the new status is saved. */
+  onToggle?(): void;
+}
 
-function TaskCheckbox({ entry: { task, hive } }: { entry: TaskEntry }) {
+function TaskCheckbox({ entry: { task, hive }, onToggle }: Omit<TaskRowProps, 'now'>) {
   const setTaskStatus = useSetTaskStatus();
-  const [pendingIsDone, setPendingIsDone] = useState<boolean | null>(null);
+  // Each query result holds new objects, so the toggle is pending until the list shows the next result.
+  const [toggledTask, setToggledTask] = useState<Task | null>(null);
+  const isPending = toggledTask === task;
+  const isDone = task.status === 'done';
 
-  function toggleTask(isDone: boolean): void {
-    if (pendingIsDone !== null) return;
-    setPendingIsDone(isDone);
-    setTimeout(
-      () => setTaskStatus(task, isDone ? 'done' : 'open').finally(() => setPendingIsDone(null)),
-      TOGGLE_DELAY_MS,
-    );
+  async function toggleTask(): Promise<void> {
+    if (isPending) return;
+    setToggledTask(task);
+    onToggle?.();
+    const isSaved = await setTaskStatus(task, isDone ? 'open' : 'done');
+    if (!isSaved) setToggledTask(null);
   }
 
   return (
     <Checkbox
       isLabelHidden
       label={hive ? `${task.title}, ${hive.name}` : task.title}
-      isChecked={pendingIsDone ?? task.status === 'done'}
+      isChecked={isPending ? !isDone : isDone}
       onChange={toggleTask}
     />
   );
 }
 
-export function TaskRow({ entry, now }: { entry: TaskEntry; now: number }) {
+export function TaskRow({ entry, now, onToggle }: TaskRowProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { state, due, location, assignee } = useTaskDescription(entry, now);
@@ -50,7 +57,10 @@ export function TaskRow({ entry, now }: { entry: TaskEntry; now: number }) {
     <ListRow
       title={task.title}
       subtitle={[location, assignee].filter(Boolean).join(' · ')}
-      leadingControl={task.status !== 'cancelled' && access.canEdit('tasks', task) && <TaskCheckbox entry={entry} />}
+      leadingControl={
+        task.status !== 'cancelled' &&
+        access.canEdit('tasks', task) && <TaskCheckbox entry={entry} onToggle={onToggle} />
+      }
       trailingControl={
         visitParams && (
           <Button

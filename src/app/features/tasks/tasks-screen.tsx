@@ -18,6 +18,7 @@ import { FallbackScreen, ListScreen } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
 import { TabStrip } from '../../ui/tab-strip';
 import { useIsWideLayout } from '../../ui/theme';
+import { useHeldValue } from '../../ui/use-held-value';
 import { LONG_DAY_FORMAT, MonthCalendar } from './month-calendar';
 import { listTaskEntries } from './queries';
 import { ActiveTaskFilters, TaskFilterFields } from './task-filters';
@@ -36,17 +37,18 @@ export function TasksScreen() {
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   // Null follows the current day, also when the app stays open overnight.
   const [pickedDay, setPickedDay] = useState<CalendarDay | null>(null);
-  const storedEntries = useStoreQuery(listTaskEntries, filter.status);
+  const [storedEntries, holdRows] = useHeldValue(useStoreQuery(listTaskEntries, filter.status));
   if (!storedEntries) return <FallbackScreen result={storedEntries} />;
 
   const isCalendar = viewName === 'calendar';
   const selectedDay = pickedDay ?? toCalendarDay(now);
   const entries = storedEntries.filter((entry) => matchesTaskFilter(entry, filter, now));
   const entriesByDay = groupByKey(entries, (entry) => entry.dueDay);
+  const dayName = formatInstant(getStartOfDay(selectedDay), LONG_DAY_FORMAT);
   const groups = isCalendar
     ? [
         {
-          title: formatInstant(getStartOfDay(selectedDay), LONG_DAY_FORMAT),
+          title: dayName.charAt(0).toUpperCase() + dayName.slice(1),
           entries: entriesByDay.get(selectedDay) ?? [],
         },
       ]
@@ -94,7 +96,7 @@ export function TasksScreen() {
         renderItem={(item) =>
           'task' in item ? (
             <CardList>
-              <TaskRow entry={item} now={now} />
+              <TaskRow entry={item} now={now} onToggle={holdRows} />
             </CardList>
           ) : (
             <GroupHeading title={item.title} summary={t('tasks.count', { count: item.entries.length })} />
