@@ -27,6 +27,17 @@ export async function enqueueJob<Payload>(
   )`.execute(db);
 }
 
+/**
+ * Deletes the waiting and failed jobs whose payload contains one of `ids`. A running job is left to finish.
+ * It reads the private table, because graphile-worker's public `jobs` view omits the payload.
+ */
+export async function deleteJobsMentioning(db: Database, ids: string[]): Promise<void> {
+  const patterns = ids.map((id) => `%${id}%`);
+  await sql`select count(*) from graphile_worker.complete_jobs(array(
+    select id from graphile_worker._private_jobs where payload::text like any(${patterns}::text[])
+  ))`.execute(db);
+}
+
 /** Migrates the queue's schema and starts running `jobs`. Resolves to the function that stops the worker. */
 export async function startWorker(context: ServerContext, jobs: Job[]): Promise<() => Promise<void>> {
   const pool = createPool(context.settings.databaseUrl, context.log, { max: WORKER_CONCURRENCY + 1 });

@@ -24,6 +24,7 @@ export class TestDevice {
   id = createId();
   secrets = createMemorySecrets();
   photoFiles = createMemoryPhotoFiles();
+  deletedStorageNames = [];
   sessions;
   account;
 
@@ -42,6 +43,7 @@ export class TestDevice {
     const openStorage = async (storageName) => ({
       database: await openConnection(this.server.dataDirectory, `${storageName}_${this.id}`),
       photoFiles: this.photoFiles,
+      deleteStorage: async () => void this.deletedStorageNames.push(storageName),
     });
     this.sessions = await SessionStore.loadSession(this.secrets);
     this.account = await openAccount(

@@ -1,8 +1,9 @@
-import type { User } from '../../domain/account';
+import type { SignInResponse, User } from '../../domain/account';
 import { SECOND_MS } from '../../domain/time';
 import type { Device } from '../device';
 import { ApiClient } from './api/api-client';
-import type { Session, SessionStore } from './api/session-store';
+import { NetworkError } from './api/http';
+import type { Session, SessionStore, SignOutReason } from './api/session-store';
 import { LocalDatabase } from './local/local-database';
 import { Store } from './store';
 import { PhotoQueue } from './sync/photo-queue';
@@ -20,6 +21,10 @@ export interface Account extends SyncContext {
   syncAll(): Promise<void>;
   /** Ends the session and deletes this account's data from the device, unsent work included. */
   signOut(): Promise<void>;
+  /** Replaces a session that the server has ended. */
+  replaceSession(response: SignInResponse): Promise<void>;
+  /** Deletes the account on the server, then its data on this device. */
+  deleteAccount(): Promise<void>;
 }
 
 export async function openAccount(
@@ -30,11 +35,28 @@ export async function openAccount(
   const storage = await device.openStorage(storageName);
   const context: SyncContext = {
     store: new Store(new LocalDatabase(storage.database), user.id, device.getRandomBytes),
-    api: new ApiClient(device.serverUrl, sessions, user.id),
+    api: new ApiClient(device.serverUrl, sessions, user.id, () => closeAccount('accountDeleted')),
     photoFiles: storage.photoFiles,
   };
   const sync = new SyncEngine(context);
   const photoQueue = new PhotoQueue(context, sync.syncRecords);
+  let closing: Promise<void> | undefined;
+
+  async function deleteLocalData(reason: SignOutReason): Promise<void> {
+    await context.store.database.closeDatabase();
+    try {
+      await storage.deleteStorage();
+    } finally {
+      // A late response must not clear the session of an account that has signed in since.
+      if (sessions.getValue()?.user.id === user.id) await sessions.clearSession(reason);
+    }
+  }
+
+  /** Runs once, although a sync may learn of the deletion while the user signs out or deletes the account. */
+  function closeAccount(reason: SignOutReason): Promise<void> {
+    closing ??= deleteLocalData(reason);
+    return closing;
+  }
 
   return {
     ...context,
@@ -50,8 +72,17 @@ export async function openAccount(
       await Promise.allSettled([
         context.api.requestJson('/auth/sign-out', { body: {}, timeoutMs: SIGN_OUT_TIMEOUT_MS }),
       ]);
-      await context.store.database.closeDatabase();
-      await storage.deleteStorage().finally(() => sessions.clearSession());
+      await closeAccount('userRequest');
+    },
+    async replaceSession(response) {
+      if (response.isPreviousAccountDeleted) await closeAccount('accountDeleted');
+      await sessions.startSession(response);
+    },
+    async deleteAccount() {
+      const response = await context.api.requestJson<{ isDeleted: true }>('/account', { method: 'DELETE' });
+      // A captive portal may answer 200 with JSON of its own.
+      if (!response?.isDeleted) throw new NetworkError('The response to DELETE /account lacks isDeleted.');
+      await closeAccount('accountDeleted');
     },
   };
 }

@@ -1,6 +1,7 @@
 export { harvestTerms } from '../../domain/text/harvest-terms';
 export { hiveTerms } from '../../domain/text/hive-terms';
 export { visitTerms } from '../../domain/text/visit-terms';
+export { accountDeletion } from './account-deletion';
 export { apiaries } from './apiaries';
 export { browser } from './browser';
 export { common } from './common';

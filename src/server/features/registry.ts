@@ -1,4 +1,5 @@
 import type { ServerFeature } from '../context';
+import { accountDeletionFeature } from './account-deletion/feature';
 import { accountsFeature } from './accounts/feature';
 import { harvestsFeature } from './harvests/feature';
 import { hivesFeature } from './hives/feature';
@@ -14,6 +15,7 @@ import { weatherFeature } from './weather/feature';
 export const SERVER_FEATURES: ServerFeature[] = [
   statusFeature,
   accountsFeature,
+  accountDeletionFeature,
   syncFeature,
   hivesFeature,
   harvestsFeature,

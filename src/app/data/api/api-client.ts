@@ -18,6 +18,7 @@ export class ApiClient {
     readonly serverUrl: string,
     private readonly sessions: SessionStore,
     private readonly userId: string,
+    private readonly onAccountDeleted: () => Promise<void>,
   ) {}
 
   requestJson<Body>(path: string, options: RequestOptions = {}): Promise<Body> {
@@ -55,6 +56,7 @@ export class ApiClient {
       await this.sessions.updateSession(session, { accessToken, refreshToken });
     } catch (error) {
       if (hasErrorCode(error, 'sessionEnded')) await this.sessions.updateSession(session, { isEnded: true });
+      if (hasErrorCode(error, 'accountDeleted')) await this.onAccountDeleted();
       throw error;
     } finally {
       this.tokenRefresh = null;

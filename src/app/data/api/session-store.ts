@@ -10,8 +10,13 @@ export interface Session extends SignInResponse {
   isEnded: boolean;
 }
 
+export type SignOutReason = 'userRequest' | 'accountDeleted';
+
 /** The current sign-in, kept in the keychain. */
 export class SessionStore extends ObservableValue<Session | null> {
+  /** Why the last session was cleared. It is not persisted. */
+  signOutReason: SignOutReason | null = null;
+
   private constructor(
     private readonly secrets: SecretStore,
     session: Session | null,
@@ -23,11 +28,11 @@ export class SessionStore extends ObservableValue<Session | null> {
     return new SessionStore(secrets, JSON.parse((await secrets.getSecret(SESSION_SECRET_KEY)) ?? 'null'));
   }
 
-  startSession(response: SignInResponse): Promise<void> {
+  startSession({ isPreviousAccountDeleted, ...response }: SignInResponse): Promise<void> {
     const previous = this.getValue();
     // A server restored from an older backup gives the same email a new user id. The device's records stay theirs.
-    const storageName =
-      previous?.user.email === response.user.email ? previous.storageName : `hivelog_${response.user.id}`;
+    const keepsRecords = previous?.user.email === response.user.email && !isPreviousAccountDeleted;
+    const storageName = keepsRecords ? previous.storageName : `hivelog_${response.user.id}`;
     return this.saveSession({ ...response, storageName, isEnded: false });
   }
 
@@ -36,7 +41,8 @@ export class SessionStore extends ObservableValue<Session | null> {
     if (this.getValue() === session) await this.saveSession({ ...session, ...changes });
   }
 
-  async clearSession(): Promise<void> {
+  async clearSession(reason: SignOutReason): Promise<void> {
+    this.signOutReason = reason;
     await this.secrets.deleteSecret(SESSION_SECRET_KEY);
     this.setValue(null);
   }

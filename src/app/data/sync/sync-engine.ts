@@ -19,7 +19,7 @@ export interface SyncStatus {
 
 function classifyFailure(error: unknown): SyncFailure {
   if (error instanceof NetworkError) return 'offline';
-  if (hasErrorCode(error, 'sessionEnded')) return 'sessionEnded';
+  if (hasErrorCode(error, 'sessionEnded') || hasErrorCode(error, 'accountDeleted')) return 'sessionEnded';
   return error instanceof ApiError ? 'server' : 'storage';
 }
 

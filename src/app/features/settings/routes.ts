@@ -4,6 +4,7 @@ import type { RouteTable, TabDefinition } from '../../ui/navigation';
 
 interface SettingsRouteParams {
   ProfileForm: undefined;
+  DeleteAccount: undefined;
 }
 
 declare global {
@@ -21,6 +22,10 @@ export const settingsTab: TabDefinition = {
 };
 
 export const settingsRoutes: RouteTable<SettingsRouteParams> = {
+  DeleteAccount: {
+    path: 'settings/delete-account',
+    screen: createLazyComponent(async () => (await import('./delete-account-screen')).DeleteAccountScreen),
+  },
   ProfileForm: {
     path: 'settings/profile',
     screen: createLazyComponent(async () => (await import('./profile-form-screen')).ProfileFormScreen),

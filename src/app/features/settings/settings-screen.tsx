@@ -1,3 +1,4 @@
+import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../data/contexts';
@@ -35,6 +36,11 @@ export function SettingsScreen() {
                 title={profile.displayName || user.displayName}
                 subtitle={user.email}
                 onPress={() => navigation.navigate('ProfileForm')}
+              />
+              <ListRow
+                icon={Trash}
+                title={t('accountDeletion.title')}
+                onPress={() => navigation.navigate('DeleteAccount')}
               />
             </CardList>
             <SignOutButton />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { SignInResponse } from '../../../domain/account';
 import { useAccount, useSessionStore } from '../../data/contexts';
+import { Banner } from '../../ui/banner';
 import { Logo } from '../../ui/hexagon';
 import { Stack } from '../../ui/layout';
 import type { ScreenProps } from '../../ui/navigation';
@@ -21,6 +22,7 @@ export function SignInPage() {
         </Heading>
         <Text color="muted">{t('signIn.tagline')}</Text>
       </Stack>
+      {sessions.signOutReason === 'accountDeleted' && <Banner message={t('accountDeletion.done')} />}
       <SignInForm onSignedIn={(response) => sessions.startSession(response)} />
     </StandalonePage>
   );
@@ -29,11 +31,10 @@ export function SignInPage() {
 /** For a session that the server has ended. The device's records stay, and sync resumes afterwards. */
 export function SignInAgainScreen({ navigation }: ScreenProps<'SignInAgain'>) {
   const { t } = useTranslation();
-  const { user, sync } = useAccount();
-  const sessions = useSessionStore();
+  const { user, sync, replaceSession } = useAccount();
 
   async function resumeSync(response: SignInResponse): Promise<void> {
-    await sessions.startSession(response);
+    await replaceSession(response);
     // Another user id remounts the navigator, and opens an account with its own sync.
     if (response.user.id !== user.id) return;
     void sync.syncRecords();

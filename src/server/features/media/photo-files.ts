@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import type { Photo } from '../../../domain/records/registry';
 import type { ServerContext } from '../../context';
 import { HttpError } from '../../http/http-error';
+import { isAccountDeleted } from '../accounts/deleted-accounts';
 import { runWrite } from '../sync/run-write';
 
 const THUMBNAIL_EDGE_PIXELS = 320;
@@ -10,6 +11,14 @@ const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
 // Each photo is decoded once, so libvips's operation cache would only hold memory.
 sharp.cache(false);
+
+export function getUserDirectory(userId: string): string {
+  return `users/${userId}`;
+}
+
+export function getVisitDirectory(authorId: string, visitId: string): string {
+  return `${getUserDirectory(authorId)}/visits/${visitId}`;
+}
 
 export function getThumbnailPath(storagePath: string): string {
   return storagePath.replace(/\.jpg$/, '.thumbnail.jpg');
@@ -34,12 +43,27 @@ async function createThumbnail(jpeg: Buffer): Promise<Buffer> {
   }
 }
 
+/**
+ * An upload that was in flight when an account was deleted may be written after the deletion job has run.
+ * @throws HttpError 404, after deleting the files, when the photo's author or owner has been deleted
+ */
+async function discardOrphanedUpload({ db, services }: ServerContext, photo: Photo): Promise<void> {
+  const authorId = String(photo.authorId);
+  const isAuthorDeleted = await isAccountDeleted(db, authorId);
+  if (!isAuthorDeleted && !(await isAccountDeleted(db, String(photo.ownerId)))) return;
+  await services.files.deletePath(
+    isAuthorDeleted ? getUserDirectory(authorId) : getVisitDirectory(authorId, photo.visitId),
+  );
+  throw new HttpError(404, 'notFound', `Photo ${photo.id} belongs to a deleted account.`);
+}
+
 /** Stores the file and its thumbnail, and only then marks the record as uploaded. */
 export async function storePhoto(context: ServerContext, photo: Photo, jpeg: Buffer): Promise<void> {
   const { files } = context.services;
-  const storagePath = `users/${photo.authorId}/visits/${photo.visitId}/${photo.id}.jpg`;
+  const storagePath = `${getVisitDirectory(String(photo.authorId), photo.visitId)}/${photo.id}.jpg`;
   const thumbnail = await createThumbnail(jpeg);
   await Promise.all([files.writeFile(storagePath, jpeg), files.writeFile(getThumbnailPath(storagePath), thumbnail)]);
+  await discardOrphanedUpload(context, photo);
   await runWrite(context, [String(photo.ownerId)], (transaction) =>
     transaction.editRecord({ table: 'photos', id: photo.id, fields: { uploadState: 'uploaded', storagePath } }),
   );

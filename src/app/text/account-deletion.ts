@@ -1,0 +1,38 @@
+import { defineText } from '../../domain/text/define-text';
+
+export const accountDeletion = defineText({
+  en: {
+    title: 'Delete account',
+    warning: 'This deletes the account {{email}} for good. It cannot be undone.',
+    recordsTitle: 'All your records are erased',
+    records: 'Apiaries, hives, visits, photos, harvests, tasks and scale readings. Your scales are released.',
+    devicesTitle: 'Every device is signed out',
+    devices: 'Each one erases its copy as soon as it has a signal.',
+    sharedTitle: 'Your team loses the hives you share',
+    shared: 'The visits and photos they added to them are erased too.',
+    contributionsTitle: 'What you wrote on other people’s hives stays',
+    contributions: 'Your name and your photos are removed from it.',
+    keyword: 'DELETE',
+    typeKeyword: 'Type {{keyword}} to confirm',
+    wrongKeyword: 'Type the word {{keyword}} first.',
+    confirm: 'Delete my account',
+    done: 'Your account has been deleted, and its records removed from this device.',
+  },
+  fr: {
+    title: 'Supprimer le compte',
+    warning: 'Le compte {{email}} sera supprimé définitivement, sans retour possible.',
+    recordsTitle: 'Toutes vos données sont effacées',
+    records: 'Ruchers, ruches, visites, photos, récoltes, tâches et pesées. Vos balances sont libérées.',
+    devicesTitle: 'Tous vos appareils sont déconnectés',
+    devices: 'Chacun efface sa copie dès qu’il a du réseau.',
+    sharedTitle: 'Votre équipe perd les ruches que vous partagez',
+    shared: 'Les visites et les photos qu’elle y a ajoutées sont effacées aussi.',
+    contributionsTitle: 'Vos saisies sur les ruches des autres restent',
+    contributions: 'Votre nom et vos photos en sont retirés.',
+    keyword: 'SUPPRIMER',
+    typeKeyword: 'Saisissez {{keyword}} pour confirmer',
+    wrongKeyword: 'Saisissez d’abord le mot {{keyword}}.',
+    confirm: 'Supprimer mon compte',
+    done: 'Votre compte a été supprimé, et ses données effacées de cet appareil.',
+  },
+});

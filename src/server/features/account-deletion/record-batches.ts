@@ -1,0 +1,32 @@
+import { sql } from 'kysely';
+import { formatRecordKey, type RecordKey } from '../../../domain/records/registry';
+import type { Queryable, StoredRow } from '../sync/record-queries';
+
+/** Bounds the memory of the deletion job, and how long it holds other users' locks. */
+export const DELETION_BATCH_SIZE = 1000;
+
+const SELECT_BATCH_SQL = `
+  select type as "table", body as "row" from records
+  where owner_id = $1 and (type, id) > ($2, $3) order by type, id limit ${DELETION_BATCH_SIZE}`;
+
+/** Yields every record of `ownerId`. The caller may edit or delete a batch before it takes the next. */
+export async function* iterateRecordBatches(client: Queryable, ownerId: string): AsyncGenerator<StoredRow[]> {
+  let cursor = ['', ''];
+  while (true) {
+    const { rows } = await client.query<StoredRow>(SELECT_BATCH_SQL, [ownerId, ...cursor]);
+    const lastRow = rows.at(-1);
+    if (!lastRow) return;
+    yield rows;
+    cursor = [lastRow.table, lastRow.row.id];
+  }
+}
+
+export function listRecordKeys(storedRows: StoredRow[]): RecordKey[] {
+  return storedRows.map(({ table, row }) => ({ table, id: row.id }));
+}
+
+/** Builds the condition that matches `keys` in the `records` or `feed` table. */
+export function matchRecordKeys(keys: RecordKey[]) {
+  const ids = keys.map(({ id }) => id);
+  return sql<boolean>`id = any(${ids}::text[]) and type || '.' || id = any(${keys.map(formatRecordKey)}::text[])`;
+}
