@@ -5,6 +5,7 @@ import { buildDevApp } from './build-app';
 import { createDevServer } from './create-dev-server';
 import { createDatabaseIfMissing, getConfiguredDatabaseUrl } from './databases';
 import { createDemoAccount, DEMO_EMAIL } from './demo/demo-account';
+import { startDemoScales } from './demo/demo-scales';
 import { extractSignInCode, Mailbox } from './mailbox';
 
 await runMain(async () => {
@@ -31,7 +32,7 @@ await runMain(async () => {
   });
 
   const address = await router.listen({ host: '127.0.0.1', port: Number(process.env.PORT || 3000) });
-  await Promise.all([createDemoAccount(context), appBuild]);
+  await Promise.all([createDemoAccount(context).then(() => startDemoScales(context)), appBuild]);
   console.log(`
 Hivelog is running at ${address}
 

@@ -7,6 +7,7 @@ import { addDemoApiaries } from './demo-apiaries';
 import { addDemoHarvests } from './demo-harvests';
 import { addDemoInventory } from './demo-inventory';
 import type { DemoPlan } from './demo-plan';
+import { addDemoScales } from './demo-scales';
 import { addDemoTasks } from './demo-tasks';
 import { addDemoVisits } from './demo-visits';
 
@@ -18,6 +19,7 @@ const DEMO_PARTS: ((plan: DemoPlan) => void | Promise<void>)[] = [
   addDemoHarvests,
   addDemoTasks,
   addDemoInventory,
+  addDemoScales,
 ];
 
 /** Fills the demo account through the same push as any device, unless it already holds records. */

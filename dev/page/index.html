@@ -18,7 +18,16 @@
       <ul id="mails" data-empty="No mail yet."></ul>
       <h2>Push inbox</h2>
       <ul id="pushes" data-empty="No push yet. Reminders, invitations and scale alerts arrive here."></ul>
+      <h2>Simulated scale</h2>
+      <p>Serial number <strong id="scale-serial"></strong>, pairing code <strong id="scale-code"></strong></p>
+      <p id="scale-status"></p>
+      <p>
+        <button type="button" id="scale-swarm" disabled>Swarm now</button>
+        <button type="button" id="scale-replace">New scale</button>
+      </p>
+      <p>It sends readings while this page is open. A hive gets one swarm alert in 6 hours: for another, use another hive.</p>
     </main>
+    <script type="module" src="/dev/page/simulated-scale.js"></script>
     <script type="module" src="/dev/page/mailbox.js"></script>
     <script type="module" src="/dev/page/push-inbox.js"></script>
   </body>

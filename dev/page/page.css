@@ -31,3 +31,8 @@ li strong {
   display: block;
   font-size: 22px;
 }
+button {
+  min-height: 48px;
+  padding: 0 16px;
+  font: inherit;
+}

@@ -4,6 +4,7 @@ import type { Row } from '../../domain/records/row';
 import type { RowSource } from './local/json-table';
 import type { Batch } from './local/local-database';
 import { pendingChanges, photoUploads } from './local/local-tables';
+import { deleteCachedCurves } from './reading-curves';
 import { invalidateVisitSummary } from './visit-summaries';
 
 /** Returns the rows that exist, by `formatRecordKey`, with one query per table. */
@@ -25,6 +26,7 @@ export function putSyncedRow(batch: Batch, table: TableName, row: Row): void {
 /** Removes a row that the server does not hold for this user. A user's deletion is an edit of `deleted` instead. */
 export function purgeSyncedRow(batch: Batch, table: TableName, row: Row): void {
   batch.deleteRow(table, row.id);
+  if (table === 'hives') deleteCachedCurves(batch, row.id);
   if (table === 'visits') invalidateVisitSummary(batch, String(row.hiveId));
   if (table === 'photos') photoUploads.deleteValue(batch, row.id);
 }

@@ -5,6 +5,7 @@ import { homeTab } from '../features/home/routes';
 import { inventoryRoutes, inventoryTab } from '../features/inventory/routes';
 import { moveRoutes } from '../features/moves/routes';
 import { searchRoutes } from '../features/search/routes';
+import { sensorRoutes } from '../features/sensors/routes';
 import { settingsRoutes, settingsTab } from '../features/settings/routes';
 import { sharingRoutes } from '../features/sharing/routes';
 import { signInRoutes } from '../features/sign-in/routes';
@@ -23,6 +24,7 @@ export const STACK_ROUTES: RouteTable<Omit<RouteParams, 'Tabs'>> = {
   ...moveRoutes,
   ...inventoryRoutes,
   ...searchRoutes,
+  ...sensorRoutes,
   ...settingsRoutes,
   ...sharingRoutes,
   ...signInRoutes,

@@ -16,6 +16,9 @@ export const errors = defineText({
     noAccount: 'No account with that email',
     ownEmail: 'That is your own email.',
     shareEnded: 'This invitation or share has ended.',
+    pairingFailed:
+      'That did not work. Check the serial number and the code. A scale that is paired in another account must be unpaired there first.',
+    hiveHasScale: 'This hive already has a scale. Unpair that one first.',
     forbidden: 'You are not allowed to do that.',
   },
   fr: {
@@ -34,6 +37,9 @@ export const errors = defineText({
     noAccount: 'Aucun compte avec cet e-mail',
     ownEmail: 'C’est votre propre e-mail.',
     shareEnded: 'Cette invitation ou ce partage a pris fin.',
+    pairingFailed:
+      'L’association a échoué. Vérifiez le numéro de série et le code. Une balance associée à un autre compte doit d’abord y être dissociée.',
+    hiveHasScale: 'Cette ruche a déjà une balance. Dissociez-la d’abord.',
     forbidden: 'Vous n’avez pas le droit de faire cela.',
   },
 });

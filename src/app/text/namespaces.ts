@@ -16,6 +16,7 @@ export { phone } from './phone';
 export { photos } from './photos';
 export { recordTypes } from './record-types';
 export { search } from './search';
+export { sensors } from './sensors';
 export { settings } from './settings';
 export { sharing } from './sharing';
 export { signIn } from './sign-in';

@@ -9,9 +9,10 @@ import { Text } from '../../ui/text';
 import { ConditionLabel } from '../hives/condition-label';
 import { QueenMark } from '../hives/queen-mark';
 import type { HiveOverview } from '../hives/queries';
+import { SensorOfflineBadge } from '../sensors/offline-badge';
 
 export function HiveRow({
-  overview: { hive, summary, condition },
+  overview: { hive, summary, condition, hasOfflineSensor },
   canVisit,
 }: {
   overview: HiveOverview;
@@ -37,6 +38,7 @@ export function HiveRow({
         trailingControl={canVisit && hive.status === 'active' && visitButton}
       >
         <ConditionLabel condition={condition} />
+        {hasOfflineSensor && <SensorOfflineBadge />}
         <Row wraps gap="md" style={{ rowGap: 0 }}>
           {summary && (
             <Text variant="caption" color="muted">

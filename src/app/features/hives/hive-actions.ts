@@ -2,6 +2,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ScreenAction } from '../../ui/screen-actions';
 import { HARVEST_HIVE_ACTION } from '../harvests/harvest-actions';
 import { MOVE_HIVE_ACTION } from '../moves/move-actions';
+import { PAIR_SCALE_ACTION } from '../sensors/sensor-actions';
 import { HIVE_TASK_ACTION } from '../tasks/task-actions';
 import type { HiveDetail } from './queries';
 
@@ -16,4 +17,5 @@ export const HIVE_ACTIONS: ScreenAction<HiveDetail>[] = [
   HIVE_TASK_ACTION,
   HARVEST_HIVE_ACTION,
   MOVE_HIVE_ACTION,
+  PAIR_SCALE_ACTION,
 ];

@@ -3,12 +3,13 @@ import { Card } from '../../ui/card';
 import { useFormatter } from '../../ui/formatter';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { SensorOfflineBadge } from '../sensors/offline-badge';
 import { ScoreGrid } from '../visits/score-grid';
 import { ConditionLabel } from './condition-label';
 import { QueenMark } from './queen-mark';
 import type { HiveDetail } from './queries';
 
-export function HiveStateCard({ detail: { hive, summary, condition } }: { detail: HiveDetail }) {
+export function HiveStateCard({ detail: { hive, summary, condition, hasOfflineSensor } }: { detail: HiveDetail }) {
   const { t } = useTranslation();
   const { formatRelativeDate, formatDay } = useFormatter();
   const lastVisit = summary && { label: t('hives.lastVisit'), value: formatRelativeDate(summary.lastVisitAt) };
@@ -17,6 +18,7 @@ export function HiveStateCard({ detail: { hive, summary, condition } }: { detail
     <Card>
       <Stack gap="xs">
         <ConditionLabel condition={condition} isLarge />
+        {hasOfflineSensor && <SensorOfflineBadge />}
         {dateLine && (
           <Text variant="caption" color="muted">
             {t('common.labelledValue', dateLine)}

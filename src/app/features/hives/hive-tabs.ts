@@ -1,5 +1,6 @@
 import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
+import { createLazyComponent } from '../../ui/lazy-component';
 import { SharingPanel } from '../sharing/sharing-panel';
 import { ScoreCharts } from '../visits/score-charts';
 import type { HiveDetail } from './queries';
@@ -18,5 +19,11 @@ export const TIMELINE_TAB: HiveTab = { name: 'timeline', labelKey: 'hives.tabs.t
 export const HIVE_TABS: HiveTab[] = [
   TIMELINE_TAB,
   { name: 'charts', labelKey: 'hives.tabs.charts', Panel: ScoreCharts },
+  {
+    name: 'sensors',
+    labelKey: 'sensors.tab',
+    Panel: createLazyComponent(async () => (await import('../sensors/sensors-panel')).SensorsPanel),
+    isAvailable: ({ hive, sensor }) => sensor !== null || hive.hasReadings,
+  },
   { name: 'sharing', labelKey: 'sharing.title', Panel: SharingPanel },
 ];

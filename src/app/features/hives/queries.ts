@@ -1,6 +1,7 @@
 import { indexById } from '../../../domain/collections';
 import { assessHiveCondition, type HiveCondition } from '../../../domain/hives/hive-condition';
-import type { Apiary, Hive } from '../../../domain/records/registry';
+import type { Apiary, Hive, RecordOf } from '../../../domain/records/registry';
+import { isSensorOffline } from '../../../domain/sensors/reading';
 import { isTaskOverdue } from '../../../domain/tasks/overdue';
 import type { VisitSummary } from '../../../domain/visits/visit-summary';
 import { type Access, loadAccess } from '../../data/access';
@@ -11,6 +12,8 @@ export interface HiveOverview {
   hive: Hive;
   summary: VisitSummary | null;
   condition: HiveCondition;
+  sensor: RecordOf<'sensors'> | null;
+  hasOfflineSensor: boolean;
 }
 
 export interface HiveDetail extends HiveOverview {
@@ -20,13 +23,15 @@ export interface HiveDetail extends HiveOverview {
 
 export async function loadHiveOverviews(reader: Reader, hives: Hive[], now: number): Promise<HiveOverview[]> {
   const hiveIds = hives.map((hive) => hive.id);
-  const [summaries, apiaries, openTasks, urgentAlerts] = await Promise.all([
+  const [summaries, apiaries, openTasks, urgentAlerts, sensors] = await Promise.all([
     loadVisitSummaries(reader, hiveIds),
     reader.listRecords('apiaries', { id: [...new Set(hives.map((hive) => hive.apiaryId))] }),
     reader.listRecords('tasks', { status: 'open', hiveId: hiveIds }),
     reader.listRecords('alerts', { urgent: true, acknowledged: false }),
+    reader.listRecords('sensors', { id: hives.flatMap((hive) => hive.sensorId ?? []) }),
   ]);
   const apiariesById = indexById(apiaries);
+  const sensorsByHiveId = new Map(sensors.map((sensor) => [sensor.hiveId, sensor]));
   const overdueHiveIds = new Set(openTasks.filter((task) => isTaskOverdue(task, now)).map((task) => task.hiveId));
   const alertedHiveIds = new Set(urgentAlerts.map((alert) => alert.hiveId));
 
@@ -40,7 +45,8 @@ export async function loadHiveOverviews(reader: Reader, hives: Hive[], now: numb
       latitude: apiariesById.get(hive.apiaryId)?.lat ?? null,
       now,
     });
-    return { hive, summary, condition };
+    const sensor = sensorsByHiveId.get(hive.id) ?? null;
+    return { hive, summary, condition, sensor, hasOfflineSensor: sensor !== null && isSensorOffline(sensor, now) };
   });
 }
 

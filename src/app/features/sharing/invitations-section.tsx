@@ -10,7 +10,7 @@ import { Card, Section } from '../../ui/card';
 import { describeRequestError } from '../../ui/describe-request-error';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { useShareRequest } from './use-share-request';
+import { useServerEdit } from '../../ui/use-server-edit';
 
 /** Shares that were sent together have one `createdAt`, and are answered together. */
 async function listInvitations(reader: Reader): Promise<[key: string, shares: Share[]][]> {
@@ -24,11 +24,11 @@ async function answerInvitation({ api }: Account, shares: Share[], answer: 'acce
 
 function InvitationCard({ shares }: { shares: Share[] }) {
   const { t } = useTranslation();
-  const acceptance = useShareRequest({
+  const acceptance = useServerEdit({
     sendRequest: (account) => answerInvitation(account, shares, 'accept'),
     successMessage: t('sharing.invitations.accepted'),
   });
-  const refusal = useShareRequest({
+  const refusal = useServerEdit({
     sendRequest: (account) => answerInvitation(account, shares, 'decline'),
     successMessage: t('sharing.invitations.declined'),
   });

@@ -8,13 +8,13 @@ import { describeRequestError } from '../../ui/describe-request-error';
 import { useAppNavigation } from '../../ui/navigation';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { useShareRequest } from './use-share-request';
+import { useServerEdit } from '../../ui/use-server-edit';
 
 export function LeaveButton({ share }: { share: Share }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const request = useShareRequest({
+  const request = useServerEdit({
     async sendRequest(account) {
       // Unsent records and photos go first, while the server still takes them.
       await account.syncAll();

@@ -9,8 +9,8 @@ import { Button } from '../../ui/button';
 import { describeRequestError } from '../../ui/describe-request-error';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
+import { useServerEdit } from '../../ui/use-server-edit';
 import { RolePicker } from './role-picker';
-import { useShareRequest } from './use-share-request';
 
 /** The owner's controls for one share. */
 export function MemberSheet({ share, onClose }: { share: Share; onClose(): void }) {
@@ -18,11 +18,11 @@ export function MemberSheet({ share, onClose }: { share: Share; onClose(): void 
   const [isConfirming, setIsConfirming] = useState(false);
   const isPending = share.status === 'pending';
   const target = getShareTarget(share);
-  const roleChange = useShareRequest<MemberRole>({
+  const roleChange = useServerEdit<MemberRole>({
     sendRequest: ({ api }, role) => api.requestJson(`/shares/${share.id}`, { method: 'PATCH', body: { role } }),
     successMessage: t('sharing.roleChanged'),
   });
-  const removal = useShareRequest({
+  const removal = useServerEdit({
     sendRequest: ({ api }) => api.requestJson(`/shares/${share.id}`, { method: 'DELETE' }),
     successMessage: t(isPending ? 'sharing.invitationCancelled' : 'sharing.removed'),
     onSuccess: onClose,

@@ -21,10 +21,10 @@ import { Row, Stack } from '../../ui/layout';
 import { type ScreenProps, useAppNavigation } from '../../ui/navigation';
 import { FallbackScreen, Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { useServerEdit } from '../../ui/use-server-edit';
 import { ApiaryChecklist } from './apiary-checklist';
 import { loadShareForm, type ShareFormData } from './queries';
 import { RolePicker } from './role-picker';
-import { useShareRequest } from './use-share-request';
 
 function DisclosureCard({ target }: { target: ShareTarget }) {
   const { t } = useTranslation();
@@ -55,7 +55,7 @@ function ShareForm({ target, targetName, ownApiaries, knownMembers }: ShareFormD
   const [apiaryIds, setApiaryIds] = useState([target.id]);
   const isHive = target.table === 'hives';
 
-  const request = useShareRequest({
+  const request = useServerEdit({
     async sendRequest({ api, sync }) {
       const body: Invitation = {
         ...(isHive ? { hiveId: target.id } : { apiaryIds }),

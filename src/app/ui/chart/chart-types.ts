@@ -9,8 +9,10 @@ export interface ChartPoint {
 export interface ChartSeries {
   label: string;
   color: ColorName;
-  /** `markedLine` also draws each point, for sparse data such as visits. */
-  kind: 'line' | 'markedLine' | 'bar';
+  /** For bars below zero. */
+  negativeColor?: ColorName;
+  /** `markedLine` also draws each point, for sparse data such as visits. `referenceLine` is thin, for comparison. */
+  kind: 'line' | 'markedLine' | 'referenceLine' | 'bar';
   /** Sorted by `x`. */
   points: ChartPoint[];
 }
@@ -42,4 +44,4 @@ export interface ChartProps {
   height?: number;
 }
 
-export const PLOT_PADDING = { top: 12, right: 20, bottom: 28, left: 36 };
+export const PLOT_PADDING = { top: 12, right: 20, bottom: 28, left: 42 };

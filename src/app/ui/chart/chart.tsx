@@ -8,7 +8,7 @@ import { Row, Stack } from '../layout';
 import { createLazyComponent } from '../lazy-component';
 import { Text } from '../text';
 import { type ColorName, createThemedStyles, useColors } from '../theme';
-import { type ChartProps, type ChartSeries, PLOT_PADDING } from './chart-types';
+import { type ChartMarkers, type ChartProps, type ChartSeries, PLOT_PADDING } from './chart-types';
 
 const VictoryPlot = createLazyComponent(async () => (await import('./victory-plot')).VictoryPlot);
 
@@ -17,23 +17,41 @@ function listMeasuredXValues(series: ChartSeries[]): number[] {
   return [...new Set(xValues)].sort((left, right) => left - right);
 }
 
-function LegendItem({ color, label }: { color: ColorName; label: string }) {
+function clipMarkers({ markers = [], xAxis, yAxis }: Pick<ChartProps, 'markers' | 'xAxis' | 'yAxis'>): ChartMarkers[] {
+  return markers
+    .map((group) => {
+      const [min, max] = (group.axis === 'x' ? xAxis : yAxis).domain;
+      return { ...group, values: group.values.filter((value) => value >= min && value <= max) };
+    })
+    .filter(({ values }) => values.length > 0);
+}
+
+function LegendItem({ color, label, isVertical }: { color: ColorName; label: string; isVertical?: boolean }) {
   const colors = useColors();
   return (
     <Row>
-      <View style={{ width: 16, height: 4, borderRadius: 2, backgroundColor: colors[color] }} />
+      <View
+        style={{
+          width: 16,
+          height: 4,
+          borderRadius: 2,
+          backgroundColor: colors[color],
+          transform: [{ rotate: isVertical ? '90deg' : '0deg' }],
+        }}
+      />
       <Text variant="caption">{label}</Text>
     </Row>
   );
 }
 
 /** A plot with labelled axes and a legend. The legend reads out the point chosen by touch or with the arrows. */
-export function Chart({ title, series, markers, xAxis, yAxis, height = 200 }: ChartProps) {
+export function Chart({ title, series, markers: allMarkers, xAxis, yAxis, height = 200 }: ChartProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const [chosenX, setChosenX] = useState<number>();
   const xValues = useMemo(() => listMeasuredXValues(series), [series]);
+  const markers = useMemo(() => clipMarkers({ markers: allMarkers, xAxis, yAxis }), [allMarkers, xAxis, yAxis]);
   const selectedIndex =
     chosenX !== undefined && xValues.includes(chosenX) ? xValues.indexOf(chosenX) : xValues.length - 1;
   const selectedX = xValues[selectedIndex];
@@ -78,9 +96,9 @@ export function Chart({ title, series, markers, xAxis, yAxis, height = 200 }: Ch
           {series.map((item) => (
             <LegendItem key={item.label} color={item.color} label={describeSeries(item)} />
           ))}
-          {markers?.map(
-            ({ label, color, values }) => values.length > 0 && <LegendItem key={label} color={color} label={label} />,
-          )}
+          {markers.map(({ label, color, axis }) => (
+            <LegendItem key={label} color={color} label={label} isVertical={axis === 'x'} />
+          ))}
         </Stack>
         <IconButton
           label={t('common.previousValue')}

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import Svg from 'react-native-svg';
 import { VictoryAxis, VictoryBar, VictoryLine, VictoryScatter } from 'victory-native';
 import { useColors } from '../theme';
-import { type ChartProps, PLOT_PADDING } from './chart-types';
+import { type ChartPoint, type ChartProps, type ChartSeries, PLOT_PADDING } from './chart-types';
 
 const TICK_FONT_FAMILY = Platform.select({
   ios: 'System',
@@ -13,6 +13,19 @@ const TICK_FONT_FAMILY = Platform.select({
 const MAX_BAR_WIDTH = 28;
 
 type VictoryPlotProps = Omit<ChartProps, 'title'> & { width: number; height: number };
+
+/** Measured between the closest two bars, so that a missing bar does not widen the others. */
+function getBarWidth(points: ChartPoint[], pixelsPerUnit: number): number {
+  const intervals = points.map(({ x }, index) => x - (points[index - 1]?.x ?? Number.NEGATIVE_INFINITY));
+  return Math.max(1, Math.min(MAX_BAR_WIDTH, 0.7 * Math.min(...intervals) * pixelsPerUnit));
+}
+
+/** A point between two gaps has no line to show it. */
+function listMarkedPoints({ kind, points }: ChartSeries): ChartPoint[] {
+  const hasValue = (index: number) => typeof points[index]?.y === 'number';
+  const isMarked = (index: number) => kind === 'markedLine' || (!hasValue(index - 1) && !hasValue(index + 1));
+  return kind === 'bar' ? [] : points.filter((_, index) => hasValue(index) && isMarked(index));
+}
 
 /** The only module that imports victory-native. `Chart` loads it on first use. */
 export const VictoryPlot = memo(function VictoryPlot({
@@ -58,34 +71,29 @@ export const VictoryPlot = memo(function VictoryPlot({
         // A constant sort key keeps the segments in the given order.
         return values.length > 0 && <VictoryLine key={label} {...frame} data={data} sortKey={() => 0} style={style} />;
       })}
-      {series.map(({ label, color, kind, points }) =>
+      {series.map(({ label, color, negativeColor = color, kind, points }) =>
         kind === 'bar' ? (
           <VictoryBar
             key={label}
             {...frame}
             data={points}
-            barWidth={Math.min(MAX_BAR_WIDTH, (0.7 * plotWidth) / points.length)}
-            style={{ data: { fill: colors[color] } }}
+            barWidth={getBarWidth(points, plotWidth / (xAxis.domain[1] - xAxis.domain[0]))}
+            style={{ data: { fill: ({ datum }) => colors[datum.y < 0 ? negativeColor : color] } }}
           />
         ) : (
           <VictoryLine
             key={label}
             {...frame}
             data={points}
-            style={{ data: { stroke: colors[color], strokeWidth: 2.5 } }}
+            style={{ data: { stroke: colors[color], strokeWidth: kind === 'referenceLine' ? 1 : 2.5 } }}
           />
         ),
       )}
       {series
-        .filter(({ kind }) => kind === 'markedLine')
+        .map((item) => ({ ...item, points: listMarkedPoints(item) }))
+        .filter(({ points }) => points.length > 0)
         .map(({ label, color, points }) => (
-          <VictoryScatter
-            key={label}
-            {...frame}
-            data={points.filter((point) => point.y !== null)}
-            size={3.5}
-            style={{ data: { fill: colors[color] } }}
-          />
+          <VictoryScatter key={label} {...frame} data={points} size={3.5} style={{ data: { fill: colors[color] } }} />
         ))}
     </Svg>
   );

@@ -2,6 +2,7 @@ import { tz } from '@date-fns/tz';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { sql } from 'kysely';
 import { roundToDecimals } from '../../../domain/numbers';
+import type { Reading } from '../../../domain/sensors/reading';
 import type { ReadingSeries, SeriesPoint } from '../../../domain/sensors/reading-series';
 import { getMedian } from '../../../domain/sensors/weight-events';
 import { DAY_MS, HOUR_MS } from '../../../domain/time';
@@ -31,8 +32,8 @@ interface Bucket {
 
 function buildMeasurementsSql(hiveId: string) {
   return sql`(
-    select at, weight_kg, temp_in_c, temp_out_c, hive_id, false as is_summary from readings
-    union all select at, weight_kg, temp_in_c, temp_out_c, hive_id, true from daily_summaries
+    select at, weight_kg, temp_in_c, temp_out_c, battery, battery_volts, hive_id, false as is_summary from readings
+    union all select at, weight_kg, temp_in_c, temp_out_c, null::float8, null::float8, hive_id, true from daily_summaries
   ) as measurements where hive_id = ${hiveId}`;
 }
 
@@ -86,21 +87,12 @@ async function selectDailyChanges(db: Database, hiveId: string, { from, to, time
   );
 }
 
-function selectLatestReading(db: Database, hiveId: string) {
-  return db
-    .selectFrom('readings')
-    .select([
-      'at',
-      'weight_kg as weightKg',
-      'temp_in_c as tempInC',
-      'temp_out_c as tempOutC',
-      'battery',
-      'battery_volts as batteryVolts',
-    ])
-    .where('hive_id', '=', hiveId)
-    .orderBy('at', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+async function selectLatestReading(db: Database, hiveId: string): Promise<Reading | undefined> {
+  const { rows } = await sql<Reading>`
+    select at, weight_kg as "weightKg", temp_in_c as "tempInC", temp_out_c as "tempOutC",
+      battery, battery_volts as "batteryVolts"
+    from ${buildMeasurementsSql(hiveId)} order by at desc limit 1`.execute(db);
+  return rows[0];
 }
 
 export async function loadReadingSeries(db: Database, hiveId: string, request: SeriesRequest): Promise<ReadingSeries> {

@@ -9,7 +9,7 @@ import {
   NEIGHBOR_WINDOW_MS,
 } from '../../../domain/sensors/detector';
 import { type Finding, HISTORY_DAY_COUNT, isUrgentCause } from '../../../domain/sensors/finding';
-import { MAX_EVENT_DURATION_MS, SILENCE_TIMEOUT_MS } from '../../../domain/sensors/weight-events';
+import { listWeighings, MAX_EVENT_DURATION_MS, SILENCE_TIMEOUT_MS } from '../../../domain/sensors/weight-events';
 import { DAY_MS } from '../../../domain/time';
 import type { Database } from '../../db/connection';
 
@@ -95,8 +95,9 @@ export async function listPeriodFindings(
 ): Promise<Finding[]> {
   const { sensor, hive, longitude } = subject;
   const readings = await selectReadings(db, hive.id, sensor.id, { from: period.from, to: period.to + LOOKAHEAD_MS });
+  const isSilent = listWeighings(readings).at(-1)?.at === silentAfter;
   const findings: Finding[] = [];
-  for (const finding of listFindings(readings, { ...hive, longitude }, readings.at(-1)?.at === silentAfter)) {
+  for (const finding of listFindings(readings, { ...hive, longitude }, isSilent)) {
     if (finding.judgedAt < period.from || finding.at > period.to) continue;
     // Evidence can only silence a finding, so it is loaded for urgent ones alone.
     const workTimes = isUrgentCause(finding.cause) ? await listWorkTimes(db, hive, finding.at) : [];

@@ -1,16 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
-import type { Account } from '../../data/account';
-import { ApiError } from '../../data/api/http';
-import { useAccount, useDevice } from '../../data/contexts';
+import type { Account } from '../data/account';
+import { ApiError } from '../data/api/http';
+import { useAccount, useDevice } from '../data/contexts';
 
-interface ShareRequest<Input> {
+interface ServerEdit<Input> {
   sendRequest(account: Account, input: Input): Promise<unknown>;
   successMessage: string;
   onSuccess?(): void;
 }
 
-/** Only the server writes shares, so a change needs a connection. It stays pending until its result has synced. */
-export function useShareRequest<Input = void>({ sendRequest, successMessage, onSuccess }: ShareRequest<Input>) {
+/** Changes records that only the server writes, which needs a connection. It stays pending until its result has synced. */
+export function useServerEdit<Input = void>({ sendRequest, successMessage, onSuccess }: ServerEdit<Input>) {
   const account = useAccount();
   const { showToast } = useDevice();
   return useMutation({
@@ -21,7 +21,7 @@ export function useShareRequest<Input = void>({ sendRequest, successMessage, onS
       await account.sync.syncRecords();
     },
     onError(error) {
-      // A refusal may mean that the other party has changed the share since the last sync.
+      // A refusal may mean that someone else has changed the record since the last sync.
       if (error instanceof ApiError) void account.sync.syncRecords();
     },
   });

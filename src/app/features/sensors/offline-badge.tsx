@@ -1,0 +1,8 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../ui/banner';
+
+export function SensorOfflineBadge() {
+  const { t } = useTranslation();
+  return <Badge tone="amber" icon={WifiOff} label={t('sensors.offline')} />;
+}
