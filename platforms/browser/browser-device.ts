@@ -5,6 +5,7 @@ import { openStorage } from './account-storage';
 import { DateTimeInput } from './date-time-input';
 import { imagePicker } from './file-pickers';
 import { locationService } from './location';
+import { notificationService } from './notifications';
 import { showToast } from './toasts';
 
 // In IndexedDB, so that sign-in fails where IndexedDB is blocked: WatermelonDB would fall back to memory silently.
@@ -38,6 +39,7 @@ export const browserDevice: Device = {
   network: { isOnline: () => navigator.onLine, subscribe: subscribeToNetwork },
   location: locationService,
   imagePicker,
+  notifications: notificationService,
   exportFile,
   showToast,
   MapPicker: createLazyComponent(async () => (await import('./map-picker')).MapPicker),

@@ -1,10 +1,19 @@
 import path from 'node:path';
 import react from '@vitejs/plugin-react';
-import { defineConfig } from 'vite';
+import { defineConfig, type Plugin } from 'vite';
 import { compression } from 'vite-plugin-compression2';
 import { VitePWA } from 'vite-plugin-pwa';
 
 const PAPER_COLOR = '#FBF7EF';
+const PUSH_WORKER_FILE_NAME = 'push-worker.js';
+
+const pushWorkerPlugin: Plugin = {
+  name: 'push-worker',
+  buildStart() {
+    const id = path.join(import.meta.dirname, 'push-worker/main.ts');
+    this.emitFile({ type: 'chunk', id, fileName: PUSH_WORKER_FILE_NAME });
+  },
+};
 
 export default defineConfig({
   root: import.meta.dirname,
@@ -25,11 +34,13 @@ export default defineConfig({
   },
   plugins: [
     react(),
+    pushWorkerPlugin,
     compression({ algorithms: ['gzip'] }),
     VitePWA({
       registerType: 'autoUpdate',
       injectRegister: 'script-defer',
       workbox: {
+        importScripts: [PUSH_WORKER_FILE_NAME],
         skipWaiting: true,
         clientsClaim: true,
         globPatterns: ['**/*.{js,css,html,svg,woff2,wasm}'],

@@ -10,6 +10,7 @@ import { imagePicker } from './image-picker';
 import { keychain } from './keychain';
 import { locationService } from './location';
 import { createNetwork } from './network';
+import { notificationService } from './notifications';
 import { listSignInProviders } from './sign-in-providers';
 import { showToast } from './toasts';
 
@@ -23,6 +24,7 @@ export const phoneDevice: Device = {
   network: createNetwork(),
   location: locationService,
   imagePicker,
+  notifications: notificationService,
   exportFile,
   showToast,
   MapPicker: createLazyComponent(async () => (await import('./map-picker')).MapPicker),

@@ -64,6 +64,7 @@ export function AccountRoot({ session }: { session: Session }) {
   const account = useAsyncValue(loadAccount);
 
   useEffect(() => account && startBackgroundSync(account, device.network), [account, device]);
+  useEffect(() => account?.notifications.observeReminders(), [account]);
 
   if (!account) return null;
   return (

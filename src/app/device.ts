@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { Coordinates } from '../domain/coordinates';
 import type { ImageSize } from '../domain/photos';
 import type { DatabaseConnection } from './data/local/local-database';
+import type { NotificationService } from './data/notifications/notification-service';
 import type { SignInProvider } from './sign-in-provider';
 
 export interface SecretStore {
@@ -96,6 +97,7 @@ export interface Device {
   network: Network;
   location: LocationService;
   imagePicker: ImagePicker;
+  notifications: NotificationService;
   /** Opens the share sheet on a phone, and starts a download in a browser. */
   exportFile(file: ExportedFile): Promise<void>;
   showToast(message: string, kind: 'success' | 'error'): void;

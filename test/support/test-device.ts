@@ -8,6 +8,7 @@ import { SessionStore } from '../../src/app/data/api/session-store';
 import { DATABASE_SCHEMA } from '../../src/app/data/local/schema';
 import { loadUnsentWork } from '../../src/app/data/sync/unsent-work';
 import { createId } from '../../src/server/create-id';
+import { MemoryNotifications } from './memory-notifications';
 import { createMemoryPhotoFiles, createMemorySecrets } from './memory-stores';
 
 /** Opens WatermelonDB on the adapter of the current vitest project: LokiJS on IndexedDB, or SQLite on a file. */
@@ -25,6 +26,7 @@ export class TestDevice {
   secrets = createMemorySecrets();
   photoFiles = createMemoryPhotoFiles();
   deletedStorageNames = [];
+  notifications = new MemoryNotifications();
   sessions;
   account;
 
@@ -47,7 +49,13 @@ export class TestDevice {
     });
     this.sessions = await SessionStore.loadSession(this.secrets);
     this.account = await openAccount(
-      { serverUrl: this.server.url, getRandomBytes: randomBytes, openStorage },
+      {
+        serverUrl: this.server.url,
+        getRandomBytes: randomBytes,
+        openStorage,
+        notifications: this.notifications,
+        languageTags: ['en'],
+      },
       this.sessions,
       this.sessions.getValue(),
     );

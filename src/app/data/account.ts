@@ -5,6 +5,7 @@ import { ApiClient } from './api/api-client';
 import { NetworkError } from './api/http';
 import type { Session, SessionStore, SignOutReason } from './api/session-store';
 import { LocalDatabase } from './local/local-database';
+import { AccountNotifications } from './notifications/account-notifications';
 import { Store } from './store';
 import { PhotoQueue } from './sync/photo-queue';
 import type { SyncContext } from './sync/sync-context';
@@ -17,6 +18,7 @@ export interface Account extends SyncContext {
   user: User;
   sync: SyncEngine;
   photoQueue: PhotoQueue;
+  notifications: AccountNotifications;
   /** Syncs the records, then uploads the photos that are due. */
   syncAll(): Promise<void>;
   /** Ends the session and deletes this account's data from the device, unsent work included. */
@@ -28,7 +30,7 @@ export interface Account extends SyncContext {
 }
 
 export async function openAccount(
-  device: Pick<Device, 'serverUrl' | 'getRandomBytes' | 'openStorage'>,
+  device: Pick<Device, 'serverUrl' | 'getRandomBytes' | 'openStorage' | 'notifications' | 'languageTags'>,
   sessions: SessionStore,
   { user, storageName }: Pick<Session, 'user' | 'storageName'>,
 ): Promise<Account> {
@@ -38,11 +40,14 @@ export async function openAccount(
     api: new ApiClient(device.serverUrl, sessions, user.id, () => closeAccount('accountDeleted')),
     photoFiles: storage.photoFiles,
   };
-  const sync = new SyncEngine(context);
+  const notifications = new AccountNotifications(context, device, sessions);
+  // The server must learn which reminders this device has shown before it receives their tasks.
+  const sync = new SyncEngine(context, notifications.syncReminders);
   const photoQueue = new PhotoQueue(context, sync.syncRecords);
   let closing: Promise<void> | undefined;
 
   async function deleteLocalData(reason: SignOutReason): Promise<void> {
+    await notifications.closeNotifications();
     await context.store.database.closeDatabase();
     try {
       await storage.deleteStorage();
@@ -63,9 +68,13 @@ export async function openAccount(
     user,
     sync,
     photoQueue,
+    notifications,
     async syncAll() {
       await sync.syncRecords();
-      if (!sync.status.getValue().failure) await photoQueue.uploadPhotos();
+      if (sync.status.getValue().failure) return;
+      // Not awaited: the system may take any time to issue a token.
+      void notifications.registerPushToken();
+      await photoQueue.uploadPhotos();
     },
     async signOut() {
       // Signing out must work offline. The server's session then expires unused, since its tokens are deleted here.

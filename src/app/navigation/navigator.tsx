@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, useEffect, useState } from 'react';
 import { SECOND_MS } from '../../domain/time';
 import { ObservableValue } from '../data/observable-value';
+import { NotificationTapHandler } from '../features/notifications/notification-tap-handler';
 import { FormRoutesContext, type RouteDefinition } from '../ui/navigation';
 import { DARK_COLORS, useColors } from '../ui/theme';
 import { type UndoOffer, UndoOfferContext } from '../ui/undo-bar';
@@ -60,6 +61,7 @@ function getScreenId({ params = {} }: { params?: object }): string {
 export const Navigator = memo(function Navigator() {
   const colors = useColors();
   const [undoOffer] = useState(() => new ObservableValue<UndoOffer | null>(null));
+  const [isReady, setIsReady] = useState(false);
   const theme = {
     ...DefaultTheme,
     dark: colors === DARK_COLORS,
@@ -77,6 +79,7 @@ export const Navigator = memo(function Navigator() {
         <NavigationContainer
           theme={theme}
           linking={linking}
+          onReady={() => setIsReady(true)}
           documentTitle={{ formatter: (options) => [options?.title, 'Hivelog'].filter(Boolean).join(' · ') }}
         >
           <RootStack.Navigator screenOptions={{ headerShown: false }} layout={(props) => <SideRailLayout {...props} />}>
@@ -85,6 +88,7 @@ export const Navigator = memo(function Navigator() {
               <RootStack.Screen key={name} name={name} component={screen} getId={getScreenId} />
             ))}
           </RootStack.Navigator>
+          {isReady && <NotificationTapHandler />}
         </NavigationContainer>
       </FormRoutesContext>
     </UndoOfferContext>

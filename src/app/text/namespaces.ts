@@ -12,6 +12,7 @@ export { hives } from './hives';
 export { home } from './home';
 export { inventory } from './inventory';
 export { moves } from './moves';
+export { notifications } from './notifications';
 export { phone } from './phone';
 export { photos } from './photos';
 export { recordTypes } from './record-types';

@@ -55,12 +55,16 @@ export function getReminderVersion({ id, remindAt, title, hiveId, apiaryId }: Re
   return JSON.stringify([id, remindAt, title, hiveId ?? apiaryId]);
 }
 
+export function getReminderPath({ id }: ReminderTask): string {
+  return `/tasks/edit?id=${id}`;
+}
+
 export function buildReminderMessage({ task, targetNames }: Reminder, language: Language): NotificationMessage {
   return {
     category: 'reminder',
     isUrgent: true,
     collapseKey: getReminderKey(task),
-    path: `/tasks/edit?id=${task.id}`,
+    path: getReminderPath(task),
     title: task.title,
     body: [notificationTerms[language].reminder, ...targetNames].join(' · '),
   };

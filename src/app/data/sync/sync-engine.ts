@@ -26,12 +26,16 @@ function classifyFailure(error: unknown): SyncFailure {
 export class SyncEngine {
   readonly status = new ObservableValue<SyncStatus>({ failure: null, pullProgress: 0 });
 
-  constructor(private readonly context: SyncContext) {}
+  constructor(
+    private readonly context: SyncContext,
+    private readonly beforeSync: () => Promise<void>,
+  ) {}
 
   /** Exchanges records with the server. Never rejects: `status` reports a failure, and the changes stay queued. */
   readonly syncRecords = createSerialTask(async () => {
     let failure: SyncFailure | null = null;
     try {
+      await this.beforeSync();
       await this.pullOrRecover();
       for (let round = 1; round <= MAX_ROUNDS; round += 1) {
         if ((await this.pushAndPull()) === 'complete') break;

@@ -9,6 +9,7 @@ import { ChipGroup, type ChoiceProps } from '../../ui/chip';
 import { FieldFrame } from '../../ui/form/field-frame';
 import { Stack } from '../../ui/layout';
 import { useSaveEdits } from '../../ui/use-save-edits';
+import { PermissionBanner } from '../notifications/notifications-banner';
 
 /** Each language names itself, so that it can be found from the other. */
 const LANGUAGE_NAMES = { en: 'English', fr: 'Français' };
@@ -64,6 +65,7 @@ export function NotificationSection({ profile }: { profile: Profile }) {
   const savePreference = useSavePreference();
   return (
     <Section title={t('settings.notifications')}>
+      <PermissionBanner />
       <Card>
         <Stack gap="none">
           {(['notifyReminders', 'notifyInvitations', 'notifyAlerts'] as const).map((name) => (

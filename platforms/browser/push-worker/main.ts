@@ -1,0 +1,67 @@
+// The generated service worker loads this file with `importScripts`, so it may import types only.
+import type { NotificationMessage } from '../../../src/domain/notifications/message';
+
+declare const self: ServiceWorkerGlobalScope;
+
+const SHOWN_REMINDERS_NAME = 'hivelog-shown-reminders';
+const MAX_REMEMBERED_REMINDERS = 500;
+
+function showNotification({ title, body, path, collapseKey, isUrgent }: NotificationMessage): Promise<void> {
+  // `renotify` lets an alert ring when it replaces its own quiet notification.
+  const options = {
+    body,
+    tag: collapseKey,
+    data: { path },
+    icon: '/icon-192.png',
+    silent: !isUrgent,
+    renotify: isUrgent,
+  };
+  return self.registration.showNotification(title, options);
+}
+
+/** A reminder may come from both the page's timer and the server. Resolves to false when it was shown before. */
+async function showReminderOnce(message: NotificationMessage): Promise<boolean> {
+  return self.navigator.locks.request(SHOWN_REMINDERS_NAME, async () => {
+    const cache = await self.caches.open(SHOWN_REMINDERS_NAME);
+    if (await cache.match(message.collapseKey)) return false;
+    await showNotification(message);
+    await cache.put(message.collapseKey, new Response());
+    for (const request of (await cache.keys()).slice(0, -MAX_REMEMBERED_REMINDERS)) await cache.delete(request);
+    return true;
+  });
+}
+
+/** Browsers revoke a subscription whose pushes show nothing, so a duplicate is shown without sound. */
+async function acknowledgeDuplicatePush(message: NotificationMessage): Promise<void> {
+  const listNotifications = () => self.registration.getNotifications({ tag: message.collapseKey });
+  const wasDismissed = (await listNotifications()).length === 0;
+  await showNotification({ ...message, isUrgent: false });
+  if (wasDismissed) for (const notification of await listNotifications()) notification.close();
+}
+
+async function handlePush(message: NotificationMessage): Promise<void> {
+  if (message.category !== 'reminder') return showNotification(message);
+  if (!(await showReminderOnce(message))) await acknowledgeDuplicatePush(message);
+}
+
+async function openPath(path: string): Promise<void> {
+  // Of several tabs, the one that runs the app is the one that holds a lock, which is the database's.
+  const { held = [] } = await self.navigator.locks.query();
+  const windows = await self.clients.matchAll({ type: 'window', includeUncontrolled: true });
+  const appWindow = windows.find(({ id }) => held.some(({ clientId }) => clientId === id));
+  appWindow?.postMessage({ type: 'notificationTap', path });
+  await (appWindow ? appWindow.focus() : self.clients.openWindow(path));
+}
+
+self.addEventListener('push', (event) => {
+  if (event.data) event.waitUntil(handlePush(event.data.json()));
+});
+
+self.addEventListener('message', (event) => {
+  if (event.data?.type === 'showReminder') event.waitUntil(showReminderOnce(event.data.message));
+});
+
+self.addEventListener('notificationclick', (event) => {
+  event.notification.close();
+  event.waitUntil(openPath(event.notification.data.path));
+});
