@@ -93,7 +93,7 @@ test('a weight in pounds does not drift when saved again', async ({ page, user }
   await pressButton(page, 'Record a harvest');
   await fillField(page, 'Weight (lb)', '33.3');
   await pressButton(page, 'Save');
-  await pressButton(page, /33\.3\slb$/);
+  await pressButton(page, /33\.3\slb/);
   await expect(page.getByRole('textbox', { name: 'Weight (lb)' })).toHaveValue('33.3');
   await fillField(page, 'Supers', '2');
   await pressButton(page, 'Save');

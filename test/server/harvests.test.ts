@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createId } from '../../src/server/create-id';
+import { shareWith } from '../support/sharing';
 import { startTestServer } from '../support/test-server';
 
 const HARVEST = { date: '2025-07-15', honeyType: 'acacia', weightKg: 30 };
@@ -98,6 +99,14 @@ describe("an apiary's harvest without a hive list", () => {
     await moveHive(hiveId, '2025-07-15T21:00');
     await moveHive(otherHiveId, '2025-07-15T21:00');
     expect(await listApiaryHarvestHives()).toEqual([hiveId, otherHiveId].sort());
+  });
+
+  it('is refused from an editor when it would cover a hive that is no longer shared', async () => {
+    const editor = await server.signIn();
+    await shareWith(user, editor, { apiaryId });
+    await moveHive(hiveId, '2025-08-01T21:00');
+    const { body } = await editor.pushRows('harvests', { ...HARVEST, id: createId(), scope: 'apiary', apiaryId });
+    expect(body.rejected).toMatchObject([{ code: 'forbidden' }]);
   });
 
   it('is refused when no hive qualifies', async () => {

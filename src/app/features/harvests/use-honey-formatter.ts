@@ -5,7 +5,7 @@ import { estimateLitres, toKilograms } from '../../../domain/harvests/yields';
 import { selectLanguage } from '../../../domain/language';
 import { useFormatter } from '../../ui/formatter';
 
-/** From this weight on, a second decimal is noise. */
+/** From this weight on, the last decimal is noise. */
 const LARGE_WEIGHT_GRAMS = 100_000;
 
 export function useHoneyFormatter() {
@@ -18,7 +18,8 @@ export function useHoneyFormatter() {
       language,
       formatGrams,
       formatPerHive: (grams: number) => t('harvests.perHive', { weight: formatGrams(grams) }),
-      formatLitres: (grams: number) => t('harvests.litres', { litres: formatNumber(estimateLitres(grams)) }),
+      formatLitres: (grams: number) =>
+        t('harvests.litres', { litres: formatNumber(estimateLitres(grams), grams < LARGE_WEIGHT_GRAMS ? 1 : 0) }),
       formatHoneyType: (honeyType: string) => getHoneyTypeName(honeyType, language),
     };
   }, [t, locale, formatWeight, formatNumber]);

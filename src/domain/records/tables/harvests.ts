@@ -12,7 +12,13 @@ export const harvests = declareRecord({
     // Where the hives stood on `date`, whatever the scope. Null when they stood in several apiaries.
     apiaryId: { kind: 'id', parent: 'apiaries', stampGroup: 'source' },
     // When `apiaryId` is null: the apiary of each hive, in the order of `hiveIds`.
-    hiveApiaryIds: { kind: 'idList', max: MAX_HIVES_PER_ACTION, allowsDuplicates: true, stampGroup: 'source' },
+    hiveApiaryIds: {
+      kind: 'idList',
+      parent: 'apiaries',
+      max: MAX_HIVES_PER_ACTION,
+      allowsDuplicates: true,
+      stampGroup: 'source',
+    },
     flowId: { kind: 'id', parent: 'honey_flows', stampGroup: 'source' },
     date: { kind: 'day', required: true, stampGroup: 'date' },
     season: { kind: 'integer', min: 1950, max: 2200, stampGroup: 'date' },

@@ -109,12 +109,19 @@ export class PushProcessor {
     if (!hasOneOwner || !(await this.canWrite(table, row, current))) throw new ForbiddenError(key);
     if (current) checkImmutableFields(table, row, current);
 
-    for (const { beforePush } of this.writeHooks) {
-      const deriveColumns = beforePush?.[table];
-      if (deriveColumns) Object.assign(row, await deriveColumns(transaction, row, current));
-    }
+    await this.applyDerivedColumns(table, row, current);
     transaction.stageRow(table, row);
     return null;
+  }
+
+  private async applyDerivedColumns(table: TableName, row: Row, current: Row | undefined): Promise<void> {
+    for (const { beforePush } of this.writeHooks) {
+      const deriveColumns = beforePush?.[table];
+      if (!deriveColumns) continue;
+      Object.assign(row, await deriveColumns(this.transaction, row, current));
+      // A derived hive list may name hives that the caller could not have sent.
+      if (!(await this.canWrite(table, row, current))) throw new ForbiddenError({ table, id: row.id });
+    }
   }
 
   /** A new record belongs to the owner of its parent, or to the caller when it has none. */

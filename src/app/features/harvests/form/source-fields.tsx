@@ -82,7 +82,9 @@ function HivesField({ form, data, hiveIds }: SourceFieldsProps) {
   const { control } = form;
   const [scope, apiaryId] = useWatch({ control, name: ['scope', 'apiaryId'] });
   const hives = useMemo(() => listEligibleHives(data, { scope, apiaryId }), [data, scope, apiaryId]);
-  const isSingle = scope === 'hive' && hiveIds.length <= 1;
+  // The API accepts several hives under the scope `hive`. Such a harvest keeps a multiple choice.
+  const { baseline } = data.source;
+  const isSingle = scope === 'hive' && !(baseline.scope === 'hive' && baseline.hiveIds.length > 1);
   const { setValue, frameProps } = useField<HarvestValues, string[]>({
     control,
     name: 'hiveIds',

@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { joinNames } from '../../../../domain/harvests/register';
 import { getGrams, type Harvest, listHarvestApiaryIds } from '../../../../domain/harvests/yields';
-import { CardList } from '../../../ui/card';
+import { Card } from '../../../ui/card';
 import { BarRow } from '../../../ui/chart/bar-row';
 import { useFormatter } from '../../../ui/formatter';
 import { Row, Stack } from '../../../ui/layout';
-import { ListRow } from '../../../ui/list-row';
 import { useAppNavigation } from '../../../ui/navigation';
 import { Heading, Text } from '../../../ui/text';
 import { SPACE } from '../../../ui/theme';
@@ -48,29 +47,32 @@ function HarvestRow({ harvest, register: { names, access } }: { harvest: Harvest
     harvest.ownerId !== access.grants.userId && formatHoneyType(harvest.honeyType),
     flowId && names.get(flowId),
     joinNames(listHarvestApiaryIds(harvest), names),
-    hiveIds.length > MAX_NAMED_HIVES ? t('hivePicker.count', { count: hiveIds.length }) : joinNames(hiveIds, names),
+    hiveIds.length <= MAX_NAMED_HIVES && joinNames(hiveIds, names),
   ];
   const quantities = [
+    hiveIds.length > MAX_NAMED_HIVES && t('hivePicker.count', { count: hiveIds.length }),
     hiveIds.length > 1 && formatPerHive(grams / hiveIds.length),
     supers !== null && t('harvests.supers', { count: supers }),
     harvest.isPartialView && t('harvests.partialView'),
   ];
   const lines = [origin, quantities].map((details) => details.filter(Boolean).join(' · '));
   return (
-    <CardList>
-      <ListRow
-        title={formatDay(harvest.date)}
-        subtitle={lines.filter(Boolean).join('\n')}
-        accessory={<Text variant="strong">{formatGrams(grams)}</Text>}
-        onPress={access.canEdit('harvests', harvest) ? () => navigation.navigate('HarvestForm', { id }) : undefined}
-      >
+    <Card onPress={access.canEdit('harvests', harvest) ? () => navigation.navigate('HarvestForm', { id }) : undefined}>
+      <Stack gap="xs">
+        <Row wraps style={styles.summary}>
+          <Text variant="strong">{formatDay(harvest.date)}</Text>
+          <Text variant="strong">{formatGrams(grams)}</Text>
+        </Row>
+        <Text variant="caption" color="muted">
+          {lines.filter(Boolean).join('\n')}
+        </Text>
         {notes ? (
           <Text variant="caption" numberOfLines={2}>
             {notes}
           </Text>
         ) : null}
-      </ListRow>
-    </CardList>
+      </Stack>
+    </Card>
   );
 }
 
@@ -96,4 +98,5 @@ export function RegisterRow({ item, register }: { item: RegisterItem; register: 
 
 const styles = StyleSheet.create({
   heading: { marginTop: SPACE.sm },
+  summary: { justifyContent: 'space-between' },
 });

@@ -46,6 +46,7 @@ function RegisterContent({ register }: { register: Register }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const formatter = useHoneyFormatter();
+  const FlowsButton = useIsWideLayout() ? Button : IconButton;
   const [chosenFilter, setChosenFilter] = useState<SeasonFilter>();
   const [chosenView, setChosenView] = useState<RegisterView>();
   const { ownSeasons, sharedSeasons, canAddHarvest } = register;
@@ -66,7 +67,11 @@ function RegisterContent({ register }: { register: Register }) {
     subtitle: t('harvests.subtitle'),
     actions: (
       <>
-        <IconButton label={t('harvests.flows.title')} icon={Flower} onPress={() => navigation.navigate('HoneyFlows')} />
+        <FlowsButton
+          label={t('harvests.flows.title')}
+          icon={Flower}
+          onPress={() => navigation.navigate('HoneyFlows')}
+        />
         <ExportButton register={register} filter={filter} />
       </>
     ),
