@@ -1,5 +1,4 @@
 import { createPrivateKey } from 'node:crypto';
-import { once } from 'node:events';
 import { type ClientHttp2Session, connect, type OutgoingHttpHeaders } from 'node:http2';
 import { text } from 'node:stream/consumers';
 import { SignJWT } from 'jose';
@@ -65,8 +64,13 @@ export function createApnsSender({ origin, teamId, keyId, privateKey, bundleId }
     const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
     try {
       const stream = session.request({ ':method': 'POST', ...headers }, { signal }).end(JSON.stringify(payload));
-      const [[responseHeaders], body] = await Promise.all([once(stream, 'response', { signal }), text(stream)]);
-      return { status: Number(responseHeaders[':status']), body };
+      let status: number | undefined;
+      stream.on('response', (responseHeaders) => {
+        status = responseHeaders[':status'];
+      });
+      const body = await text(stream);
+      if (status === undefined) throw new Error('APNs closed the stream without a response.');
+      return { status, body };
     } catch (error) {
       // The connection may have been dropped silently, so the retry must open a new one.
       session.destroy();

@@ -56,7 +56,7 @@ export function getReminderVersion({ id, remindAt, title, hiveId, apiaryId }: Re
 }
 
 export function getReminderPath({ id }: ReminderTask): string {
-  return `/tasks/edit?id=${id}`;
+  return `/tasks/${id}`;
 }
 
 export function buildReminderMessage({ task, targetNames }: Reminder, language: Language): NotificationMessage {
