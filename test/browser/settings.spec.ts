@@ -11,5 +11,5 @@ test('language and units follow to a second device', async ({ page, secondDevice
 
   await triggerSync(secondDevice);
   await expect(secondDevice.getByRole('heading', { name: 'Réglages' })).toBeVisible();
-  await expect(secondDevice.getByRole('radio', { checked: true })).toContainText(['Français', 'Pounds', '°F']);
+  await expect(secondDevice.getByRole('radio', { checked: true })).toContainText(['Français', 'Livres', '°F']);
 });
