@@ -6,6 +6,7 @@ import {
   type ScaleCredentials,
   SERIAL_PATTERN,
 } from '../../../domain/sensors/pairing';
+import { useAccount } from '../../data/contexts';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
@@ -42,6 +43,7 @@ function findPairingIssues(values: PairingValues): ValidationIssue[] {
 
 export function PairingForm({ hive, freeHives, onPaired, onKeyCreated }: ScaleData & ScaleCallbacks) {
   const { t } = useTranslation();
+  const { notifications } = useAccount();
   const { control, handleSubmit, getValues } = useValidatedForm<PairingValues>(
     { serial: '', pairingCode: '', hiveIds: [hive.id] },
     findPairingIssues,
@@ -65,6 +67,7 @@ export function PairingForm({ hive, freeHives, onPaired, onKeyCreated }: ScaleDa
 
   function pairScale(scaleType: 'registered' | 'own'): void {
     if (pairing.isPending) return;
+    void notifications.requestPermission();
     pairing.mutate(scaleType);
   }
 

@@ -25,7 +25,10 @@ async function answerInvitation({ api }: Account, shares: Share[], answer: 'acce
 function InvitationCard({ shares }: { shares: Share[] }) {
   const { t } = useTranslation();
   const acceptance = useServerEdit({
-    sendRequest: (account) => answerInvitation(account, shares, 'accept'),
+    sendRequest(account) {
+      void account.notifications.requestPermission();
+      return answerInvitation(account, shares, 'accept');
+    },
     successMessage: t('sharing.invitations.accepted'),
   });
   const refusal = useServerEdit({

@@ -56,12 +56,13 @@ function ShareForm({ target, targetName, ownApiaries, knownMembers }: ShareFormD
   const isHive = target.table === 'hives';
 
   const request = useServerEdit({
-    async sendRequest({ api, sync }) {
+    async sendRequest({ api, sync, notifications }) {
       const body: Invitation = {
         ...(isHive ? { hiveId: target.id } : { apiaryIds }),
         email: Joi.attempt(email, emailSchema),
         role,
       };
+      void notifications.requestPermission();
       // The target may have been created moments ago, or offline.
       await sync.syncRecords();
       await api.requestJson('/shares', { body });

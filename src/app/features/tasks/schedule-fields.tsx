@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { addCalendarDays, isCalendarDay, toCalendarDay } from '../../../domain/calendar-day';
 import { TASK_REPEATS } from '../../../domain/records/tables/tasks';
 import { getDefaultRemindAt, getDueDay, getDueTime, setDueDay, setDueTime } from '../../../domain/tasks/schedule';
-import { useDevice } from '../../data/contexts';
+import { useAccount, useDevice } from '../../data/contexts';
 import { useNow } from '../../data/use-now';
 import { Checkbox } from '../../ui/checkbox';
 import { ChoiceField } from '../../ui/form/choice-field';
@@ -60,12 +60,14 @@ export function DueField({ form }: { form: TaskForm }) {
 
 export function ReminderFields({ form }: { form: TaskForm }) {
   const { t } = useTranslation();
+  const { notifications } = useAccount();
   const now = useNow();
   const schedule = useSchedule(form);
   const dueDay = getDueDay(schedule);
 
   function toggleReminder(isEnabled: boolean): void {
     setTaskValues(form, { remindAt: isEnabled ? getDefaultRemindAt(schedule) : null });
+    if (isEnabled) void notifications.requestPermission();
   }
 
   return (

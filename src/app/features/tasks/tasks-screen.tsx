@@ -19,6 +19,7 @@ import { Sheet } from '../../ui/sheet';
 import { TabStrip } from '../../ui/tab-strip';
 import { useIsWideLayout } from '../../ui/theme';
 import { useHeldValue } from '../../ui/use-held-value';
+import { NotificationsBanner } from '../notifications/notifications-banner';
 import { LONG_DAY_FORMAT, MonthCalendar } from './month-calendar';
 import { listTaskEntries } from './queries';
 import { ActiveTaskFilters, TaskFilterFields } from './task-filters';
@@ -78,6 +79,7 @@ export function TasksScreen() {
         }
         aside={
           <>
+            <NotificationsBanner />
             <TabStrip<typeof viewName>
               label={t('tasks.views.label')}
               choices={VIEW_NAMES.map((value) => ({ value, label: t(`tasks.views.${value}`) }))}

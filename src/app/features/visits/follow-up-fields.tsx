@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { addCalendarDays, toCalendarDay } from '../../../domain/calendar-day';
 import { FOLLOW_UP_DAY_COUNTS, FOLLOW_UP_TYPES } from '../../../domain/tasks/follow-up';
+import { useAccount } from '../../data/contexts';
 import { CheckboxField, ChoiceField } from '../../ui/form/choice-field';
 import { DayField } from '../../ui/form/date-field';
 import { TextField } from '../../ui/form/text-field';
@@ -10,11 +11,17 @@ import type { VisitForm } from './use-visit-form';
 
 export function FollowUpFields({ form: { control } }: { form: VisitForm }) {
   const { t } = useTranslation();
+  const { notifications } = useAccount();
   const [hasFollowUp, type] = useWatch({ control, name: ['hasFollowUp', 'followUpType'] });
   const today = toCalendarDay(Date.now());
   return (
     <Stack>
-      <CheckboxField control={control} name="hasFollowUp" label={t('tasks.followUp.create')} />
+      <CheckboxField
+        control={control}
+        name="hasFollowUp"
+        label={t('tasks.followUp.create')}
+        onEdit={(isChecked) => isChecked && notifications.requestPermission()}
+      />
       {hasFollowUp && (
         <>
           <ChoiceField
