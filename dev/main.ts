@@ -4,7 +4,8 @@ import { registerShutdown, runMain } from '../platforms/server/process-lifecycle
 import { buildDevApp } from './build-app';
 import { createDevServer } from './create-dev-server';
 import { createDatabaseIfMissing, getConfiguredDatabaseUrl } from './databases';
-import { createDemoAccount, DEMO_EMAIL } from './demo/demo-account';
+import { createDemoAccount } from './demo/demo-account';
+import { DEMO_EMAIL } from './demo/demo-plan';
 import { startDemoScales } from './demo/demo-scales';
 import { extractSignInCode, Mailbox } from './mailbox';
 

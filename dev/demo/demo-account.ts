@@ -1,17 +1,15 @@
 import type { ServerContext } from '../../src/server/context';
 import { findOrCreateUser } from '../../src/server/features/accounts/users';
-import { pushChanges } from '../../src/server/features/sync/push';
 import { ChangeSet } from '../change-set';
 import { SeededRandom } from '../random';
 import { addDemoApiaries } from './demo-apiaries';
 import { addDemoHarvests } from './demo-harvests';
 import { addDemoInventory } from './demo-inventory';
-import type { DemoPlan } from './demo-plan';
+import { DEMO_EMAIL, type DemoPlan, pushDemoRecords } from './demo-plan';
 import { addDemoScales } from './demo-scales';
+import { addDemoSharing } from './demo-sharing';
 import { addDemoTasks } from './demo-tasks';
 import { addDemoVisits } from './demo-visits';
-
-export const DEMO_EMAIL = 'demo@example.org';
 
 const DEMO_PARTS: ((plan: DemoPlan) => void | Promise<void>)[] = [
   addDemoApiaries,
@@ -20,6 +18,7 @@ const DEMO_PARTS: ((plan: DemoPlan) => void | Promise<void>)[] = [
   addDemoTasks,
   addDemoInventory,
   addDemoScales,
+  addDemoSharing,
 ];
 
 /** Fills the demo account through the same push as any device, unless it already holds records. */
@@ -40,8 +39,6 @@ export async function createDemoAccount(context: ServerContext): Promise<void> {
   };
   for (const addPart of DEMO_PARTS) await addPart(plan);
 
-  const { rejected, deferred } = await pushChanges(context, userId, plan.changeSet.changes);
-  const [failure] = [...rejected, ...deferred];
-  if (failure) throw new Error(`A demo record was not stored: ${JSON.stringify(failure)}`);
+  await pushDemoRecords(context, userId, plan.changeSet);
   for (const runStep of plan.afterPush) await runStep(context);
 }

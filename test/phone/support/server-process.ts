@@ -1,5 +1,6 @@
 import { once } from 'node:events';
-import { createDemoAccount, DEMO_EMAIL } from '../../../dev/demo/demo-account';
+import { createDemoAccount } from '../../../dev/demo/demo-account';
+import { DEMO_EMAIL } from '../../../dev/demo/demo-plan';
 import { createJpeg } from '../../support/jpeg';
 import { startTemporaryServer } from '../../support/temporary-server';
 

@@ -1,5 +1,4 @@
 import Joi from 'joi';
-import type { RecordOf } from '../../../domain/records/registry';
 import { idSchema } from '../../../domain/records/validation';
 import { OWN_SERIAL_PREFIX, PAIRING_CODE_PATTERN, SERIAL_PATTERN } from '../../../domain/sensors/pairing';
 import { DAY_MS, HOUR_MS } from '../../../domain/time';
@@ -8,7 +7,7 @@ import { consumeQuota, type Quota, refundQuota } from '../../db/rate-counters';
 import { HttpError } from '../../http/http-error';
 import type { Router } from '../../http/router';
 import { runWrite } from '../sync/run-write';
-import { getVisibleRecord } from '../sync/sharing-state';
+import { getOwnedRecord } from '../sync/sharing-state';
 import type { WriteTransaction } from '../sync/write-transaction';
 import { lockActivePairing, pairScale, releaseScale } from './pairings';
 import { generateSecret, generateSerial, hashPairingCode, hashSecret } from './scale-registry';
@@ -28,19 +27,6 @@ function listGuessQuotas(userId: string, serial: string): Quota[] {
   ];
 }
 
-/** @throws HttpError 404 for a hidden or deleted record, 403 for a shared one */
-async function getOwnedRecord<Table extends 'hives' | 'sensors'>(
-  { client }: WriteTransaction,
-  userId: string,
-  table: Table,
-  id: string,
-): Promise<RecordOf<Table>> {
-  const record = await getVisibleRecord(client, userId, table, id);
-  if (record.ownerId !== userId) throw new HttpError(403, 'forbidden', 'Only the owner of a hive manages its scale.');
-  if (record.deleted) throw new HttpError(404, 'notFound', `The ${table} record ${id} is deleted.`);
-  return record;
-}
-
 export function registerPairingRoutes(router: Router, context: ServerContext): void {
   async function runPairingWrite<Result>(userId: string, work: (transaction: WriteTransaction) => Promise<Result>) {
     const max = context.settings.rateLimits.pairingChangesPerHourPerAccount;
@@ -57,7 +43,7 @@ export function registerPairingRoutes(router: Router, context: ServerContext): v
     let isWrongGuess = false;
     try {
       return await runPairingWrite(userId, async (transaction) => {
-        const hive = await getOwnedRecord(transaction, userId, 'hives', hiveId);
+        const hive = await getOwnedRecord(transaction.client, userId, 'hives', hiveId);
         const pairing = await lockActivePairing(transaction, serial);
         const scale = await transaction.db
           .selectFrom('scales')
@@ -81,7 +67,7 @@ export function registerPairingRoutes(router: Router, context: ServerContext): v
 
   router.post('/sensors/own', { schema: { body: hiveBody } }, ({ body, caller: { userId } }) =>
     runPairingWrite(userId, async (transaction) => {
-      const hive = await getOwnedRecord(transaction, userId, 'hives', body.hiveId);
+      const hive = await getOwnedRecord(transaction.client, userId, 'hives', body.hiveId);
       const serial = generateSerial(OWN_SERIAL_PREFIX);
       const secret = generateSecret();
       await transaction.db
@@ -94,7 +80,7 @@ export function registerPairingRoutes(router: Router, context: ServerContext): v
 
   router.post('/sensors/:id/key', { schema: { params: sensorParams } }, ({ params, caller: { userId } }) =>
     runPairingWrite(userId, async (transaction) => {
-      const { serial } = await getOwnedRecord(transaction, userId, 'sensors', params.id);
+      const { serial } = await getOwnedRecord(transaction.client, userId, 'sensors', params.id);
       const secret = generateSecret();
       const { numUpdatedRows } = await transaction.db
         .updateTable('scales')
@@ -113,15 +99,15 @@ export function registerPairingRoutes(router: Router, context: ServerContext): v
     { schema: { params: sensorParams, body: hiveBody } },
     ({ params, body, caller: { userId } }) =>
       runPairingWrite(userId, async (transaction) => {
-        const { serial } = await getOwnedRecord(transaction, userId, 'sensors', params.id);
-        const hive = await getOwnedRecord(transaction, userId, 'hives', body.hiveId);
+        const { serial } = await getOwnedRecord(transaction.client, userId, 'sensors', params.id);
+        const hive = await getOwnedRecord(transaction.client, userId, 'hives', body.hiveId);
         return { id: await pairScale(transaction, serial, hive) };
       }),
   );
 
   router.delete('/sensors/:id', { schema: { params: sensorParams } }, ({ params, caller: { userId } }) =>
     runPairingWrite(userId, async (transaction) => {
-      const sensor = await getOwnedRecord(transaction, userId, 'sensors', params.id);
+      const sensor = await getOwnedRecord(transaction.client, userId, 'sensors', params.id);
       await releaseScale(transaction, sensor.id);
       return {};
     }),

@@ -8,19 +8,15 @@ import { HttpError } from '../../http/http-error';
 import { INVITATION_PUSH } from '../../text/invitation-push';
 import { enqueueNotification } from '../notifications/enqueue-notification';
 import { runWrite } from '../sync/run-write';
-import { getVisibleRecord } from '../sync/sharing-state';
+import { getOwnedRecord } from '../sync/sharing-state';
 import type { WriteTransaction } from '../sync/write-transaction';
 import { saveShare } from './save-share';
 
-/** @throws HttpError 404 for a hidden or deleted target, 403 for one that `ownerId` sees but does not own */
 async function getOwnedTargets({ client }: WriteTransaction, ownerId: string, invitation: Invitation) {
   const targets = [];
   for (const { table, id } of listInvitationTargets(invitation)) {
-    const record = await getVisibleRecord(client, ownerId, table, id);
-    if (record.ownerId !== ownerId)
-      throw new HttpError(403, 'forbidden', `Only its owner may share ${table} record ${id}.`);
-    if (record.deleted) throw new HttpError(404, 'notFound', `${table} record ${id} is deleted.`);
-    targets.push({ table, id, name: record.name });
+    const { name } = await getOwnedRecord(client, ownerId, table, id);
+    targets.push({ table, id, name });
   }
   return targets;
 }

@@ -55,3 +55,20 @@ export async function getVisibleRecord<Table extends TableName>(
   if (!view) throw new HttpError(404, 'notFound', `No ${table} record with id ${id} is visible to this user.`);
   return decodeRow(table, view);
 }
+
+/**
+ * Returns the record for an action that only its owner may take.
+ * @throws HttpError 404 for a hidden or deleted record, 403 for one that is only shared with `userId`
+ */
+export async function getOwnedRecord<Table extends TableName>(
+  client: Queryable,
+  userId: string,
+  table: Table,
+  id: string,
+): Promise<RecordOf<Table>> {
+  const record = await getVisibleRecord(client, userId, table, id);
+  if (record.ownerId !== userId)
+    throw new HttpError(403, 'forbidden', `Only the owner of ${table} record ${id} may do this.`);
+  if (record.deleted) throw new HttpError(404, 'notFound', `The ${table} record ${id} is deleted.`);
+  return record;
+}
