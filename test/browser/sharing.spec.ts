@@ -88,6 +88,10 @@ test('a viewer opens no form by its address', { tag: '@check09' }, async ({ page
     `/visits/edit?hiveId=${hiveId}`,
     `/tasks/edit?id=${taskId}`,
     `/tasks/edit?hiveId=${hiveId}`,
+    `/harvests/edit?hiveId=${hiveId}`,
+    `/moves/new?hiveId=${hiveId}`,
+    `/hives/${hiveId}/scale`,
+    `/hives/${hiveId}/alerts`,
     `/share?hiveId=${hiveId}`,
   ];
   for (const path of paths) {
@@ -151,16 +155,19 @@ test('several apiaries are shared and accepted at once', async ({ page, secondDe
   await expect(secondDevice.getByRole('button', { name: /Shared by Anna/ })).toHaveText([/^Heath/, /^Orchard/]);
 });
 
-test('an owner changes a role, then removes the member', async ({ page, owner, member }) => {
+test('an owner changes a role, then removes the member everywhere', async ({ page, owner, member }) => {
   const { apiaryId, hiveId } = await owner.createApiary();
   await shareWith(owner, member, { apiaryId }, 'editor');
+  await shareWith(owner, member, { apiaryId: (await owner.createApiary('Heath')).apiaryId }, 'viewer');
   await signIn(page, owner, `/hives/${hiveId}?tab=sharing`);
   await pressButton(page, /^Ben.*Through the apiary Orchard/);
   await chooseOption(page, 'Viewer');
-  await expect.poll(() => member.pullRows('shares')).toMatchObject([{ role: 'viewer' }]);
+  await expect.poll(() => member.pullRows('shares')).toMatchObject([{ role: 'viewer' }, { role: 'viewer' }]);
   await pressButton(page, 'Remove access');
+  await page.getByRole('checkbox', { name: 'Also remove their other access' }).click();
   await pressButton(page, 'Yes, remove');
   await expect(getScreen(page)).toContainText('Only you see this hive');
+  expect(await member.pullRows('apiaries')).toMatchObject([{ revoked: true }, { revoked: true }]);
 });
 
 test('a member leaves one hive and declines another', async ({ page, owner, member }) => {

@@ -46,6 +46,7 @@ export const sharing = defineText({
     roleChanged: 'Role changed',
     remove: 'Remove access',
     removeQuestion: '“{{target}}” leaves {{name}}’s devices at their next sync. What they recorded stays with you.',
+    removeOthers: 'Also remove their other access',
     confirmRemove: 'Yes, remove',
     removed: 'Access removed',
     cancelInvitation: 'Cancel invitation',
@@ -114,6 +115,7 @@ export const sharing = defineText({
     remove: 'Retirer l’accès',
     removeQuestion:
       '{{name}} n’aura plus «\u00a0{{target}}\u00a0» sur ses appareils dès leur prochaine synchronisation. Vous gardez ses saisies.',
+    removeOthers: 'Retirer aussi ses autres accès',
     confirmRemove: 'Oui, retirer',
     removed: 'Accès retiré',
     cancelInvitation: 'Annuler l’invitation',

@@ -57,3 +57,8 @@ export async function loadShareForm(reader: Reader, target: ShareTarget): Promis
     knownMembers: sortByUserName([...sharesByUser.values()]),
   };
 }
+
+/** Lists everything that the user shares with `memberId`. */
+export function listMemberShares(reader: Reader, memberId: string): Promise<Share[]> {
+  return reader.listRecords('shares', { ownerId: reader.userId, userId: memberId });
+}

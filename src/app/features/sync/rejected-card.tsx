@@ -41,10 +41,14 @@ async function buildEntryFile(
 
 function RejectedContent({ group: { entry, photoEntries, hiveName } }: { group: RejectedGroup }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
+  const { formatDate, formatWeight } = useFormatter();
   const { table, row } = entry;
   const title = [t(`recordTypes.${table}`), row.name ?? row.title, hiveName];
-  const details = [formatDate(Number(row.at ?? row.updatedAt)), row.deleted && t('sync.notSaved.deletion')];
+  const details = [
+    formatDate(Number(row.at ?? row.updatedAt)),
+    typeof row.weightKg === 'number' && formatWeight(row.weightKg),
+    row.deleted && t('sync.notSaved.deletion'),
+  ];
   return (
     <>
       <Stack gap="none">
