@@ -15,8 +15,12 @@ function defineProject(platform) {
     roots: ['<rootDir>/test/phone'],
     setupFiles: ['<rootDir>/test/phone/support/hermes-globals.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/phone/support/setup.ts'],
-    // Metro follows joi's "browser" field, and jest does not.
-    moduleNameMapper: { '^joi$': `joi/${require('joi/package.json').browser}` },
+    moduleNameMapper: {
+      // Metro follows joi's "browser" field, and jest does not.
+      '^joi$': `joi/${require('joi/package.json').browser}`,
+      // The CommonJS builds need no transform.
+      '^victory-(?!native|vendor)([a-z-]+)(/es)?$': '<rootDir>/node_modules/victory-$1/lib',
+    },
     transform: {
       '\\.(m?js|tsx?)$': [
         'babel-jest',

@@ -33,8 +33,8 @@ async function waitUntilIdle() {
 
 async function expectValidScreen() {
   await waitUntilIdle();
-  expect(screen.queryByText(common.en.crash.title)).toBeNull();
-  expect(screen.queryByText(common.en.unavailable.heading)).toBeNull();
+  expect(screen.queryByText(common.en.crash.title)).not.toBeOnTheScreen();
+  expect(screen.queryByText(common.en.unavailable.heading)).not.toBeOnTheScreen();
   expect(listBrowserOnlyUsages(screen.toJSON())).toEqual([]);
 }
 
@@ -50,10 +50,11 @@ beforeAll(async () => {
   parentParams = { hiveId: hive.id, apiaryId: hive.apiaryId };
 });
 
-test.each(ROUTE_CASES)('$name renders with each of its tabs', async ({ path, idTable }) => {
+test.each(ROUTE_CASES)('$name renders with each of its tabs', async ({ path, component, idTable }) => {
   const params = idTable ? { id: (await findDemoRecord(idTable)).id } : parentParams;
   launchApp(device, buildLinkPath(path, params));
   await waitFor(() => expect(screen.queryAllByRole('heading').length).toBeGreaterThan(0));
+  expect(screen.UNSAFE_queryAllByType(component).length).toBe(1);
   await expectValidScreen();
 
   for (let index = 0; index < listScreenTabs().length; index++) {

@@ -6,6 +6,7 @@ import { Button } from './button';
 import { Row } from './layout';
 import { Text } from './text';
 import { CONTENT_MAX_WIDTH, createThemedStyles, SPACE } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 export interface UndoOffer {
   message: string;
@@ -19,6 +20,7 @@ export function UndoBar() {
   const { t } = useTranslation();
   const styles = useStyles();
   const offer = useObservableValue(useContext(UndoOfferContext));
+  useAnnouncement(offer?.message);
   if (!offer) return null;
   return (
     <Row style={styles.bar}>

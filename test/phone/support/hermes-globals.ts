@@ -8,3 +8,6 @@ delete Intl.NumberFormat.prototype.formatToParts;
 
 // Not an import, which would run before the deletions.
 require('intl-pluralrules');
+
+// React Native defines it at startup, and its jest preset does not. joi's browser build reads it.
+globalThis.self = globalThis;

@@ -13,9 +13,12 @@ function findIdTable(routeName, path) {
 
 /** One case per route, and for a form a second one that edits an existing record. */
 export const ROUTE_CASES = [...TABS.map((tab) => [tab.name, tab]), ...Object.entries(STACK_ROUTES)].flatMap(
-  ([name, { path, editsTable }]) => {
-    if (/:id\b/.test(path)) return [{ name, path, idTable: editsTable ?? findIdTable(name, path) }];
-    return [{ name, path }, ...(editsTable ? [{ name: `${name} with a record`, path, idTable: editsTable }] : [])];
+  ([name, { path, editsTable, screen: component }]) => {
+    if (/:id\b/.test(path)) return [{ name, path, component, idTable: editsTable ?? findIdTable(name, path) }];
+    return [
+      { name, path, component },
+      ...(editsTable ? [{ name: `${name} with a record`, path, component, idTable: editsTable }] : []),
+    ];
   },
 );
 

@@ -1,4 +1,5 @@
 import { format } from 'node:util';
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
@@ -11,6 +12,14 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 
 // The first render of a screen includes the time that Babel takes to transform it.
 configure({ asyncUtilTimeout: 60_000 });
+
+// The query cache's five-minute garbage collection timers would keep jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
 
 let consoleMessages;
 

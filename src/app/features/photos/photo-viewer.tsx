@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { Image, Modal, ScrollView, StyleSheet } from 'react-native';
+import { Image, Modal, ScrollView, StatusBar, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from '../../ui/button';
 import { Row, Stack } from '../../ui/layout';
@@ -29,6 +29,7 @@ export function PhotoViewer({ photo, index, photoCount, onIndexChange, onRemove,
   const title = t('photos.position', { number: index + 1, total: photoCount });
   return (
     <Modal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <StatusBar barStyle="light-content" />
       <ColorsContext value={DARK_COLORS}>
         <Stack
           gap="none"

@@ -7,6 +7,7 @@ import { Stack } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
 import { createThemedStyles, RADIUS, SPACE, TARGET } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { type Answer, describeAnswer, listAnswers } from './answers';
 
 /** The answer stays visible this long, and a glove's accidental second tap cannot answer the next question. */
@@ -25,6 +26,8 @@ export function QuestionStep({ name, answer, previousAnswer, onAnswer, onAdvance
   const styles = useStyles();
   const [isAdvancing, setIsAdvancing] = useState(false);
   const advanceStep = useEffectEvent(onAdvance);
+  const question = t(`visits.questions.${name}`);
+  useAnnouncement(question);
 
   useEffect(() => {
     if (!isAdvancing) return;
@@ -39,9 +42,9 @@ export function QuestionStep({ name, answer, previousAnswer, onAnswer, onAdvance
 
   return (
     <Stack style={styles.step}>
-      <Heading variant="title" aria-live="polite">
-        {t(`visits.questions.${name}`)}
-      </Heading>
+      <Stack aria-live="polite">
+        <Heading variant="title">{question}</Heading>
+      </Stack>
       <Stack gap="sm" role="radiogroup" aria-label={t(`visitTerms.names.${name}`)} style={styles.step}>
         {listAnswers(name).map((option) => {
           const color = option === answer ? 'paper' : 'ink';

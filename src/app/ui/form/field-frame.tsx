@@ -3,6 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { Icon } from '../icon';
 import { Row, Stack } from '../layout';
 import { Text } from '../text';
+import { useAnnouncement } from '../use-announcement';
 
 export interface FieldFrameProps {
   label: string;
@@ -11,6 +12,7 @@ export interface FieldFrameProps {
 }
 
 export function FieldFrame({ label, hint, error, children }: PropsWithChildren<FieldFrameProps>) {
+  useAnnouncement(error);
   return (
     <Stack gap="sm">
       <Text variant="label">{label}</Text>
