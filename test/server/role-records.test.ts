@@ -100,6 +100,11 @@ describe('references', () => {
     ['point their own visit at the shared hive', 'visits', () => ({ id: ids.own.visitId, hiveId: ids.hiveId })],
     ['point an unshared visit at the shared hive', 'visits', () => ({ id: ids.unshared.visitId, hiveId: ids.hiveId })],
     ['point a shared task at an unshared hive', 'tasks', () => ({ id: ids.taskId, hiveId: ids.unshared.hiveId })],
+    [
+      'link a colony event to an unshared hive',
+      'colony_events',
+      () => ({ hiveId: ids.hiveId, kind: 'merge', date: '2024-05-01', relatedHiveId: ids.unshared.hiveId }),
+    ],
     ['detach a shared task from its hive', 'tasks', () => ({ id: ids.taskId, hiveId: null })],
     ['put the shared hive in their own apiary', 'hives', () => ({ id: ids.hiveId, apiaryId: ids.own.apiaryId })],
     ['put their own hive in the shared apiary', 'hives', () => ({ id: ids.own.hiveId, apiaryId: ids.apiaryId })],

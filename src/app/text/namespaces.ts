@@ -1,4 +1,5 @@
 export { harvestTerms } from '../../domain/text/harvest-terms';
+export { healthTerms } from '../../domain/text/health-terms';
 export { hiveTerms } from '../../domain/text/hive-terms';
 export { visitTerms } from '../../domain/text/visit-terms';
 export { accountDeletion } from './account-deletion';

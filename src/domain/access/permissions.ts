@@ -58,6 +58,13 @@ function canWriteHive(next: Row, current: Row | undefined, grants: Grants): bool
   return canEditHive(grants, current.id) && canPlace && Boolean(next.deleted) === Boolean(current.deleted);
 }
 
+/** A record also shows in the timeline of its `relatedHiveId`, so a member may link it only to a hive that they see. */
+function canWriteHiveChild(next: Row, current: Row | undefined, grants: Grants): boolean {
+  const { relatedHiveId } = next;
+  const canLink = !relatedHiveId || relatedHiveId === current?.relatedHiveId || canReadHive(grants, relatedHiveId);
+  return canLink && canEditHive(grants, next.hiveId) && (!current || canEditHive(grants, current.hiveId));
+}
+
 const getHiveChildView: MemberRules['getView'] = (row, grants) => (canReadHive(grants, row.hiveId) ? row : null);
 
 const MEMBER_RULES: Record<AccessScope, MemberRules> = {
@@ -73,7 +80,7 @@ const MEMBER_RULES: Record<AccessScope, MemberRules> = {
   hive: { getView: (row, grants) => (canReadHive(grants, row.id) ? row : null), canWrite: canWriteHive },
   hiveChild: {
     getView: getHiveChildView,
-    canWrite: requireBeforeAndAfter((row, grants) => canEditHive(grants, row.hiveId)),
+    canWrite: canWriteHiveChild,
   },
   move: {
     getView: getHiveChildView,

@@ -14,6 +14,9 @@ export const PARENT_HIVE_FIELD = {
   immutable: true,
 } as const satisfies Field;
 
+/** Shared by the records that one entry wrote on several hives. Null when it wrote one. */
+export const GROUP_FIELD = { kind: 'id', indexed: true } as const satisfies Field;
+
 /** Fields that every synced record has. */
 export const BASE_FIELDS = {
   createdAt: { kind: 'instant' },

@@ -21,6 +21,7 @@ export type Field = FieldOptions &
     | { kind: 'integer' | 'decimal'; min: number; max: number }
     | { kind: 'boolean' | 'instant' | 'day' }
     | { kind: 'enum'; values: readonly string[] }
+    | { kind: 'enumList'; values: readonly string[] }
     // With `parent`, the server requires that record to exist and to have the same owner.
     | { kind: 'id'; parent?: string }
     | { kind: 'idList'; max: number; parent?: string; allowsDuplicates?: true }
@@ -31,17 +32,19 @@ export type Fields = Readonly<Record<string, Field>>;
 
 type PresentValue<F extends Field> = F extends { kind: 'enum'; values: readonly (infer Value)[] }
   ? Value
-  : F extends { kind: 'object'; fields: infer Nested extends Fields }
-    ? FieldValues<Nested>
-    : F['kind'] extends 'integer' | 'decimal' | 'instant'
-      ? number
-      : F['kind'] extends 'boolean'
-        ? boolean
-        : F['kind'] extends 'idList'
-          ? string[]
-          : string;
+  : F extends { kind: 'enumList'; values: readonly (infer Value)[] }
+    ? Value[]
+    : F extends { kind: 'object'; fields: infer Nested extends Fields }
+      ? FieldValues<Nested>
+      : F['kind'] extends 'integer' | 'decimal' | 'instant'
+        ? number
+        : F['kind'] extends 'boolean'
+          ? boolean
+          : F['kind'] extends 'idList'
+            ? string[]
+            : string;
 
-type NonNullableField = { required: true } | { default: unknown } | { kind: 'text' | 'idList' };
+type NonNullableField = { required: true } | { default: unknown } | { kind: 'text' | 'idList' | 'enumList' };
 
 export type FieldValues<Declared extends Fields> = {
   -readonly [Name in keyof Declared]: Declared[Name] extends NonNullableField
@@ -97,6 +100,6 @@ export function declareRecord<const Declared extends Fields>(
 }
 
 export function getDefaultValue(field: Field): string | number | boolean | string[] | null {
-  if (field.kind === 'idList') return [];
+  if (field.kind === 'idList' || field.kind === 'enumList') return [];
   return field.default ?? (field.kind === 'text' ? '' : null);
 }

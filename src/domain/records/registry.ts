@@ -2,6 +2,8 @@ import { BASE_FIELDS } from './common-fields';
 import type { Field, FieldValues, RecordDeclaration } from './declaration';
 import { alerts } from './tables/alerts';
 import { apiaries } from './tables/apiaries';
+import { colonyEvents } from './tables/colony-events';
+import { feedings } from './tables/feedings';
 import { harvests } from './tables/harvests';
 import { hives } from './tables/hives';
 import { honeyFlows } from './tables/honey-flows';
@@ -12,6 +14,9 @@ import { profiles } from './tables/profiles';
 import { sensors } from './tables/sensors';
 import { shares } from './tables/shares';
 import { tasks } from './tables/tasks';
+import { treatmentPurchases } from './tables/treatment-purchases';
+import { treatments } from './tables/treatments';
+import { varroaCounts } from './tables/varroa-counts';
 import { visits } from './tables/visits';
 
 /** Every synced table. Parents come before their children, because pushes follow this order. */
@@ -24,6 +29,11 @@ const DECLARATIONS = {
   photos,
   honey_flows: honeyFlows,
   harvests,
+  treatment_purchases: treatmentPurchases,
+  treatments,
+  varroa_counts: varroaCounts,
+  feedings,
+  colony_events: colonyEvents,
   tasks,
   inventory_items: inventoryItems,
   sensors,
@@ -44,11 +54,16 @@ export interface RecordKey {
 }
 
 export type Apiary = RecordOf<'apiaries'>;
+export type ColonyEvent = RecordOf<'colony_events'>;
+export type Feeding = RecordOf<'feedings'>;
 export type Hive = RecordOf<'hives'>;
 export type Move = RecordOf<'moves'>;
 export type Photo = RecordOf<'photos'>;
 export type Share = RecordOf<'shares'>;
 export type Task = RecordOf<'tasks'>;
+export type Treatment = RecordOf<'treatments'>;
+export type TreatmentPurchase = RecordOf<'treatment_purchases'>;
+export type VarroaCount = RecordOf<'varroa_counts'>;
 export type Visit = RecordOf<'visits'>;
 
 export const TABLE_NAMES = Object.keys(DECLARATIONS) as TableName[];

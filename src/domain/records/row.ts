@@ -15,7 +15,7 @@ export type Columns = Record<string, Scalar | undefined>;
 export type Row = Columns & { id: string };
 
 export function isJsonField(field: Field): boolean {
-  return field.kind === 'idList' || field.kind === 'object';
+  return field.kind === 'idList' || field.kind === 'enumList' || field.kind === 'object';
 }
 
 /** Decodes a row that has passed validation. A field that the row predates takes its default. */

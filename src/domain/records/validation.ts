@@ -54,6 +54,11 @@ function buildValueSchema(field: Field): Joi.Schema {
       return calendarDaySchema;
     case 'enum':
       return Joi.valid(...field.values);
+    case 'enumList':
+      return Joi.array()
+        .max(field.values.length)
+        .items(Joi.valid(...field.values))
+        .unique();
     case 'id':
       return idSchema;
     case 'idList': {

@@ -119,6 +119,23 @@ export const RECORD_ROWS = [
     expected: { read: OWNER, create: OWNER, edit: OWNER, delete: OWNER },
   },
   {
+    table: 'treatment_purchases',
+    buildFields: () => ({ product: 'Apivar', purchasedOn: '2024-07-01' }),
+    change: { batch: 'A12' },
+    expected: { read: OWNER, create: OWNER, edit: OWNER, delete: OWNER },
+  },
+  ...Object.entries({
+    treatments: { product: 'Apivar', startOn: '2024-08-15' },
+    varroa_counts: { date: '2024-08-01', method: 'wash', miteCount: 9, beeCount: 300 },
+    feedings: { date: '2024-09-01', kind: 'fondant', amount: 2, unit: 'kg' },
+    colony_events: { date: '2024-05-01', kind: 'requeening' },
+  }).map(([table, fields]) => ({
+    table,
+    buildFields: ({ hiveId }) => ({ ...fields, hiveId }),
+    change: { notes: 'Calm' },
+    expected: { read: MEMBERS, create: EDITORS, edit: EDITORS, delete: EDITORS },
+  })),
+  {
     table: 'inventory_items',
     buildFields: ({ apiaryId }) => ({ apiaryId, name: 'Supers', quantity: 4 }),
     change: { name: 'Frames' },

@@ -22,6 +22,7 @@ const COLUMN_TYPES: Record<Field['kind'], ColumnSchema['type']> = {
   instant: 'number',
   day: 'string',
   enum: 'string',
+  enumList: 'string',
   id: 'string',
   idList: 'string',
   object: 'string',

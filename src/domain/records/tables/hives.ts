@@ -1,5 +1,6 @@
 import { LINE_FIELD, NAME_FIELD } from '../common-fields';
 import { declareRecord } from '../declaration';
+import { QUEEN_MARKS } from './colony-events';
 
 export const HIVE_TYPES = ['Dadant', 'Langstroth', 'Warré', 'nucleus', 'other'] as const;
 export const HIVE_STATUSES = ['active', 'dead', 'sold'] as const;
@@ -11,10 +12,14 @@ export const hives = declareRecord({
     name: NAME_FIELD,
     type: { kind: 'enum', values: HIVE_TYPES, default: 'other' },
     queenYear: { kind: 'integer', min: 1950, max: 2200 },
+    // Null is the colour of `queenYear`.
+    queenMark: { kind: 'enum', values: QUEEN_MARKS, since: 2 },
     origin: LINE_FIELD,
     status: { kind: 'enum', values: HIVE_STATUSES, default: 'active', stampGroup: 'status' },
     startedOn: { kind: 'day' },
     endedOn: { kind: 'day', stampGroup: 'status' },
+    // With the status `dead`: the colony was joined to another, and is not a loss.
+    isMerged: { kind: 'boolean', default: false, stampGroup: 'status', since: 2 },
     sensorId: { kind: 'id', serverOwned: true },
     hasReadings: { kind: 'boolean', default: false, serverOwned: true },
     // Null applies the default threshold.

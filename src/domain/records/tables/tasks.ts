@@ -1,4 +1,4 @@
-import { LINE_FIELD, NOTES_FIELD } from '../common-fields';
+import { GROUP_FIELD, LINE_FIELD, NOTES_FIELD } from '../common-fields';
 import { declareRecord } from '../declaration';
 
 export const TASK_TYPES = ['visit', 'treatment', 'declaration', 'transhumance', 'other'] as const;
@@ -21,6 +21,9 @@ export const tasks = declareRecord({
     repeat: { kind: 'enum', values: TASK_REPEATS, stampGroup: 'repeat' },
     repeatDays: { kind: 'integer', min: 1, max: 3650, stampGroup: 'repeat' },
     assigneeId: { kind: 'id' },
+    groupId: { ...GROUP_FIELD, since: 2 },
+    // Set on a removal task: the treatment that completing it ends.
+    treatmentId: { kind: 'id', indexed: true, since: 2 },
     notes: NOTES_FIELD,
   },
   findIssue: ({ repeat, repeatDays }) =>

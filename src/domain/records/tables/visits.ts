@@ -6,6 +6,16 @@ export const SCORE_NAMES = ['population', 'brood', 'reserves', 'aggressiveness']
 export const SCORE_VALUES = [1, 2, 3, 4, 5] as const;
 export const SWARMING_SIGNS = ['none', 'queenCells', 'swarmed'] as const;
 
+export const DISEASE_SIGNS = [
+  'deformedWings',
+  'chalkbrood',
+  'foulbrood',
+  'sacbrood',
+  'dysentery',
+  'paralysis',
+  'other',
+] as const;
+
 export type ScoreName = (typeof SCORE_NAMES)[number];
 
 /** Null means "not checked". */
@@ -22,6 +32,11 @@ export const visits = declareRecord({
     aggressiveness: SCORE_FIELD,
     swarming: { kind: 'enum', values: SWARMING_SIGNS },
     queenSeen: { kind: 'boolean' },
+    eggsSeen: { kind: 'boolean', since: 2 },
+    // Supers added, or when negative removed.
+    supersChange: { kind: 'integer', min: -9, max: 9, since: 2 },
+    diseaseSigns: { kind: 'enumList', values: DISEASE_SIGNS, since: 2 },
+    hornetsSeen: { kind: 'boolean', since: 2 },
     notes: NOTES_FIELD,
     weather: {
       kind: 'object',
