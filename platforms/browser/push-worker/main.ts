@@ -45,12 +45,13 @@ async function handlePush(message: NotificationMessage): Promise<void> {
 }
 
 async function openPath(path: string): Promise<void> {
-  // Of several tabs, the one that runs the app is the one that holds a lock, which is the database's.
+  // A page that runs the app holds the database's lock. The origin's other pages ignore the message.
   const { held = [] } = await self.navigator.locks.query();
-  const windows = await self.clients.matchAll({ type: 'window', includeUncontrolled: true });
-  const appWindow = windows.find(({ id }) => held.some(({ clientId }) => clientId === id));
-  appWindow?.postMessage({ type: 'notificationTap', path });
-  await (appWindow ? appWindow.focus() : self.clients.openWindow(path));
+  const isAppOpen = held.some(({ name }) => name !== SHOWN_REMINDERS_NAME);
+  const windows = isAppOpen ? await self.clients.matchAll({ type: 'window', includeUncontrolled: true }) : [];
+  for (const client of windows) client.postMessage({ type: 'notificationTap', path });
+  const [lastFocusedWindow] = windows;
+  await (lastFocusedWindow ? lastFocusedWindow.focus() : self.clients.openWindow(path));
 }
 
 self.addEventListener('push', (event) => {
