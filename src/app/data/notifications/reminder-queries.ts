@@ -18,7 +18,8 @@ export async function listReminders(reader: Reader): Promise<Reminder[]> {
   if (tasks.length === 0) return [];
 
   const shares = await reader.listRecords('shares', { ownerId: reader.userId });
-  const hives = await reader.listWithDeleted('hives');
+  const hiveIds = new Set(tasks.flatMap((task) => task.hiveId ?? []));
+  const hives = await reader.listWithDeleted('hives', { id: [...hiveIds] });
   const hivesById = indexById(hives);
   const apiariesById = indexById(await reader.listWithDeleted('apiaries'));
   const memberIds = new Set(shares.map((share) => share.userId));

@@ -2,8 +2,20 @@ import { useLinkTo } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { SECOND_MS } from '../../../domain/time';
 import { useAccount, useDevice } from '../../data/contexts';
+import type { SyncEngine } from '../../data/sync/sync-engine';
 
 const SYNC_TIMEOUT_MS = 3 * SECOND_MS;
+
+/** Resolves when a new sync has ended, or after `SYNC_TIMEOUT_MS`. */
+function waitForSync(sync: SyncEngine): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, SYNC_TIMEOUT_MS);
+    void sync.syncRecords().then(() => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
+}
 
 /** Opens the screen of a tapped notification. Mount it inside the navigation container, once that is ready. */
 export function NotificationTapHandler() {
@@ -15,7 +27,7 @@ export function NotificationTapHandler() {
     () =>
       subscribeToTaps(async (path) => {
         // A push may name a record that this device has not pulled yet.
-        await Promise.race([sync.syncRecords(), new Promise<void>((resolve) => setTimeout(resolve, SYNC_TIMEOUT_MS))]);
+        await waitForSync(sync);
         linkTo(path);
       }),
     [subscribeToTaps, sync, linkTo],
