@@ -103,6 +103,18 @@ describe('a shared hive', () => {
     expect(device.photoFiles.files.size).toBe(0);
   });
 
+  it('keeps in "Not saved" an edit whose form was open during a revocation', async () => {
+    const shareId = await shareAndSync({ hiveId });
+    await endShare(owner, shareId);
+    await syncDevice();
+    await device.store.saveEdits([
+      { table: 'hives', id: hiveId, fields: { origin: 'Split' }, fallbackFields: { apiaryId, name: 'H1' } },
+    ]);
+    await syncDevice();
+    expect(await device.store.runQuery(listRejectedGroups)).toMatchObject([{ entry: { row: { origin: 'Split' } } }]);
+    expect(await listNonEmptyTables()).toEqual([]);
+  });
+
   it('replaces the old apiary with a redacted new one when it moves', async () => {
     await shareAndSync({ hiveId });
     await moveToHeath(hiveId);

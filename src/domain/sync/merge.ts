@@ -29,6 +29,8 @@ export interface Edit<Table extends TableName = TableName> {
   table: Table;
   id: string;
   fields: Partial<RecordFields<Table>>;
+  /** Completes `fields` when the record is gone, as after a revocation while its form was open. */
+  fallbackFields?: Partial<RecordFields<Table>>;
   /**
    * For a new record that several devices may derive from one source record: the source's `updatedAt`. Every field
    * but `deleted` takes that stamp, so that a late copy never overwrites the edits made to an earlier one.
@@ -53,10 +55,14 @@ function listFieldsToStamp(table: TableName, before: Columns, after: Columns): s
  * Returns `current` itself when nothing changes.
  * @throws ValidationError
  */
-export function applyEdit(current: Row | undefined, { table, id, fields, sourceStamp }: AnyEdit, now: number): Row {
+export function applyEdit(
+  current: Row | undefined,
+  { table, id, fields, fallbackFields, sourceStamp }: AnyEdit,
+  now: number,
+): Row {
   const stamp = getNextStamp(current, now);
   if (!current) {
-    const columns = encodeColumns(validateFields(table, { createdAt: now, ...fields }));
+    const columns = encodeColumns(validateFields(table, { createdAt: now, ...fallbackFields, ...fields }));
     const initialStamps = new Map([[BASE_STAMP_KEY, Math.min(sourceStamp ?? stamp, stamp)]]);
     if (sourceStamp !== undefined) initialStamps.set('deleted', stamp);
     return { ...columns, id, ...encodeStamps(initialStamps) };

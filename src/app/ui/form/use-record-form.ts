@@ -51,7 +51,7 @@ export function useRecordForm<Table extends TableName, Extra extends object = ob
     async buildEdits(values) {
       const fields = record ? pickChangedValues(baseline, toRecordValues(values)) : toRecordValues(values);
       const relatedEdits = (await options.buildRelatedEdits?.(values, recordId)) ?? [];
-      return [{ table, id: recordId, fields } as AnyEdit, ...relatedEdits];
+      return [{ table, id: recordId, fields, fallbackFields: baseline } as AnyEdit, ...relatedEdits];
     },
     onSaved: onSaved && ((values) => onSaved(recordId, values)),
   });
