@@ -11,12 +11,17 @@ export function encodeId(bytes: Uint8Array): string {
 /** An arbitrary base-62 number, coprime to 62, so that a chain of successors never returns to an earlier id. */
 const SUCCESSOR_INCREMENT = 'Mt4xQ9cLw2ZrG7nb';
 
-/** Returns `id` plus a constant, in base 62: the id that every device gives to the record that follows `id`. */
+/** Returns the id that every device gives to the record that follows `id`. */
 export function deriveSuccessorId(id: string): string {
+  return deriveId(id, SUCCESSOR_INCREMENT);
+}
+
+/** Returns `id` plus `offset`, in base 62. Both have `ID_LENGTH` digits. */
+export function deriveId(id: string, offset: string): string {
   const digits = new Uint8Array(ID_LENGTH);
   let carry = 0;
   for (let index = ID_LENGTH - 1; index >= 0; index -= 1) {
-    const sum = ID_ALPHABET.indexOf(id.charAt(index)) + ID_ALPHABET.indexOf(SUCCESSOR_INCREMENT.charAt(index)) + carry;
+    const sum = ID_ALPHABET.indexOf(id.charAt(index)) + ID_ALPHABET.indexOf(offset.charAt(index)) + carry;
     digits[index] = sum % ID_ALPHABET.length;
     carry = Math.floor(sum / ID_ALPHABET.length);
   }

@@ -33,8 +33,8 @@ export interface HoneyTypeGroup extends HarvestGroup {
 /** Names of hives, apiaries and honey flows by id, deleted ones included. */
 export type RecordNames = ReadonlyMap<string, string>;
 
-export function sortNewestFirst(harvests: readonly Harvest[]): Harvest[] {
-  return [...harvests].sort((left, right) => {
+export function sortNewestFirst<Item extends Pick<Harvest, 'date' | 'createdAt'>>(records: readonly Item[]): Item[] {
+  return [...records].sort((left, right) => {
     if (left.date !== right.date) return left.date < right.date ? 1 : -1;
     return (right.createdAt ?? 0) - (left.createdAt ?? 0);
   });

@@ -20,6 +20,12 @@ export function buildCreateTaskEdit(id: string, { day, timeOfDay, hasReminder, .
   return { table: 'tasks', id, fields: { ...values, ...due, remindAt: hasReminder ? getDefaultRemindAt(due) : null } };
 }
 
+/** Like `buildCreateTaskEdit`, for a derived `id`, under which a deleted task may be stored. */
+export function buildRecreateTaskEdit(id: string, task: NewTask): Edit<'tasks'> {
+  const { fields } = buildCreateTaskEdit(id, task);
+  return { table: 'tasks', id, fields: { ...createValues('tasks', fields), deleted: false } };
+}
+
 /** Every device derives the same id, so two devices that close `task` offline create one record. */
 function buildSuccessorEdits(task: Task, now: number): Edit<'tasks'>[] {
   const nextDay = findNextDueDay(task, toCalendarDay(now));

@@ -13,6 +13,7 @@ import { FallbackScreen, ListScreen } from '../../ui/screen';
 import { useAvailableActions } from '../../ui/screen-actions';
 import { ActionSheet } from '../../ui/sheet';
 import { TabStrip } from '../../ui/tab-strip';
+import { SuggestedFollowUps } from '../suggestions/suggested-follow-ups';
 import { HIVE_ACTIONS } from './hive-actions';
 import { HiveStateCard } from './hive-state-card';
 import { HIVE_TABS, TIMELINE_TAB } from './hive-tabs';
@@ -73,7 +74,12 @@ export function HiveScreen({ route, navigation }: ScreenProps<'HiveDetail'>) {
           />
         )
       }
-      aside={<HiveStateCard detail={detail} />}
+      aside={
+        <>
+          <HiveStateCard detail={detail} />
+          {hive.status === 'active' && access.canRecordOnHive(hive) && <SuggestedFollowUps hiveId={hive.id} />}
+        </>
+      }
       header={
         <TabStrip
           label={t('hives.tabs.label')}

@@ -9,6 +9,7 @@ import { DeleteButton } from '../../ui/form/form-screen';
 import { TextField } from '../../ui/form/text-field';
 import { PhotoInput } from '../photos/photo-input';
 import { FollowUpFields } from './follow-up-fields';
+import { ExtraFields, SuggestionFields } from './observation-fields';
 import { listFormPhotos, type VisitForm, type VisitFormData } from './use-visit-form';
 import { WeatherFields } from './weather-fields';
 
@@ -43,13 +44,15 @@ interface NotesStepProps {
   onFillWeather: (() => void) | null;
 }
 
-export function NotesStep({ form, data: { source, storedPhotos, visitTask }, onFillWeather }: NotesStepProps) {
+export function NotesStep({ form, data: { source, hive, storedPhotos, visitTask }, onFillWeather }: NotesStepProps) {
   const { t } = useTranslation();
   return (
     <>
       {visitTask && <Banner message={t('tasks.completedByVisit', { title: visitTask.title })} />}
       <TextField control={form.control} name="notes" label={t('common.notes')} multiline />
       <VisitPhotoField form={form} storedPhotos={storedPhotos} />
+      <ExtraFields form={form} />
+      {hive.status === 'active' && <SuggestionFields form={form} visitId={source.id} />}
       <FollowUpFields form={form} />
       <WeatherFields form={form} onFill={onFillWeather} />
       <InstantField control={form.control} name="at" label={t('common.date')} />

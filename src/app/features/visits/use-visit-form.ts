@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { toCalendarDay } from '../../../domain/calendar-day';
+import type { SuggestionKind } from '../../../domain/health/suggestions';
+import { buildSuggestedTaskEdit } from '../../../domain/health/suggestions';
 import { MAX_PHOTOS_PER_VISIT } from '../../../domain/limits';
 import type { Apiary, Hive, Photo, RecordValues, Task } from '../../../domain/records/registry';
 import type { AnyEdit } from '../../../domain/sync/merge';
@@ -23,6 +25,8 @@ import { useStableIds } from '../../ui/form/use-stable-ids';
 import type { RouteParams } from '../../ui/navigation';
 import type { NewPhoto } from '../photos/photo-input';
 import type { DisplayedPhoto } from '../photos/use-photo-uri';
+import { listOpenSuggestions } from '../suggestions/queries';
+import { useSuggestionText } from '../suggestions/use-suggestion-text';
 import { listHivePhotos, sortVisitPhotos } from './visit-photos';
 
 /** The step after the questions: notes, photos, weather and date. */
@@ -42,6 +46,7 @@ export interface VisitFormData {
 
 interface VisitExtraValues extends FollowUpValues {
   stepIndex: number;
+  acceptedSuggestionKinds: SuggestionKind[];
   newPhotos: NewPhoto[];
   removedPhotoIds: string[];
   /** The hour for which the weather was filled in automatically. */
@@ -101,12 +106,26 @@ export function useVisitForm({ source, storedPhotos, initialStepIndex, visitTask
   const { t } = useTranslation();
   const { store, photoFiles } = useAccount();
   const getStableId = useStableIds();
+  const getSuggestionText = useSuggestionText();
+
+  async function buildSuggestionEdits(values: VisitValues, id: string): Promise<AnyEdit[]> {
+    const { hiveId, acceptedSuggestionKinds } = values;
+    if (acceptedSuggestionKinds.length === 0) return [];
+    const suggestions = await store.runQuery(listOpenSuggestions, hiveId, toCalendarDay(Date.now()), { ...values, id });
+    return suggestions
+      .filter(({ kind }) => acceptedSuggestionKinds.includes(kind))
+      .map((suggestion) => {
+        const { title, reason } = getSuggestionText(suggestion);
+        return buildSuggestedTaskEdit(suggestion, { title, notes: reason, status: 'open' });
+      });
+  }
 
   async function buildRelatedEdits(values: VisitValues, visitId: string): Promise<AnyEdit[]> {
     const defaultTitle = t(`tasks.followUp.titles.${values.followUpType}`);
     return [
       ...buildPhotoEdits(values, visitId),
       ...buildFollowUpEdits(values, { id: getStableId('followUp'), hiveId: values.hiveId, defaultTitle }),
+      ...(await buildSuggestionEdits(values, visitId)),
       ...(visitTask ? await store.runQuery(loadTaskStatusEdits, [visitTask.id], 'done') : []),
     ];
   }
@@ -115,6 +134,7 @@ export function useVisitForm({ source, storedPhotos, initialStepIndex, visitTask
     extraValues: {
       ...createFollowUpValues(toCalendarDay(Date.now())),
       stepIndex: initialStepIndex,
+      acceptedSuggestionKinds: [],
       newPhotos: [],
       removedPhotoIds: [],
       weatherFilledFor: null,

@@ -14,6 +14,7 @@ import { TimelineCard, type TimelineSource } from '../hives/timeline-card';
 import { PhotoGrid } from '../photos/photo-grid';
 import { describeAnswer } from './answers';
 import { describeWeather } from './describe-weather';
+import { listExtraBadges } from './visit-extras';
 import { listHivePhotos, sortVisitPhotos } from './visit-photos';
 
 export function AnswerBadges({ visit }: { visit: Visit }) {
@@ -36,6 +37,7 @@ export function AnswerBadges({ visit }: { visit: Visit }) {
         label={describeAnswer(t, 'queenSeen', queenSeen)}
       />
     ),
+    ...listExtraBadges(t, visit).map((badge) => <Badge key={badge.label} {...badge} />),
   ].filter(Boolean);
   return (
     badges.length > 0 && (

@@ -30,6 +30,9 @@ export const colonyEvents = declareRecord({
     relatedHiveId: { kind: 'id', parent: 'hives', indexed: true },
     queenYear: { kind: 'integer', min: 1950, max: 2200 },
     queenMark: { kind: 'enum', values: QUEEN_MARKS },
+    // The replaced queen, whom deleting a requeening restores.
+    previousQueenYear: { kind: 'integer', min: 1950, max: 2200 },
+    previousQueenMark: { kind: 'enum', values: QUEEN_MARKS },
     // The line or the breeder, when the mother is in none of the owner's hives.
     motherName: { ...LINE_FIELD, searchable: true },
     deathCause: { kind: 'enum', values: DEATH_CAUSES },
@@ -37,7 +40,8 @@ export const colonyEvents = declareRecord({
     notes: NOTES_FIELD,
   },
   findIssue({ hiveId, kind, relatedHiveId }) {
-    if (relatedHiveId === hiveId) return { field: 'relatedHiveId', code: 'invalid' };
+    // A queen may be the daughter of the one that she replaces.
+    if (relatedHiveId === hiveId && kind !== 'requeening') return { field: 'relatedHiveId', code: 'invalid' };
     const needsRelatedHive = kind === 'split' || kind === 'merge';
     return needsRelatedHive && relatedHiveId === null ? { field: 'relatedHiveId', code: 'required' } : null;
   },

@@ -1,0 +1,71 @@
+import type { CalendarDay } from '../calendar-day';
+import { addCalendarDays } from '../calendar-day';
+import { groupByKey } from '../collections';
+import type { Harvest } from '../harvests/yields';
+import { getSeason } from '../harvests/yields';
+import type { Treatment } from '../records/registry';
+import { containsAmitraz } from './treatment-products';
+
+/** Most severe first. */
+const CONFLICT_REASONS = ['amitraz', 'treatment', 'withdrawal'] as const;
+
+type ConflictReason = (typeof CONFLICT_REASONS)[number];
+type HarvestOrigin = Pick<Harvest, 'date' | 'hiveIds'>;
+
+export interface HarvestConflict {
+  reason: ConflictReason;
+  product: string;
+  hiveIds: string[];
+}
+
+/** Returns the last day of the withdrawal period: null while the treatment runs, or when no period is recorded. */
+export function getWithdrawalEnd({
+  endOn,
+  withdrawalDays,
+}: Pick<Treatment, 'endOn' | 'withdrawalDays'>): CalendarDay | null {
+  return endOn === null || withdrawalDays === null ? null : addCalendarDays(endOn, withdrawalDays);
+}
+
+/** Finds the treatments that affect a harvest. `treatments` and `harvests` exclude deleted records. */
+export class TreatmentIndex {
+  private readonly treatmentsByHive: Map<string, Treatment[]>;
+  private readonly harvestsByHive: Map<string, { date: CalendarDay }[]>;
+
+  constructor(treatments: readonly Treatment[], harvests: readonly HarvestOrigin[]) {
+    this.treatmentsByHive = groupByKey(treatments, (treatment) => treatment.hiveId);
+    this.harvestsByHive = groupByKey(
+      harvests.flatMap(({ date, hiveIds }) => hiveIds.map((hiveId) => ({ hiveId, date }))),
+      ({ hiveId }) => hiveId,
+    );
+  }
+
+  /** Returns one conflict per reason and product, most severe first. */
+  listConflicts({ date, hiveIds }: HarvestOrigin): HarvestConflict[] {
+    const treatments = hiveIds.flatMap((hiveId) => this.treatmentsByHive.get(hiveId) ?? []);
+    const treatmentsByReason = groupByKey(treatments, (treatment) => this.findReason(treatment, date));
+    return CONFLICT_REASONS.flatMap((reason) =>
+      [...groupByKey(treatmentsByReason.get(reason) ?? [], ({ product }) => product)].map(([product, group]) => ({
+        reason,
+        product,
+        hiveIds: [...new Set(group.map(({ hiveId }) => hiveId))],
+      })),
+    );
+  }
+
+  private findReason(treatment: Treatment, date: CalendarDay): ConflictReason | null {
+    const { startOn, endOn, hasSupers } = treatment;
+    // Supers often come off on the morning when the treatment goes in.
+    if (date < startOn || (date === startOn && hasSupers === false)) return null;
+    if (endOn === null || date <= endOn) return containsAmitraz(treatment) ? 'amitraz' : 'treatment';
+    if (hasSupers && containsAmitraz(treatment) && this.mayHoldExposedSupers(treatment, date)) return 'amitraz';
+    return date <= (getWithdrawalEnd(treatment) ?? endOn) ? 'withdrawal' : null;
+  }
+
+  /** Exposed supers count as still on for the rest of the year, and after it until the hive has been harvested. */
+  private mayHoldExposedSupers({ hiveId, startOn, endOn }: Treatment, date: CalendarDay): boolean {
+    const wasHarvested = this.harvestsByHive
+      .get(hiveId)
+      ?.some((harvest) => harvest.date > startOn && harvest.date < date);
+    return !wasHarvested || getSeason(date) === getSeason(endOn ?? startOn);
+  }
+}
