@@ -18,10 +18,10 @@ const DEMO_READING_INTERVAL_MS = 15 * MINUTE_MS;
 const LIVE_HISTORY_MS = 10 * DAY_MS;
 const IMPORTED_HISTORY_MS = 730 * DAY_MS;
 const IMPORTED_INTERVAL_MS = 3 * HOUR_MS;
-const ROOF_KG = 4.8;
+const ROOF_KG = 2.4;
 
-/** The keeper lifts the roof for a quarter of an hour, every ninth day. */
-const isRoofLifted = (at: number) => at % (9 * DAY_MS) === 13 * HOUR_MS;
+/** The keeper lifted a roof early yesterday afternoon, which gives Home a quiet alert. */
+const getRoofLiftTime = (pairedAt: number) => (Math.floor(pairedAt / DAY_MS) - 1) * DAY_MS + 13 * HOUR_MS;
 
 export function addDemoScales({ userId, apiaries, now, afterPush }: DemoPlan): void {
   for (const [variant, serial] of DEMO_SERIALS.entries()) {
@@ -59,12 +59,16 @@ async function sendDemoReadings({ db, pool }: ServerContext): Promise<void> {
     .where('serial', 'in', DEMO_SERIALS)
     .where('ended_at', 'is', null)
     .execute();
-  for (const { serial, last_reading_at: lastReadingAt } of pairings) {
+  for (const { serial, paired_at: pairedAt, last_reading_at: lastReadingAt } of pairings) {
     const from =
       Math.ceil((lastReadingAt ?? now - LIVE_HISTORY_MS) / DEMO_READING_INTERVAL_MS) * DEMO_READING_INTERVAL_MS;
     const readings = simulateReadings(from, now, DEMO_READING_INTERVAL_MS, DEMO_SERIALS.indexOf(serial)).map(
       (reading) =>
-        normalizeReading({ ...reading, weightKg: reading.weightKg - (isRoofLifted(reading.at) ? ROOF_KG : 0) }),
+        normalizeReading({
+          ...reading,
+          weightKg:
+            reading.weightKg - (serial === DEMO_SERIALS[0] && reading.at === getRoofLiftTime(pairedAt) ? ROOF_KG : 0),
+        }),
     );
     await new ReadingWriter(pool).storeUpload({ serial, secret: DEMO_SECRET, readings });
   }

@@ -19,6 +19,7 @@ function getProgress(value: number, start: number, end: number): number {
 /** The reading of a healthy colony in the south of France. Each `variant` is a slightly different hive. */
 export function simulateReading(at: number, variant = 0): ReadingInput & { weightKg: number } {
   const day = (at - Date.UTC(new Date(at).getUTCFullYear(), 0, 1)) / DAY_MS;
+  const seasonStrength = new Date(at).getUTCFullYear() % 2 === 0 ? 1 : 0.7;
   const hour = (day % 1) * 24;
   const summer = (1 - Math.cos((2 * Math.PI * (day - 18)) / 365)) / 2;
   const weather = Math.sin(at / DAY_MS / 1.3) + Math.sin(at / DAY_MS / 0.47);
@@ -34,7 +35,7 @@ export function simulateReading(at: number, variant = 0): ReadingInput & { weigh
   return {
     at,
     weightKg: roundToDecimals(
-      BASE_WEIGHT_KG + 2.7 * variant + storedKg - foragersKg + (0.04 + 0.2 * summer) * weather,
+      BASE_WEIGHT_KG + 2.7 * variant + seasonStrength * storedKg - foragersKg + (0.04 + 0.2 * summer) * weather,
       2,
     ),
     tempInC: roundToDecimals(Math.min(34.7, 22 + 45 * summer) + 0.3 * afternoon, 1),

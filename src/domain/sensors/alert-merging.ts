@@ -16,7 +16,8 @@ type AlertState = Pick<Alert, 'kind' | 'at' | 'cause'> & { id: string | null; fi
 
 function rankCause(cause: AlertCause): number {
   if (cause === 'unsettled') return 0;
-  return isUrgentCause(cause) ? 2 : 1;
+  if (cause === 'alreadyReported') return 1;
+  return isUrgentCause(cause) ? 3 : 2;
 }
 
 /**

@@ -25,7 +25,7 @@ const ALERT_TEXT = defineText({
       handling: 'Looks like work on the hive.',
       dailyCycle: 'Not unusual for this hive.',
       briefTemperature: 'It will ring if that lasts.',
-      knownTemperatureFault: 'Already reported.',
+      alreadyReported: 'Already reported.',
     } satisfies Record<AlertCause, string>,
   },
   fr: {
@@ -44,7 +44,7 @@ const ALERT_TEXT = defineText({
       handling: 'Sans doute une intervention sur la ruche.',
       dailyCycle: 'Rien d’inhabituel pour cette ruche.',
       briefTemperature: 'L’alerte sonnera si cela dure.',
-      knownTemperatureFault: 'Déjà signalé.',
+      alreadyReported: 'Déjà signalé.',
     },
   },
 });

@@ -36,7 +36,7 @@ export function listTemperatureFindings(readings: readonly Pick<Reading, keyof T
     faultStart ??= at;
     let cause: AlertCause = 'briefTemperature';
     if (at - faultStart >= LASTING_FAULT_MS) {
-      cause = at - lastLastingAt > RECURRENCE_WINDOW_MS ? 'temperatureFault' : 'knownTemperatureFault';
+      cause = at - lastLastingAt > RECURRENCE_WINDOW_MS ? 'temperatureFault' : 'alreadyReported';
       lastLastingAt = at;
     }
     findings.push({

@@ -5,6 +5,7 @@ import {
   findIndexFrom,
   HISTORY_DAY_COUNT,
   hasLittleHistory,
+  isUrgentCause,
   sliceByTime,
 } from './finding';
 import {
@@ -84,6 +85,7 @@ function judgeDrop(weighings: readonly Weighing[], event: WeightEvent, site: Hiv
   const loss = getLoss(event.before, event.after);
   const threshold = site.dropThresholdKg ?? DEFAULT_DROP_THRESHOLD_KG;
   const solarHour = estimateSolarHour(weighings, event, site.longitude);
+  if (event.isContinuation && loss <= Math.min(MIN_SWARM_KG, threshold)) return 'alreadyReported';
   if (isScaleEmptied(event)) return 'hiveGone';
   if (isNight(solarHour) && loss > threshold) return 'nightChange';
   if (loss > MAX_SWARM_KG || hasWeightReturned(weighings, event) || !isSwarmingHour(solarHour)) return 'handling';
@@ -111,9 +113,10 @@ export function judgeWeightHit(
   const finding = { kind, at, isBelowThreshold, value: Math.abs(getLoss(reference, weighing)), judgedAt: at };
   if (hasLittleHistory(weighings, at)) return { ...finding, cause: judgeBySize(hit), hasLittleHistory: true };
   if (event.judgedAt === null) return { ...finding, cause: 'unsettled', judgedAt: event.after.at };
+  const isFirstOfKind = hit === event.hits.find((other) => other.kind === kind);
+  if (!isFirstOfKind) return { ...finding, cause: 'alreadyReported', judgedAt: event.judgedAt };
 
   const cause = kind === 'weightDrop' ? judgeDrop(weighings, event, site) : judgeRise(weighings, event, site);
-  const isNetChange = cause !== 'handling' && cause !== 'dailyCycle';
-  const value = isNetChange ? Math.abs(getLoss(event.before, event.after)) : finding.value;
+  const value = isUrgentCause(cause) ? Math.abs(getLoss(event.before, event.after)) : finding.value;
   return { ...finding, cause, value, judgedAt: event.judgedAt };
 }

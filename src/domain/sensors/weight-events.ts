@@ -34,9 +34,11 @@ export interface WeightHit {
 
 /** The hits of one disturbance, from the first until the weight settles. */
 export interface WeightEvent {
-  /** The first hit of each kind. One over the threshold replaces one below it. */
+  /** In time order. A drop over the threshold replaces those below it. */
   hits: WeightHit[];
   at: number;
+  /** Whether it begins where the previous event was judged. */
+  isContinuation: boolean;
   before: Weighing;
   after: Weighing;
   /** Null while the weight has not settled. */
@@ -132,9 +134,8 @@ function hasSettled(weighings: readonly Weighing[], index: number, weighing: Wei
 }
 
 function addHit(event: WeightEvent, hit: WeightHit): void {
-  const existing = event.hits.find(({ kind }) => kind === hit.kind);
-  if (existing && (!existing.isBelowThreshold || hit.isBelowThreshold)) return;
-  event.hits = [...event.hits.filter((other) => other !== existing), hit];
+  if (hit.isBelowThreshold && event.hits.some(({ kind }) => kind === hit.kind)) return;
+  event.hits = [...event.hits.filter((other) => !other.isBelowThreshold || other.kind !== hit.kind), hit];
 }
 
 /** @param isSilent whether the scale has sent nothing for `SILENCE_TIMEOUT_MS` since its last reading */
@@ -152,7 +153,14 @@ export function listWeightEvents(
       if (!reference) continue;
       // A step keeps hitting for 65 minutes. Only the change since it was judged is new.
       const before = event && event.after.at > reference.at ? event.after : reference;
-      event = { hits: [], at: weighing.at, before, after: weighing, judgedAt: null };
+      event = {
+        hits: [],
+        at: weighing.at,
+        isContinuation: before === event?.after,
+        before,
+        after: weighing,
+        judgedAt: null,
+      };
       events.push(event);
     }
     for (const hit of hits) addHit(event, hit);

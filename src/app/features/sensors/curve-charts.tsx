@@ -14,6 +14,9 @@ import { buildTimeAxis } from '../../ui/chart/time-axis';
 import { buildValueScale } from '../../ui/chart/value-axis';
 import { useFormatter } from '../../ui/formatter';
 
+/** Keeps a step that has just happened clear of the plot's edge. */
+const END_MARGIN_FRACTION = 0.03;
+
 interface QuantityChartProps extends Pick<ChartProps, 'title' | 'markers' | 'xAxis' | 'height'> {
   /** In metric units. */
   series: (Omit<ChartSeries, 'points'> & { points: SeriesPoint[] })[];
@@ -66,12 +69,15 @@ export const CurveCharts = memo(function CurveCharts({ hiveId, curves }: { hiveI
     return <Banner message={t('sensors.charts.emptyPeriod')} />;
 
   const timeAxis = {
-    ...buildTimeAxis(from, to, formatter),
+    ...buildTimeAxis(from, to + (to - from) * END_MARGIN_FRACTION, formatter),
     formatValue: (at: number) => `${formatDate(at)}, ${formatTime(at)}`,
   };
   // A bar is a day wide, and the last day is not over.
   const lastBarAt = dailyChangeKg[dailyChangeKg.length - 1]?.[0] ?? to;
   const dayAxis = buildTimeAxis(from - DAY_MS / 2, Math.max(to, lastBarAt + DAY_MS / 2), formatter);
+  const noonTicks = dayAxis.tickValues
+    ?.map((midnight) => midnight + DAY_MS / 2)
+    .filter((noon) => noon < dayAxis.domain[1]);
   return (
     <>
       <QuantityChart
@@ -97,7 +103,7 @@ export const CurveCharts = memo(function CurveCharts({ hiveId, curves }: { hiveI
           decimalCount={2}
           minSpan={0.4}
           height={170}
-          xAxis={dayAxis}
+          xAxis={{ ...dayAxis, tickValues: noonTicks }}
           series={[
             {
               label: t('sensors.charts.change'),

@@ -66,9 +66,13 @@ export function Chart({ title, series, markers: allMarkers, xAxis, yAxis, height
     );
   }
 
-  function describeSeries({ label, points }: ChartSeries): string {
+  function describeSeries({ label, color, negativeColor = color, points }: ChartSeries) {
     const y = points.find((point) => point.x === selectedX && point.y !== null)?.y ?? null;
-    return y === null ? label : t('common.labelledValue', { label, value: yAxis.formatValue(y) });
+    if (y === null) return { label, color };
+    return {
+      label: t('common.labelledValue', { label, value: yAxis.formatValue(y) }),
+      color: y < 0 ? negativeColor : color,
+    };
   }
 
   return (
@@ -94,7 +98,7 @@ export function Chart({ title, series, markers: allMarkers, xAxis, yAxis, height
         <Stack gap="xs" fills aria-live="polite">
           {selectedX !== undefined && <Text variant="label">{xAxis.formatValue(selectedX)}</Text>}
           {series.map((item) => (
-            <LegendItem key={item.label} color={item.color} label={describeSeries(item)} />
+            <LegendItem key={item.label} {...describeSeries(item)} />
           ))}
           {markers.map(({ label, color, axis }) => (
             <LegendItem key={label} color={color} label={label} isVertical={axis === 'x'} />

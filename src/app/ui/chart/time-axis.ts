@@ -14,7 +14,7 @@ interface TickScale {
 }
 
 function selectTickScale(dayCount: number): TickScale {
-  if (dayCount <= 2) return { listTicks: eachHourOfInterval, format: { hour: 'numeric' } };
+  if (dayCount <= 2) return { listTicks: eachHourOfInterval, format: { hour: 'numeric', minute: '2-digit' } };
   if (dayCount <= 90) return { listTicks: eachDayOfInterval, format: { day: 'numeric', month: 'short' } };
   if (dayCount <= 1100) return { listTicks: eachMonthOfInterval, format: { month: 'numeric', year: 'numeric' } };
   return { listTicks: eachYearOfInterval, format: { year: 'numeric' } };

@@ -54,10 +54,17 @@ export const VictoryPlot = memo(function VictoryPlot({
         dependentAxis
         tickValues={yAxis.tickValues}
         tickFormat={(value: number) => yAxis.formatTick(value)}
-        style={{ axis: { stroke: 'none' }, grid: { stroke: colors.line }, tickLabels }}
+        style={{
+          axis: { stroke: 'none' },
+          grid: { stroke: ({ tick }) => (tick === 0 ? colors.outline : colors.line) },
+          tickLabels,
+        }}
       />
       <VictoryAxis
         {...frame}
+        // Victory would otherwise draw it at zero, across negative values.
+        offsetY={PLOT_PADDING.bottom}
+        orientation="bottom"
         tickValues={xAxis.tickValues}
         tickFormat={(value: number) => xAxis.formatTick(value)}
         style={{ axis: { stroke: colors.outline }, ticks: { stroke: colors.outline, size: 4 }, tickLabels }}

@@ -12,7 +12,7 @@ const ALERT_CAUSES = [
   'handling',
   'dailyCycle',
   'briefTemperature',
-  'knownTemperatureFault',
+  'alreadyReported',
 ] as const;
 
 export const alerts = declareRecord({

@@ -40,8 +40,9 @@ export const detectAlertsJob: Job<Detection> = {
     for (const period of periods) findingsByPeriod.push(await listPeriodFindings(db, subject, period, silentAfter));
     const findings = findingsByPeriod.flat();
 
-    for (const { at, judgedAt } of findings.filter(({ cause }) => cause === 'unsettled')) {
-      const detection = { sensorId, periods: [{ from: at, to: judgedAt }], lastReadingAt, silentAfter: judgedAt };
+    const unsettledTimes = new Set(findings.flatMap(({ cause, judgedAt }) => (cause === 'unsettled' ? judgedAt : [])));
+    for (const judgedAt of unsettledTimes) {
+      const detection = { sensorId, periods: [{ from: judgedAt, to: judgedAt }], lastReadingAt, silentAfter: judgedAt };
       await enqueueJob(db, detectAlertsJob, detection, {
         runAt: new Date(Date.now() + SILENCE_TIMEOUT_MS),
         jobKey: `silenceTimer.${sensorId}.${judgedAt}`,
