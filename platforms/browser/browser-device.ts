@@ -7,6 +7,7 @@ import { imagePicker } from './file-pickers';
 import { locationService } from './location';
 import { notificationService } from './notifications';
 import { showToast } from './toasts';
+import { keepScreenAwake } from './wake-lock';
 
 // In IndexedDB, so that sign-in fails where IndexedDB is blocked: WatermelonDB would fall back to memory silently.
 const secretStore = createStore('hivelog_secrets', 'secrets');
@@ -42,6 +43,8 @@ export const browserDevice: Device = {
   notifications: notificationService,
   exportFile,
   showToast,
+  keepScreenAwake,
+  QrScanner: createLazyComponent(async () => (await import('./qr-scanner')).QrScanner),
   MapPicker: createLazyComponent(async () => (await import('./map-picker')).MapPicker),
   DateTimeInput,
 };

@@ -13,6 +13,7 @@ import { createNetwork } from './network';
 import { notificationService } from './notifications';
 import { listSignInProviders } from './sign-in-providers';
 import { showToast } from './toasts';
+import { keepScreenAwake } from './wake-lock';
 
 export const phoneDevice: Device = {
   serverUrl: BUILD_SETTINGS.serverUrl,
@@ -27,6 +28,8 @@ export const phoneDevice: Device = {
   notifications: notificationService,
   exportFile,
   showToast,
+  keepScreenAwake,
+  QrScanner: createLazyComponent(async () => (await import('./qr-scanner')).QrScanner),
   MapPicker: createLazyComponent(async () => (await import('./map-picker')).MapPicker),
   DateTimeInput,
 };

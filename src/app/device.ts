@@ -83,6 +83,14 @@ export interface DateTimeInputProps {
   onChange(value: string | null): void;
 }
 
+export type CameraFailure = 'denied' | 'unavailable';
+
+export interface QrScannerProps {
+  /** Called repeatedly while a code is in view. */
+  onScan(text: string): void;
+  onFailure(failure: CameraFailure): void;
+}
+
 /** Everything that differs between a phone and a browser. An entry point hands it to `App`. */
 export interface Device {
   /** The server's origin, without a trailing slash. */
@@ -101,6 +109,10 @@ export interface Device {
   /** Opens the share sheet on a phone, and starts a download in a browser. */
   exportFile(file: ExportedFile): Promise<void>;
   showToast(message: string, kind: 'success' | 'error'): void;
+  /** Keeps the screen on, where the system allows it, until the returned function is called. */
+  keepScreenAwake(): () => void;
+  /** Asks for permission if needed, and fills its parent view with the rear camera's picture. */
+  QrScanner: ComponentType<QrScannerProps>;
   /** Fills its parent view. */
   MapPicker: ComponentType<MapPickerProps>;
   DateTimeInput: ComponentType<DateTimeInputProps>;

@@ -3,6 +3,7 @@ import { harvestRoutes, harvestsTab } from '../features/harvests/routes';
 import { hiveRoutes } from '../features/hives/routes';
 import { homeTab } from '../features/home/routes';
 import { inventoryRoutes, inventoryTab } from '../features/inventory/routes';
+import { labelRoutes } from '../features/labels/routes';
 import { moveRoutes } from '../features/moves/routes';
 import { searchRoutes } from '../features/search/routes';
 import { sensorRoutes } from '../features/sensors/routes';
@@ -23,6 +24,7 @@ export const STACK_ROUTES: RouteTable<Omit<RouteParams, 'Tabs'>> = {
   ...hiveRoutes,
   ...moveRoutes,
   ...inventoryRoutes,
+  ...labelRoutes,
   ...searchRoutes,
   ...sensorRoutes,
   ...settingsRoutes,

@@ -12,6 +12,7 @@ export { hivePicker } from './hive-picker';
 export { hives } from './hives';
 export { home } from './home';
 export { inventory } from './inventory';
+export { labels } from './labels';
 export { moves } from './moves';
 export { notifications } from './notifications';
 export { phone } from './phone';

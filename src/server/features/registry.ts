@@ -3,6 +3,7 @@ import { accountDeletionFeature } from './account-deletion/feature';
 import { accountsFeature } from './accounts/feature';
 import { harvestsFeature } from './harvests/feature';
 import { hivesFeature } from './hives/feature';
+import { labelsFeature } from './labels/feature';
 import { mediaFeature } from './media/feature';
 import { notificationsFeature } from './notifications/feature';
 import { sensorsFeature } from './sensors/feature';
@@ -21,6 +22,7 @@ export const SERVER_FEATURES: ServerFeature[] = [
   harvestsFeature,
   sharingFeature,
   mediaFeature,
+  labelsFeature,
   weatherFeature,
   notificationsFeature,
   sensorsFeature,

@@ -37,6 +37,8 @@ export function createTestPhone() {
     notifications: new MemoryNotifications(),
     exportFile: jest.fn(),
     showToast: jest.fn(),
+    keepScreenAwake: () => () => undefined,
+    QrScanner: () => null,
     MapPicker: ({ label }) => <View aria-label={label} />,
     DateTimeInput,
   };

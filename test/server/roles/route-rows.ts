@@ -7,6 +7,7 @@ const jpeg = await createJpeg(16, 16);
 export const PUBLIC_ROUTES = [
   'GET /config',
   'GET /health',
+  'GET /labels.pdf',
   'GET /media/:photoId/:fileName',
   'POST /auth/code',
   'POST /auth/nonce',
@@ -110,6 +111,19 @@ export const ROUTE_ROWS = [
     route: 'DELETE /shares/:shareId',
     sendRequest: async (user, fixture) => user.sendRequest('DELETE', await inviteThirdParty(fixture)),
     expected: [200, 404, 404, 404, 404, 404, 404, 404],
+  },
+  {
+    route: 'POST /labels.pdf',
+    variant: 'for a hive',
+    sendRequest: (user, { hiveId }) => user.sendRequest('POST', '/labels.pdf', { hiveId, appOrigin: user.serverUrl }),
+    expected: [200, 200, 200, 200, 200, 404, 404, 404],
+  },
+  {
+    route: 'POST /labels.pdf',
+    variant: 'for an apiary',
+    sendRequest: (user, { apiaryId }) =>
+      user.sendRequest('POST', '/labels.pdf', { apiaryId, appOrigin: user.serverUrl }),
+    expected: [200, 200, 200, 200, 200, 404, 404, 404],
   },
   {
     route: 'GET /hives/:id/readings',

@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Users from 'lucide-react-native/icons/users';
 import type { ScreenAction } from '../../ui/screen-actions';
 import { HARVEST_APIARY_ACTION } from '../harvests/harvest-actions';
+import { APIARY_LABELS_ACTION } from '../labels/label-actions';
 import { MOVE_HIVES_ACTION } from '../moves/move-actions';
 import { APIARY_TASK_ACTION } from '../tasks/task-actions';
 import type { ApiaryDetail } from './queries';
@@ -22,6 +23,7 @@ export const APIARY_ACTIONS: ScreenAction<ApiaryDetail>[] = [
     isAvailable: canAddHives,
     openScreen: (navigation, { apiary }) => navigation.navigate('HiveSeriesForm', { apiaryId: apiary.id }),
   },
+  APIARY_LABELS_ACTION,
   {
     labelKey: 'sharing.title',
     icon: Users,

@@ -1,6 +1,7 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ScreenAction } from '../../ui/screen-actions';
 import { HARVEST_HIVE_ACTION } from '../harvests/harvest-actions';
+import { HIVE_LABEL_ACTION } from '../labels/label-actions';
 import { MOVE_HIVE_ACTION } from '../moves/move-actions';
 import { PAIR_SCALE_ACTION } from '../sensors/sensor-actions';
 import { HIVE_TASK_ACTION } from '../tasks/task-actions';
@@ -18,4 +19,5 @@ export const HIVE_ACTIONS: ScreenAction<HiveDetail>[] = [
   HARVEST_HIVE_ACTION,
   MOVE_HIVE_ACTION,
   PAIR_SCALE_ACTION,
+  HIVE_LABEL_ACTION,
 ];

@@ -1,5 +1,6 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
+import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../data/use-now';
@@ -35,7 +36,12 @@ export function HomeScreen() {
     <ListScreen
       title={t('home.title')}
       subtitle={<SyncLine />}
-      actions={<IconButton label={t('search.title')} icon={Search} onPress={() => navigation.navigate('Search')} />}
+      actions={
+        <>
+          <IconButton label={t('labels.scan.title')} icon={ScanQrCode} onPress={() => navigation.navigate('Scan')} />
+          <IconButton label={t('search.title')} icon={Search} onPress={() => navigation.navigate('Search')} />
+        </>
+      }
       aside={hasApiaries && sections}
       header={
         hasApiaries ? (

@@ -1,0 +1,34 @@
+import { requestCameraPermissionsAsync } from 'expo-image-picker';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Camera, CameraType } from 'react-native-camera-kit';
+import type { QrScannerProps } from '../../src/app/device';
+
+const SCAN_INTERVAL_MS = 300;
+
+export function QrScanner({ onScan, onFailure }: QrScannerProps) {
+  const [isPermitted, setIsPermitted] = useState(false);
+  const reportFailure = useEffectEvent(onFailure);
+
+  useEffect(() => {
+    // react-native-camera-kit's own permission request is not implemented on Android.
+    requestCameraPermissionsAsync().then(
+      ({ granted }) => (granted ? setIsPermitted(true) : reportFailure('denied')),
+      () => reportFailure('unavailable'),
+    );
+  }, []);
+
+  if (!isPermitted) return null;
+  return (
+    <Camera
+      style={StyleSheet.absoluteFill}
+      cameraType={CameraType.Back}
+      resizeMode="cover"
+      scanBarcode
+      allowedBarcodeTypes={['qr']}
+      scanThrottleDelay={SCAN_INTERVAL_MS}
+      onReadCode={({ nativeEvent }) => onScan(nativeEvent.codeStringValue)}
+      onError={() => onFailure('unavailable')}
+    />
+  );
+}
