@@ -5,7 +5,14 @@ import { DAY_MS } from '../../src/domain/time';
 import { createId } from '../../src/server/create-id';
 import { deleteAccountJob } from '../../src/server/features/account-deletion/delete-account-job';
 import { DELETION_BATCH_SIZE } from '../../src/server/features/account-deletion/record-batches';
-import { deleteAccount, findLeftovers, waitUntilDeleted } from '../support/account-deletion';
+import {
+  addVisitWithPhoto,
+  deleteAccount,
+  findLeftovers,
+  POLL_OPTIONS,
+  uploadPhoto,
+  waitUntilDeleted,
+} from '../support/account-deletion';
 import { ApiUser, createEmail } from '../support/api-user';
 import { createJpeg } from '../support/jpeg';
 import { signInWithProvider } from '../support/provider-sign-in';
@@ -14,8 +21,6 @@ import { startTestServer } from '../support/test-server';
 
 const server = await startTestServer({ settings: { logLevel: 'silent' } });
 const { pool, services } = server.context;
-const jpeg = await createJpeg();
-const POLL_OPTIONS = { timeout: 30_000 };
 let owner;
 let editor;
 let hiveId;
@@ -33,16 +38,6 @@ afterEach(() => {
 
 /** The default display name is the email's local part, so it also matches the email. */
 const listIdentifiers = (user) => [user.id, user.session.user.displayName];
-const uploadPhoto = (user, photoId) =>
-  user.sendRequest('PUT', `/media/${photoId}`, jpeg, { 'content-type': 'image/jpeg' });
-
-async function addVisitWithPhoto(author) {
-  const photoId = createId();
-  const visitId = await author.saveRecord('visits', { hiveId, at: 0, notes: 'Calm colony', photoIds: [photoId] });
-  await author.saveRecord('photos', { visitId }, photoId);
-  await uploadPhoto(author, photoId);
-  return { visitId, photoId };
-}
 
 async function addVisits(author, visitCount) {
   const changeSet = new ChangeSet();
@@ -107,24 +102,23 @@ describe('deleting an owner', () => {
   });
 
   it("deletes a member's photos on the owner's hives", async () => {
-    const { photoId } = await addVisitWithPhoto(editor);
+    const photoId = await addVisitWithPhoto(editor, hiveId);
     await deleteAccount(server, owner);
     expect(await findLeftovers(server, [`${photoId}.`])).toEqual([]);
   });
 
   it("keeps a member's photos on the member's own hives", async () => {
-    await addVisitWithPhoto(editor);
-    ({ hiveId } = await editor.createApiary());
-    const { photoId } = await addVisitWithPhoto(editor);
+    await addVisitWithPhoto(editor, hiveId);
+    const photoId = await addVisitWithPhoto(editor, (await editor.createApiary()).hiveId);
     await deleteAccount(server, owner);
     const { url } = (await editor.sendRequest('GET', `/media/${photoId}`)).body;
-    expect(Buffer.from(await (await fetch(server.url + url)).arrayBuffer())).toEqual(jpeg);
+    expect(Buffer.from(await (await fetch(server.url + url)).arrayBuffer())).toEqual(await createJpeg());
   });
 });
 
 describe('deleting a member', () => {
   it('keeps their visit without author or photos', async () => {
-    await addVisitWithPhoto(editor);
+    await addVisitWithPhoto(editor, hiveId);
     await deleteAccount(server, editor);
     expect(await owner.pullRows('visits')).toMatchObject([
       { notes: 'Calm colony', deleted: false, authorId: null, authorName: '', photoIds: '[]' },
@@ -134,14 +128,14 @@ describe('deleting a member', () => {
   it('withdraws their photos from the owner and the other members', async () => {
     const viewer = await server.signIn();
     await shareWith(owner, viewer, { hiveId }, 'viewer');
-    const { photoId } = await addVisitWithPhoto(editor);
+    const photoId = await addVisitWithPhoto(editor, hiveId);
     await deleteAccount(server, editor);
     for (const user of [owner, viewer]) expect(await user.pullRows('photos')).toEqual([{ id: photoId, revoked: true }]);
   });
 
   it('leaves no reference to a member whose share had already ended', async () => {
     await addVisits(editor, DELETION_BATCH_SIZE + 1);
-    await addVisitWithPhoto(editor);
+    await addVisitWithPhoto(editor, hiveId);
     await owner.saveRecord('tasks', { hiveId, title: 'Feed', dueAt: 0, status: 'done', assigneeId: editor.id });
     await endShare(owner, shareId);
     await deleteAccount(server, editor);
@@ -151,7 +145,7 @@ describe('deleting a member', () => {
 
 describe('failures and races', () => {
   it('finishes on a retry after the file store fails', async () => {
-    const { photoId } = await addVisitWithPhoto(editor);
+    const photoId = await addVisitWithPhoto(editor, hiveId);
     vi.spyOn(services.files, 'deletePath').mockRejectedValueOnce(new Error('EIO'));
     await owner.sendRequest('DELETE', '/account');
     const retryJob = await waitForFailedJob('deleteAccount');
@@ -161,7 +155,7 @@ describe('failures and races', () => {
   });
 
   it('changes nothing when the job runs again', async () => {
-    await addVisitWithPhoto(editor);
+    await addVisitWithPhoto(editor, hiveId);
     await deleteAccount(server, editor);
     const expectedRows = await pullVisibleRows(owner);
     await deleteAccountJob.run(server.context, { userId: editor.id });
@@ -169,7 +163,7 @@ describe('failures and races', () => {
   });
 
   it('deletes an owner and a member concurrently', async () => {
-    await addVisitWithPhoto(editor);
+    await addVisitWithPhoto(editor, hiveId);
     const dueAt = Date.now() + DAY_MS;
     await owner.saveRecord('tasks', { hiveId, title: 'Feed', dueAt, remindAt: dueAt, assigneeId: editor.id });
     await Promise.all([deleteAccount(server, owner), deleteAccount(server, editor)]);

@@ -3,6 +3,7 @@ import { DefaultTheme, type LinkingOptions, NavigationContainer, type ParamListB
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, useEffect, useState } from 'react';
 import { SECOND_MS } from '../../domain/time';
+import { useSessionStore } from '../data/contexts';
 import { ObservableValue } from '../data/observable-value';
 import { NotificationTapHandler } from '../features/notifications/notification-tap-handler';
 import { FormRoutesContext, type RouteDefinition } from '../ui/navigation';
@@ -29,6 +30,8 @@ const linking = {
     },
   },
 } as LinkingOptions<ParamListBase>;
+
+const HOME_STATE = { routes: [{ name: 'Tabs' }] };
 
 const Tab = createBottomTabNavigator();
 const RootStack = createNativeStackNavigator();
@@ -60,6 +63,8 @@ function getScreenId({ params = {} }: { params?: object }): string {
 
 export const Navigator = memo(function Navigator() {
   const colors = useColors();
+  // After a sign-out, the current link is the previous user's screen, such as the one that deleted their account.
+  const initialState = useSessionStore().signOutReason ? HOME_STATE : undefined;
   const [undoOffer] = useState(() => new ObservableValue<UndoOffer | null>(null));
   const [isReady, setIsReady] = useState(false);
   const theme = {
@@ -79,6 +84,7 @@ export const Navigator = memo(function Navigator() {
         <NavigationContainer
           theme={theme}
           linking={linking}
+          initialState={initialState}
           onReady={() => setIsReady(true)}
           documentTitle={{ formatter: (options) => [options?.title, 'Hivelog'].filter(Boolean).join(' · ') }}
         >

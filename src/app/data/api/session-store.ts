@@ -10,11 +10,11 @@ export interface Session extends SignInResponse {
   isEnded: boolean;
 }
 
-export type SignOutReason = 'userRequest' | 'accountDeleted';
+export type SignOutReason = 'userRequest' | 'accountDeleted' | 'userChanged';
 
 /** The current sign-in, kept in the keychain. */
 export class SessionStore extends ObservableValue<Session | null> {
-  /** Why the last session was cleared. It is not persisted. */
+  /** Why the previous user was signed out. Null if none has been since the app started. */
   signOutReason: SignOutReason | null = null;
 
   private constructor(
@@ -33,6 +33,7 @@ export class SessionStore extends ObservableValue<Session | null> {
     // A server restored from an older backup gives the same email a new user id. The device's records stay theirs.
     const keepsRecords = previous?.user.email === response.user.email && !isPreviousAccountDeleted;
     const storageName = keepsRecords ? previous.storageName : `hivelog_${response.user.id}`;
+    if (previous && previous.user.id !== response.user.id) this.signOutReason = 'userChanged';
     return this.saveSession({ ...response, storageName, isEnded: false });
   }
 

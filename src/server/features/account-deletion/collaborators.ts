@@ -6,7 +6,7 @@ import type { Database } from '../../db/connection';
 import { storeChanges } from '../sync/record-queries';
 import { runWrite } from '../sync/run-write';
 import type { WriteTransaction } from '../sync/write-transaction';
-import { iterateRecordBatches, listRecordKeys, matchRecordKeys } from './record-batches';
+import { buildKeyRelation, iterateRecordBatches, listRecordKeys } from './record-batches';
 
 /** Lists the shares in which `userId` is the owner or the member, ended ones included. */
 export function listShares(db: Database, userId: string) {
@@ -35,13 +35,11 @@ export async function revokeShareAccess(db: Database, userId: string): Promise<v
 
 /** Makes the devices of `userId` delete those of `keys` that they hold. */
 async function revokeFeedEntries({ db, client, locks }: WriteTransaction, userId: string, keys: RecordKey[]) {
-  const visibleKeys = await db
-    .selectFrom('feed')
-    .select(['type as table', 'id'])
-    .where('user_id', '=', userId)
-    .where(matchRecordKeys(keys))
-    .where(sql`view->'revoked'`, 'is', null)
-    .execute();
+  // The subquery forces one primary key lookup per key. A join may scan the user's whole feed for each batch.
+  const { rows: visibleKeys } = await sql<RecordKey>`
+    select type as "table", id from ${buildKeyRelation(keys)} where (
+      select view->'revoked' is null from feed where (user_id, id, type) = (${userId}, keys.id, keys.type)
+    )`.execute(db);
   const entries = visibleKeys.map((key) => ({
     ...key,
     userId,
@@ -54,7 +52,9 @@ async function revokeFeedEntries({ db, client, locks }: WriteTransaction, userId
 /** Deletes the rows of `keys`, whose content a soft delete would keep, and revokes them in the feeds of `userIds`. */
 export async function purgeRecords(transaction: WriteTransaction, keys: RecordKey[], userIds: string[]): Promise<void> {
   for (const userId of userIds) await revokeFeedEntries(transaction, userId, keys);
-  await transaction.db.deleteFrom('records').where(matchRecordKeys(keys)).execute();
+  await sql`
+    delete from records using ${buildKeyRelation(keys)}
+    where (records.id, records.type) = (keys.id, keys.type)`.execute(transaction.db);
 }
 
 /** Purges the synced share records, which hold the names and emails of both parties. */

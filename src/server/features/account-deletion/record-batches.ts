@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { formatRecordKey, type RecordKey } from '../../../domain/records/registry';
+import type { RecordKey } from '../../../domain/records/registry';
 import type { Queryable, StoredRow } from '../sync/record-queries';
 
 /** Bounds the memory of the deletion job, and how long it holds other users' locks. */
@@ -25,8 +25,9 @@ export function listRecordKeys(storedRows: StoredRow[]): RecordKey[] {
   return storedRows.map(({ table, row }) => ({ table, id: row.id }));
 }
 
-/** Builds the condition that matches `keys` in the `records` or `feed` table. */
-export function matchRecordKeys(keys: RecordKey[]) {
+/** Builds a SQL relation named `keys`, with the columns `type` and `id`. */
+export function buildKeyRelation(keys: RecordKey[]) {
+  const tables = keys.map(({ table }) => table);
   const ids = keys.map(({ id }) => id);
-  return sql<boolean>`id = any(${ids}::text[]) and type || '.' || id = any(${keys.map(formatRecordKey)}::text[])`;
+  return sql`unnest(${tables}::text[], ${ids}::text[]) as keys(type, id)`;
 }
