@@ -68,6 +68,10 @@ export type IssueCode =
   | 'hiveEnded'
   | 'alreadyInApiary'
   | 'futureMove'
+  | 'beforeHarvest'
+  | 'beforeExtraction'
+  | 'beforeJarRun'
+  | 'lotNumberTaken'
   | 'nameTaken';
 
 export interface ValidationIssue {

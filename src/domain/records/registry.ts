@@ -3,11 +3,14 @@ import type { Field, FieldValues, RecordDeclaration } from './declaration';
 import { alerts } from './tables/alerts';
 import { apiaries } from './tables/apiaries';
 import { colonyEvents } from './tables/colony-events';
+import { deliveries } from './tables/deliveries';
 import { feedings } from './tables/feedings';
 import { harvests } from './tables/harvests';
 import { hives } from './tables/hives';
 import { honeyFlows } from './tables/honey-flows';
 import { inventoryItems } from './tables/inventory-items';
+import { jarRuns } from './tables/jar-runs';
+import { lots } from './tables/lots';
 import { moves } from './tables/moves';
 import { photos } from './tables/photos';
 import { profiles } from './tables/profiles';
@@ -29,6 +32,9 @@ const DECLARATIONS = {
   photos,
   honey_flows: honeyFlows,
   harvests,
+  lots,
+  jar_runs: jarRuns,
+  deliveries,
   treatment_purchases: treatmentPurchases,
   treatments,
   varroa_counts: varroaCounts,
@@ -55,8 +61,11 @@ export interface RecordKey {
 
 export type Apiary = RecordOf<'apiaries'>;
 export type ColonyEvent = RecordOf<'colony_events'>;
+export type Delivery = RecordOf<'deliveries'>;
 export type Feeding = RecordOf<'feedings'>;
 export type Hive = RecordOf<'hives'>;
+export type JarRun = RecordOf<'jar_runs'>;
+export type Lot = RecordOf<'lots'>;
 export type Move = RecordOf<'moves'>;
 export type Photo = RecordOf<'photos'>;
 export type Share = RecordOf<'shares'>;

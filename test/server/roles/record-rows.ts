@@ -1,4 +1,5 @@
 import { createId } from '../../../src/server/create-id';
+import { LOT } from './role-fixture';
 
 const NOBODY = [];
 const OWNER = ['owner'];
@@ -135,6 +136,24 @@ export const RECORD_ROWS = [
     change: { notes: 'Calm' },
     expected: { read: MEMBERS, create: EDITORS, edit: EDITORS, delete: EDITORS },
   })),
+  {
+    table: 'lots',
+    buildFields: () => LOT,
+    change: { notes: 'Creamed' },
+    expected: { read: OWNER, create: OWNER, edit: OWNER, delete: OWNER },
+  },
+  {
+    table: 'jar_runs',
+    buildFields: ({ lotId }) => ({ lotId, date: '2024-07-10', jarCount: 20, jarGrams: 500 }),
+    change: { notes: 'Creamed' },
+    expected: { read: OWNER, create: OWNER, edit: OWNER, delete: OWNER },
+  },
+  {
+    table: 'deliveries',
+    buildFields: ({ lotId }) => ({ lotId, date: '2024-07-12', destination: 'Bakery', bulkKg: 2 }),
+    change: { notes: 'Creamed' },
+    expected: { read: OWNER, create: OWNER, edit: OWNER, delete: OWNER },
+  },
   {
     table: 'inventory_items',
     buildFields: ({ apiaryId }) => ({ apiaryId, name: 'Supers', quantity: 4 }),

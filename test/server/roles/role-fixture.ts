@@ -5,6 +5,8 @@ import { endShare, inviteMember, shareWith } from '../../support/sharing';
 /** `editor` and `viewer` hold the hive alone. `pending` and `revoked` were offered both apiaries, as editors. */
 export const ROLES = ['owner', 'apiaryEditor', 'editor', 'apiaryViewer', 'viewer', 'pending', 'revoked', 'stranger'];
 
+export const LOT = { name: 'L2024-01', honeyType: 'chestnut', extractedOn: '2024-07-02', weightKg: 12 };
+
 /** Resolves to one `ApiUser` per role. */
 export async function signInRoles(server) {
   return Object.fromEntries(await Promise.all(ROLES.map(async (role) => [role, await server.signIn()])));
@@ -33,5 +35,6 @@ export async function createRoleFixture(server, users) {
   }
 
   const visitId = await insertRecord('visits', { hiveId, at: 1 });
-  return { server, users, owner, apiaryId, secondApiaryId, hiveId, visitId, insertRecord };
+  const lotId = await insertRecord('lots', LOT);
+  return { server, users, owner, apiaryId, secondApiaryId, hiveId, visitId, lotId, insertRecord };
 }
