@@ -4,6 +4,7 @@ import { ChangeSet } from '../change-set';
 import { SeededRandom } from '../random';
 import { addDemoApiaries } from './demo-apiaries';
 import { addDemoHarvests } from './demo-harvests';
+import { addDemoHealth } from './demo-health';
 import { addDemoInventory } from './demo-inventory';
 import { DEMO_EMAIL, type DemoPlan, pushDemoRecords } from './demo-plan';
 import { addDemoScales } from './demo-scales';
@@ -15,6 +16,7 @@ const DEMO_PARTS: ((plan: DemoPlan) => void | Promise<void>)[] = [
   addDemoApiaries,
   addDemoVisits,
   addDemoHarvests,
+  addDemoHealth,
   addDemoTasks,
   addDemoInventory,
   addDemoScales,

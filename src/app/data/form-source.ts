@@ -20,6 +20,8 @@ interface FormTarget<Table extends TableName> {
   id: string | undefined;
   /** Likely values of a new record. New records with different parents have different drafts. */
   defaults?: Partial<RecordValues<Table>>;
+  /** Tells apart the drafts of new records, in place of their parent. */
+  draftScope?: string;
 }
 
 export async function canCreateRecord(reader: Reader, table: TableName, values: object): Promise<boolean> {
@@ -33,10 +35,10 @@ export async function canCreateRecord(reader: Reader, table: TableName, values: 
 export async function loadFormSource<Table extends TableName>(
   reader: Reader,
   table: Table,
-  { id, defaults = {} }: FormTarget<Table>,
+  { id, defaults = {}, draftScope }: FormTarget<Table>,
 ): Promise<FormSource<Table> | null> {
   const [parentKey] = listParentKeys(table, encodeColumns(defaults));
-  const draftKey = formatRecordKey({ table, id: id ?? `new.${parentKey?.id ?? ''}` });
+  const draftKey = formatRecordKey({ table, id: id ?? `new.${draftScope ?? parentKey?.id ?? ''}` });
   const draft = await findDraft<RecordValues<Table>>(reader, draftKey);
   const record = id ? await reader.findRecord(table, id) : null;
   // With an id and no record, only the correction of a rejected new record has something to show.

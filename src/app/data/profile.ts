@@ -12,8 +12,7 @@ export async function loadProfile(reader: Reader): Promise<Profile> {
 }
 
 /** Unlike other records, the profile has a fixed id and may be edited before it exists. */
-export async function loadProfileFormSource(reader: Reader): Promise<FormSource<'profiles'>> {
-  const draftKey = 'profile';
+export async function loadProfileFormSource(reader: Reader, draftKey = 'profile'): Promise<FormSource<'profiles'>> {
   return {
     table: 'profiles',
     id: reader.userId,

@@ -1,4 +1,7 @@
 import { apiaryRoutes } from '../features/apiaries/routes';
+import { bulkRoutes } from '../features/bulk/routes';
+import { colonyRoutes } from '../features/colonies/routes';
+import { feedingRoutes } from '../features/feedings/routes';
 import { harvestRoutes, harvestsTab } from '../features/harvests/routes';
 import { hiveRoutes } from '../features/hives/routes';
 import { homeTab } from '../features/home/routes';
@@ -12,6 +15,8 @@ import { sharingRoutes } from '../features/sharing/routes';
 import { signInRoutes } from '../features/sign-in/routes';
 import { syncRoutes } from '../features/sync/routes';
 import { taskRoutes, tasksTab } from '../features/tasks/routes';
+import { treatmentRoutes } from '../features/treatments/routes';
+import { varroaRoutes } from '../features/varroa/routes';
 import { visitRoutes } from '../features/visits/routes';
 import type { RouteParams, RouteTable, TabDefinition } from '../ui/navigation';
 
@@ -20,6 +25,9 @@ export const TABS: TabDefinition[] = [homeTab, tasksTab, harvestsTab, inventoryT
 /** The screens that open above the tabs. */
 export const STACK_ROUTES: RouteTable<Omit<RouteParams, 'Tabs'>> = {
   ...apiaryRoutes,
+  ...bulkRoutes,
+  ...colonyRoutes,
+  ...feedingRoutes,
   ...harvestRoutes,
   ...hiveRoutes,
   ...moveRoutes,
@@ -32,5 +40,7 @@ export const STACK_ROUTES: RouteTable<Omit<RouteParams, 'Tabs'>> = {
   ...signInRoutes,
   ...syncRoutes,
   ...taskRoutes,
+  ...treatmentRoutes,
+  ...varroaRoutes,
   ...visitRoutes,
 };

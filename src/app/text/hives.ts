@@ -44,6 +44,7 @@ export const hives = defineText({
       neverVisited: 'Never visited',
       dead: 'Dead',
       sold: 'Sold',
+      merged: 'Merged',
     },
   },
   fr: {
@@ -89,6 +90,7 @@ export const hives = defineText({
       neverVisited: 'Jamais visitée',
       dead: 'Morte',
       sold: 'Vendue',
+      merged: 'Réunie',
     },
   },
 });

@@ -3,12 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { useObservableValue } from '../data/contexts';
 import { ObservableValue } from '../data/observable-value';
 import { Button } from './button';
-import { Row } from './layout';
+import { Row, Stack } from './layout';
+import type { AppNavigation } from './navigation';
+import { useAppNavigation } from './navigation';
 import { Text } from './text';
 import { CONTENT_MAX_WIDTH, createThemedStyles, SPACE } from './theme';
 import { useAnnouncement } from './use-announcement';
 
+/** A screen that usually follows a save. The bar opens it, because the screen that saved may be gone. */
+export interface NextStep {
+  label: string;
+  openScreen(navigation: AppNavigation): void;
+}
+
 export interface UndoOffer {
+  nextStep?: NextStep;
   message: string;
   undoAction(): void;
 }
@@ -19,23 +28,35 @@ export const UndoOfferContext = createContext(new ObservableValue<UndoOffer | nu
 export function UndoBar() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const offer = useObservableValue(useContext(UndoOfferContext));
+  const navigation = useAppNavigation();
+  const undoOffer = useContext(UndoOfferContext);
+  const offer = useObservableValue(undoOffer);
   useAnnouncement(offer?.message);
   if (!offer) return null;
+  const { nextStep } = offer;
+
+  function openNextStep(): void {
+    undoOffer.setValue(null);
+    nextStep?.openScreen(navigation);
+  }
+
   return (
     <Row style={styles.bar}>
-      <Row role="status" aria-live="polite" fills style={styles.content}>
-        <Text color="paper">{offer.message}</Text>
-        <Button label={t('common.undo')} onPress={offer.undoAction} />
-      </Row>
+      <Stack gap="sm" role="status" aria-live="polite" fills style={styles.content}>
+        <Row style={styles.messageRow}>
+          <Text color="paper">{offer.message}</Text>
+          <Button label={t('common.undo')} onPress={offer.undoAction} />
+        </Row>
+        {nextStep && <Button variant="tinted" label={nextStep.label} onPress={openNextStep} />}
+      </Stack>
     </Row>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   bar: { justifyContent: 'center', backgroundColor: colors.ink },
+  messageRow: { justifyContent: 'space-between' },
   content: {
-    justifyContent: 'space-between',
     maxWidth: CONTENT_MAX_WIDTH.narrow,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,

@@ -4,6 +4,7 @@ import type { AnyEdit } from '../../domain/sync/merge';
 import { SECOND_MS } from '../../domain/time';
 import { useAccount, useDevice } from '../data/contexts';
 import type { Batch } from '../data/local/local-database';
+import type { NextStep } from './undo-bar';
 import { UndoOfferContext } from './undo-bar';
 
 const UNDO_TIMEOUT_MS = 10 * SECOND_MS;
@@ -13,6 +14,8 @@ export interface SaveFeedback {
   message?: string;
   /** Shows `message` with an Undo button instead of as a toast. */
   offersUndo?: boolean;
+  /** Offered with Undo. */
+  nextStep?: NextStep;
 }
 
 /** Returns `Store.saveEdits` with feedback. It resolves to false, after an error toast, when the save fails. */
@@ -22,9 +25,10 @@ export function useSaveEdits() {
   const { showToast } = useDevice();
   const undoOffer = useContext(UndoOfferContext);
 
-  function offerUndo(message: string, undoEdits: AnyEdit[]): void {
+  function offerUndo(message: string, undoEdits: AnyEdit[], nextStep: NextStep | undefined): void {
     const offer = {
       message,
+      nextStep,
       undoAction() {
         undoOffer.setValue(null);
         void saveEdits(undoEdits);
@@ -36,13 +40,13 @@ export function useSaveEdits() {
 
   async function saveEdits(
     edits: AnyEdit[],
-    { message, offersUndo }: SaveFeedback = {},
+    { message, offersUndo, nextStep }: SaveFeedback = {},
     extendBatch?: (batch: Batch) => void,
   ) {
     try {
       const undoEdits = await store.saveEdits(edits, extendBatch);
       // The second tap of a double tap changes nothing, and must not replace the first one's offer.
-      if (message && offersUndo && undoEdits.length > 0) offerUndo(message, undoEdits);
+      if (message && offersUndo && undoEdits.length > 0) offerUndo(message, undoEdits, nextStep);
       if (message && !offersUndo) showToast(message, 'success');
       return true;
     } catch (error) {

@@ -19,6 +19,7 @@ const REASON_LEVELS = {
   neverVisited: 'grey',
   dead: 'grey',
   sold: 'grey',
+  merged: 'grey',
 } as const satisfies Record<string, ConditionLevel>;
 
 export type ConditionReason = keyof typeof REASON_LEVELS;
@@ -28,8 +29,15 @@ export interface HiveCondition {
   reason: ConditionReason;
 }
 
+export type DisplayStatus = Hive['status'] | 'merged';
+
+/** A merged colony is stored as dead, which is not what the keeper should read. */
+export function getDisplayStatus({ status, isMerged }: Pick<Hive, 'status' | 'isMerged'>): DisplayStatus {
+  return status === 'dead' && isMerged ? 'merged' : status;
+}
+
 export interface ConditionInput {
-  status: Hive['status'];
+  status: DisplayStatus;
   summary: VisitSummary | null;
   hasUrgentAlert: boolean;
   hasOverdueTask: boolean;

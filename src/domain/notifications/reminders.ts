@@ -3,6 +3,7 @@ import { getRowView } from '../access/permissions';
 import type { Language } from '../language';
 import type { Apiary, Hive, Task } from '../records/registry';
 import { encodeColumns } from '../records/row';
+import { mergeGroupedTasks } from '../tasks/merge-grouped-tasks';
 import { notificationTerms } from '../text/notification-terms';
 import { DAY_MS } from '../time';
 import type { NotificationMessage } from './message';
@@ -20,6 +21,8 @@ export interface Reminder {
   task: ReminderTask;
   /** The names of the task's hive and apiary, where it has them. */
   targetNames: string[];
+  /** Above 1 when the reminder stands for the tasks of one group. `task` is then the first of them. */
+  hiveCount: number;
 }
 
 export function hasActiveReminder(task: Task): task is ReminderTask {
@@ -29,7 +32,22 @@ export function hasActiveReminder(task: Task): task is ReminderTask {
 /** Returns null when `hive` or `apiary` is deleted. For a hive's task, `apiary` is where the hive stands. */
 export function createReminder(task: ReminderTask, hive?: Hive, apiary?: Apiary): Reminder | null {
   const targets = [hive, apiary].filter((target) => target !== undefined);
-  return targets.some(({ deleted }) => deleted) ? null : { task, targetNames: targets.map(({ name }) => name) };
+  return targets.some(({ deleted }) => deleted)
+    ? null
+    : { task, targetNames: targets.map(({ name }) => name), hiveCount: 1 };
+}
+
+/** Returns one reminder for the tasks that one action planned on several hives. */
+export function mergeGroupReminders(reminders: readonly Reminder[]): Reminder[] {
+  return mergeGroupedTasks(reminders, getReminderKey).map(({ task, targetNames, groupEntries }) => ({
+    task,
+    targetNames,
+    hiveCount: groupEntries.length,
+  }));
+}
+
+export function describeReminderTargets({ targetNames, hiveCount }: Reminder, language: Language): string[] {
+  return hiveCount > 1 ? [`${hiveCount} ${notificationTerms[language].hives}`] : targetNames;
 }
 
 export function canReadTask(grants: Grants, task: Task): boolean {
@@ -46,26 +64,30 @@ export function listReminderRecipientIds(
 }
 
 /** Identifies one occurrence: a new `remindAt` is a new reminder. */
-export function getReminderKey({ id, remindAt }: ReminderTask): string {
-  return `reminder-${id}-${remindAt}`;
+export function getReminderKey({ id, groupId, remindAt }: ReminderTask): string {
+  return `reminder-${groupId ?? id}-${remindAt}`;
 }
 
-/** Changes with every edit of the task that changes the time or the text of its reminder. */
-export function getReminderVersion({ id, remindAt, title, hiveId, apiaryId }: ReminderTask): string {
-  return JSON.stringify([id, remindAt, title, hiveId ?? apiaryId]);
+/**
+ * Changes with every edit of the task that changes the time or the text of its reminder. That of a group depends on
+ * none of its tasks, because the server and a device may each hold a different one first.
+ */
+export function getReminderVersion({ id, groupId, remindAt, title, hiveId, apiaryId }: ReminderTask): string {
+  return JSON.stringify(groupId ? [groupId, remindAt] : [id, remindAt, title, hiveId ?? apiaryId]);
 }
 
-export function getReminderPath({ id }: ReminderTask): string {
-  return `/tasks/${id}`;
+export function getReminderPath({ task, hiveCount }: Reminder): string {
+  return hiveCount > 1 ? `/tasks/${task.id}/group` : `/tasks/${task.id}`;
 }
 
-export function buildReminderMessage({ task, targetNames }: Reminder, language: Language): NotificationMessage {
+export function buildReminderMessage(reminder: Reminder, language: Language): NotificationMessage {
+  const { task } = reminder;
   return {
     category: 'reminder',
     isUrgent: true,
     collapseKey: getReminderKey(task),
-    path: getReminderPath(task),
+    path: getReminderPath(reminder),
     title: task.title,
-    body: [notificationTerms[language].reminder, ...targetNames].join(' · '),
+    body: [notificationTerms[language].reminder, ...describeReminderTargets(reminder, language)].join(' · '),
   };
 }

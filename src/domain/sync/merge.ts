@@ -40,7 +40,8 @@ export interface Edit<Table extends TableName = TableName> {
 
 export type AnyEdit = { [Table in TableName]: Edit<Table> }[TableName];
 
-function listFieldsToStamp(table: TableName, before: Columns, after: Columns): string[] {
+/** Lists the fields that differ, and the others of their `stampGroup`. */
+export function listFieldsToStamp(table: TableName, before: Columns, after: Columns): string[] {
   const fields = listFields(table);
   const changedGroups = fields.filter(([name]) => before[name] !== after[name]).map(([, field]) => field.stampGroup);
   return fields

@@ -36,7 +36,7 @@ export function getDefaultRemindAt({ dueOn, dueAt }: TaskDue): number {
   return dueOn ? setTimeOfDay(getStartOfDay(dueOn), DEFAULT_REMINDER_TIME) : dueAt;
 }
 
-function countDaysBetween(startDay: CalendarDay, endDay: CalendarDay): number {
+export function countDaysBetween(startDay: CalendarDay, endDay: CalendarDay): number {
   return differenceInCalendarDays(getStartOfDay(endDay), getStartOfDay(startDay));
 }
 

@@ -4,12 +4,12 @@ import { defineText } from './define-text';
 export const hiveTerms = defineText({
   en: {
     types: { Dadant: 'Dadant', Langstroth: 'Langstroth', Warré: 'Warré', nucleus: 'Nucleus', other: 'Other' },
-    statuses: { active: 'Active', dead: 'Dead', sold: 'Sold' },
+    statuses: { active: 'Active', dead: 'Dead', sold: 'Sold', merged: 'Merged' },
     queenColors: { white: 'white', yellow: 'yellow', red: 'red', green: 'green', blue: 'blue' },
   },
   fr: {
     types: { Dadant: 'Dadant', Langstroth: 'Langstroth', Warré: 'Warré', nucleus: 'Ruchette', other: 'Autre' },
-    statuses: { active: 'Active', dead: 'Morte', sold: 'Vendue' },
+    statuses: { active: 'Active', dead: 'Morte', sold: 'Vendue', merged: 'Réunie' },
     queenColors: { white: 'blanc', yellow: 'jaune', red: 'rouge', green: 'vert', blue: 'bleu' },
   },
 });

@@ -5,6 +5,7 @@ import {
   createReminder,
   hasActiveReminder,
   listReminderRecipientIds,
+  mergeGroupReminders,
   type Reminder,
   type ReminderTask,
 } from '../../../domain/notifications/reminders';
@@ -32,11 +33,12 @@ export async function listReminders(reader: Reader): Promise<Reminder[]> {
     return grants !== undefined && canReadTask(grants, task);
   }
 
-  return tasks
+  const reminders = tasks
     .filter((task) => listReminderRecipientIds(task, (userId) => hasAccess(task, userId)).includes(reader.userId))
     .sort((left, right) => left.remindAt - right.remindAt)
     .flatMap((task) => {
       const hive = hivesById.get(task.hiveId ?? '');
       return createReminder(task, hive, apiariesById.get(hive?.apiaryId ?? task.apiaryId ?? '')) ?? [];
     });
+  return mergeGroupReminders(reminders);
 }

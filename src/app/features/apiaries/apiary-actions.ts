@@ -1,6 +1,8 @@
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Users from 'lucide-react-native/icons/users';
+import Wind from 'lucide-react-native/icons/wind';
 import type { ScreenAction } from '../../ui/screen-actions';
 import { HARVEST_APIARY_ACTION } from '../harvests/harvest-actions';
 import { APIARY_LABELS_ACTION } from '../labels/label-actions';
@@ -14,9 +16,22 @@ export function canAddHives({ apiary, access }: ApiaryDetail): boolean {
 
 /** The apiary's menu, in display order. */
 export const APIARY_ACTIONS: ScreenAction<ApiaryDetail>[] = [
+  {
+    labelKey: 'bulk.title',
+    icon: ListChecks,
+    isAvailable: ({ hives, access }) =>
+      hives.some(({ hive }) => hive.status === 'active' && access.canRecordOnHive(hive)),
+    openScreen: (navigation, { apiary }) => navigation.navigate('HiveSelection', { apiaryId: apiary.id }),
+  },
   HARVEST_APIARY_ACTION,
   MOVE_HIVES_ACTION,
   APIARY_TASK_ACTION,
+  {
+    labelKey: 'healthTerms.eventKinds.swarm',
+    icon: Wind,
+    isAvailable: canAddHives,
+    openScreen: (navigation, { apiary }) => navigation.navigate('ColonyEventForm', { apiaryId: apiary.id }),
+  },
   {
     labelKey: 'hives.series.add',
     icon: CopyPlus,

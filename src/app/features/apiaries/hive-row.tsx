@@ -10,9 +10,10 @@ import { ConditionLabel } from '../hives/condition-label';
 import { QueenMark } from '../hives/queen-mark';
 import type { HiveOverview } from '../hives/queries';
 import { SensorOfflineBadge } from '../sensors/offline-badge';
+import { TreatmentBadge } from '../treatments/treatment-badge';
 
 export function HiveRow({
-  overview: { hive, summary, condition, hasOfflineSensor },
+  overview: { hive, summary, condition, hasOfflineSensor, runningTreatments },
   canVisit,
 }: {
   overview: HiveOverview;
@@ -39,13 +40,14 @@ export function HiveRow({
       >
         <ConditionLabel condition={condition} />
         {hasOfflineSensor && <SensorOfflineBadge />}
+        <TreatmentBadge treatments={runningTreatments} />
         <Row wraps gap="md" style={{ rowGap: 0 }}>
           {summary && (
             <Text variant="caption" color="muted">
               {formatRelativeDate(summary.lastVisitAt)}
             </Text>
           )}
-          {hive.queenYear !== null && <QueenMark year={hive.queenYear} isCompact />}
+          {hive.queenYear !== null && <QueenMark year={hive.queenYear} mark={hive.queenMark} isCompact />}
         </Row>
       </ListRow>
     </CardList>

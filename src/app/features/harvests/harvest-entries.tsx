@@ -1,23 +1,27 @@
 import Droplet from 'lucide-react-native/icons/droplet';
 import { useTranslation } from 'react-i18next';
-import { getStartOfDay, setTimeOfDay, toCalendarDay } from '../../../domain/calendar-day';
 import { getGrams, getHiveGrams, type Harvest } from '../../../domain/harvests/yields';
+import type { HarvestConflict } from '../../../domain/health/harvest-conflicts';
+import { TreatmentIndex } from '../../../domain/health/harvest-conflicts';
 import { loadRecordNames } from '../../data/record-names';
 import { Badge } from '../../ui/banner';
 import { useFormatter } from '../../ui/formatter';
 import { Row } from '../../ui/layout';
 import { useAppNavigation } from '../../ui/navigation';
 import { Text } from '../../ui/text';
+import { getSortInstant } from '../hives/sort-instant';
 import { TimelineCard, type TimelineContext, type TimelineSource } from '../hives/timeline-card';
+import { ConflictBadges } from '../treatments/harvest-flags';
 import { useHoneyFormatter } from './use-honey-formatter';
 
 interface HarvestCardProps {
   harvest: Harvest;
   flowName: string;
+  conflicts: HarvestConflict[];
   context: TimelineContext;
 }
 
-function HarvestCard({ harvest, flowName, context: { hive, access, getAuthorName } }: HarvestCardProps) {
+function HarvestCard({ harvest, flowName, conflicts, context: { hive, access, getAuthorName } }: HarvestCardProps) {
   const { t } = useTranslation();
   const { formatGrams, formatHoneyType } = useHoneyFormatter();
   const navigation = useAppNavigation();
@@ -41,6 +45,7 @@ function HarvestCard({ harvest, flowName, context: { hive, access, getAuthorName
         <Badge label={formatHoneyType(harvest.honeyType)} />
         {!isPart && supers !== null && <Badge label={t('harvests.supers', { count: supers })} />}
       </Row>
+      <ConflictBadges conflicts={conflicts} />
       {isPart && (
         <Text variant="caption" color="muted">
           {isPartialView
@@ -53,23 +58,23 @@ function HarvestCard({ harvest, flowName, context: { hive, access, getAuthorName
   );
 }
 
-/** A harvest has no time. It sorts by its creation when it was entered on its day, and otherwise at noon. */
-function getSortInstant({ date, createdAt }: Harvest): number {
-  return createdAt !== null && toCalendarDay(createdAt) === date
-    ? createdAt
-    : setTimeOfDay(getStartOfDay(date), '12:00');
-}
-
 export const loadHarvestEntries: TimelineSource = async (reader, context) => {
-  const [harvests, flowNames] = await Promise.all([
+  const [harvests, flowNames, treatments] = await Promise.all([
     reader.listRecords('harvests', { hiveIds: { includes: context.hive.id } }),
     loadRecordNames(reader, ['honey_flows']),
+    reader.listRecords('treatments', { hiveId: context.hive.id }),
   ]);
+  const treatmentIndex = new TreatmentIndex(treatments, harvests);
   return harvests.map((harvest) => ({
     key: harvest.id,
     at: getSortInstant(harvest),
     renderCard: () => (
-      <HarvestCard harvest={harvest} flowName={flowNames.get(harvest.flowId ?? '') ?? ''} context={context} />
+      <HarvestCard
+        harvest={harvest}
+        flowName={flowNames.get(harvest.flowId ?? '') ?? ''}
+        conflicts={treatmentIndex.listConflicts(harvest)}
+        context={context}
+      />
     ),
   }));
 };

@@ -5,6 +5,7 @@ import { HIVE_LABEL_ACTION } from '../labels/label-actions';
 import { MOVE_HIVE_ACTION } from '../moves/move-actions';
 import { PAIR_SCALE_ACTION } from '../sensors/sensor-actions';
 import { HIVE_TASK_ACTION } from '../tasks/task-actions';
+import { HEALTH_ACTIONS } from './health-actions';
 import type { HiveDetail } from './queries';
 
 /** The hive's "Add" sheet, in display order. */
@@ -17,6 +18,7 @@ export const HIVE_ACTIONS: ScreenAction<HiveDetail>[] = [
   },
   HIVE_TASK_ACTION,
   HARVEST_HIVE_ACTION,
+  ...HEALTH_ACTIONS,
   MOVE_HIVE_ACTION,
   PAIR_SCALE_ACTION,
   HIVE_LABEL_ACTION,

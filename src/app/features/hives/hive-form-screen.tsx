@@ -22,6 +22,10 @@ function HiveForm({ source, takenNames, canDelete }: HiveFormData) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const form = useRecordForm(source, {
+    deriveValues: ({ queenYear, queenMark, status, isMerged }) => ({
+      queenMark: queenYear === source.baseline.queenYear ? queenMark : null,
+      isMerged: isMerged && status === 'dead',
+    }),
     findIssues: ({ name }) => (takenNames.hasName(name) ? [{ field: 'name', code: 'nameTaken' }] : []),
   });
   const { control } = form;

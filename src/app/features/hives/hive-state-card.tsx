@@ -4,12 +4,14 @@ import { useFormatter } from '../../ui/formatter';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SensorOfflineBadge } from '../sensors/offline-badge';
+import { TreatmentBadge } from '../treatments/treatment-badge';
 import { ScoreGrid } from '../visits/score-grid';
 import { ConditionLabel } from './condition-label';
 import { QueenMark } from './queen-mark';
 import type { HiveDetail } from './queries';
 
-export function HiveStateCard({ detail: { hive, summary, condition, hasOfflineSensor } }: { detail: HiveDetail }) {
+export function HiveStateCard({ detail }: { detail: HiveDetail }) {
+  const { hive, summary, condition, hasOfflineSensor, runningTreatments } = detail;
   const { t } = useTranslation();
   const { formatRelativeDate, formatDay } = useFormatter();
   const lastVisit = summary && { label: t('hives.lastVisit'), value: formatRelativeDate(summary.lastVisitAt) };
@@ -19,6 +21,7 @@ export function HiveStateCard({ detail: { hive, summary, condition, hasOfflineSe
       <Stack gap="xs">
         <ConditionLabel condition={condition} isLarge />
         {hasOfflineSensor && <SensorOfflineBadge />}
+        <TreatmentBadge treatments={runningTreatments} />
         {dateLine && (
           <Text variant="caption" color="muted">
             {t('common.labelledValue', dateLine)}
@@ -28,7 +31,7 @@ export function HiveStateCard({ detail: { hive, summary, condition, hasOfflineSe
           <Text variant="caption" color="muted">
             {[t(`hiveTerms.types.${hive.type}`), hive.origin].filter(Boolean).join(' · ')}
           </Text>
-          {hive.queenYear !== null && <QueenMark year={hive.queenYear} />}
+          {hive.queenYear !== null && <QueenMark year={hive.queenYear} mark={hive.queenMark} />}
         </Row>
       </Stack>
       {summary && hive.status === 'active' && <ScoreGrid answers={summary} />}

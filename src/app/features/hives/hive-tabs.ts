@@ -20,6 +20,12 @@ export const HIVE_TABS: HiveTab[] = [
   TIMELINE_TAB,
   { name: 'charts', labelKey: 'hives.tabs.charts', Panel: ScoreCharts },
   {
+    name: 'health',
+    labelKey: 'health.tab',
+    Panel: createLazyComponent(async () => (await import('./health-panel')).HealthPanel),
+    isAvailable: ({ hasHealthRecords }) => hasHealthRecords,
+  },
+  {
     name: 'sensors',
     labelKey: 'sensors.tab',
     Panel: createLazyComponent(async () => (await import('../sensors/sensors-panel')).SensorsPanel),

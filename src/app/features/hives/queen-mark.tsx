@@ -1,21 +1,35 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getQueenColor } from '../../../domain/hives/queen-color';
+import type { Hive } from '../../../domain/records/registry';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createThemedStyles, QUEEN_MARK_COLORS } from '../../ui/theme';
 
-export function QueenDot({ year }: { year: number }) {
+export function MarkDot({ mark }: { mark: NonNullable<Hive['queenMark']> }) {
   const styles = useStyles();
-  return <View style={[styles.dot, { backgroundColor: QUEEN_MARK_COLORS[getQueenColor(year)] }]} />;
+  return mark !== 'unmarked' && <View style={[styles.dot, { backgroundColor: QUEEN_MARK_COLORS[mark] }]} />;
 }
 
-export function QueenMark({ year, isCompact }: { year: number; isCompact?: boolean }) {
+export function QueenDot({ year }: { year: number }) {
+  return <MarkDot mark={getQueenColor(year)} />;
+}
+
+interface QueenMarkProps {
+  year: number;
+  /** Without it, the queen wears the colour of `year`. */
+  mark?: Hive['queenMark'];
+  isCompact?: boolean;
+}
+
+export function QueenMark({ year, mark: storedMark, isCompact }: QueenMarkProps) {
   const { t } = useTranslation();
-  const description = t('hives.queen', { year, color: t(`hiveTerms.queenColors.${getQueenColor(year)}`) });
+  const mark = storedMark ?? getQueenColor(year);
+  const color = t(mark === 'unmarked' ? 'colonies.unmarked' : `hiveTerms.queenColors.${mark}`);
+  const description = t('hives.queen', { year, color });
   return (
     <Row gap="xs" accessible role="img" aria-label={description}>
-      <QueenDot year={year} />
+      <MarkDot mark={mark} />
       <Text variant="caption" color="muted">
         {isCompact ? year : description}
       </Text>

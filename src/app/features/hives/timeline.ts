@@ -1,12 +1,24 @@
 import { loadAccess } from '../../data/access';
 import { findOwnerName } from '../../data/owner-name';
 import type { Reader } from '../../data/reader';
+import { loadColonyEventEntries } from '../colonies/event-entries';
+import { loadFeedingEntries } from '../feedings/feeding-entries';
 import { loadHarvestEntries } from '../harvests/harvest-entries';
 import { loadMoveEntries } from '../moves/move-entries';
+import { loadTreatmentEntries } from '../treatments/treatment-entries';
+import { loadVarroaEntries } from '../varroa/count-entries';
 import { loadVisitEntries } from '../visits/visit-entries';
 import type { TimelineContext, TimelineEntry, TimelineSource } from './timeline-card';
 
-const TIMELINE_SOURCES: TimelineSource[] = [loadVisitEntries, loadHarvestEntries, loadMoveEntries];
+const TIMELINE_SOURCES: TimelineSource[] = [
+  loadVisitEntries,
+  loadHarvestEntries,
+  loadMoveEntries,
+  loadTreatmentEntries,
+  loadVarroaEntries,
+  loadFeedingEntries,
+  loadColonyEventEntries,
+];
 
 /** Lists everything recorded on one hive, newest first. `formerMemberLabel` names a deleted account. */
 export async function loadTimeline(

@@ -17,6 +17,7 @@ import { useAppNavigation } from '../../ui/navigation';
 import { FallbackScreen, ListScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { ColonyCard } from './colony-card';
+import { HealthLinks } from './health-links';
 
 async function loadInventory(reader: Reader) {
   const [items, hives, apiaries] = await Promise.all([
@@ -61,7 +62,12 @@ export function InventoryScreen() {
   return (
     <ListScreen
       title={t('inventory.title')}
-      aside={<ColonyCard stock={inventory.colonies} />}
+      aside={
+        <>
+          <ColonyCard stock={inventory.colonies} />
+          <HealthLinks />
+        </>
+      }
       items={inventory.groups.flatMap((group) => [group, ...group.items])}
       getKey={(item) => ('id' in item ? item.id : item.category)}
       renderItem={(item) =>

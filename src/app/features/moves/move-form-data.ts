@@ -6,8 +6,10 @@ import { sortByName } from '../../../domain/strings';
 import { MAX_INSTANT } from '../../../domain/time';
 import { type Draft, findDraft } from '../../data/drafts';
 import { loadHiveHistory } from '../../data/hive-history';
+import { loadHiveSelection } from '../../data/hive-selection';
 import type { Reader } from '../../data/reader';
 import type { RouteParams } from '../../ui/navigation';
+import { getTargetKey } from '../bulk/hive-target';
 import { loadPickableHives, type PickableHive } from '../hives/picker/pickable-hives';
 import { canMoveHive, findDateIssues } from './move-edits';
 import { findClashIssues, type RenameValues } from './name-clash-fields';
@@ -27,25 +29,27 @@ export interface MoveFormData {
   draft: Draft<MoveValues> | undefined;
 }
 
-export async function loadMoveForm(
-  reader: Reader,
-  { hiveId, apiaryId }: RouteParams['MoveForm'] = {},
-): Promise<MoveFormData | null> {
+export async function loadMoveForm(reader: Reader, params: RouteParams['MoveForm'] = {}): Promise<MoveFormData | null> {
+  const { hiveId, apiaryId, selected } = params;
+  const chosenIds = new Set(selected ? await loadHiveSelection(reader) : [hiveId]);
   const hives = await loadPickableHives(
     reader,
-    (hive, access) => (hiveId ? hive.id === hiveId : hive.apiaryId === apiaryId) && canMoveHive(hive, access),
+    (hive, access) =>
+      ((selected ?? hiveId) ? chosenIds.has(hive.id) : hive.apiaryId === apiaryId) && canMoveHive(hive, access),
   );
   const [firstHive, ...otherHives] = sortByName(hives);
   if (!firstHive) return null;
 
   const hiveIds = hives.filter((hive) => hives.length === 1 || hive.status === 'active').map((hive) => hive.id);
-  const draftKey = `moves.new.${hiveId ?? apiaryId}`;
+  const draftKey = `moves.new.${getTargetKey(params)}`;
+  const draft = await findDraft<MoveValues>(reader, draftKey);
   return {
     hives: [firstHive, ...otherHives],
     history: await loadHiveHistory(reader),
     baseline: { hiveIds, toApiaryId: null, at: Date.now(), typedNames: {} },
     draftKey,
-    draft: await findDraft(reader, draftKey),
+    // The hives of a draft belong to an earlier selection.
+    draft: draft && selected ? { values: { ...draft.values, hiveIds } } : draft,
   };
 }
 

@@ -64,7 +64,11 @@ function MoveForm({ data, destinations }: { data: MoveFormData; destinations: Ap
     <FormScreen
       form={form}
       title={t(hives.length > 1 ? 'moves.moveHives' : 'moves.moveHive')}
-      subtitle={hives.length > 1 ? firstHive.apiaryName : `${firstHive.name} · ${firstHive.apiaryName}`}
+      subtitle={
+        hives.length > 1
+          ? [...new Set(hives.map((hive) => hive.apiaryName))].join(', ')
+          : `${firstHive.name} · ${firstHive.apiaryName}`
+      }
       saveLabel={moves.length > 0 ? t('moves.save', { count: moves.length }) : undefined}
     >
       {(hives.length > 1 || !hiveIds.includes(firstHive.id)) && (

@@ -1,8 +1,9 @@
 import { createLazyComponent } from '../../ui/lazy-component';
 import type { RouteTable } from '../../ui/navigation';
+import type { HiveTargetParams } from '../bulk/hive-target';
 
 interface MoveRouteParams {
-  MoveForm: { hiveId?: string; apiaryId?: string } | undefined;
+  MoveForm: HiveTargetParams | undefined;
   MoveEditForm: { id: string };
 }
 

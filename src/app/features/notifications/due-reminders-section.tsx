@@ -2,7 +2,8 @@ import { useLinkTo } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { getReminderPath, type Reminder } from '../../../domain/notifications/reminders';
+import type { Language } from '../../../domain/language';
+import { describeReminderTargets, getReminderPath, type Reminder } from '../../../domain/notifications/reminders';
 import { useAccount, useObservableValue } from '../../data/contexts';
 import { useNow } from '../../data/use-now';
 import { useStoreQuery } from '../../data/use-store-query';
@@ -15,17 +16,19 @@ import { dismissReminder, isReminderDue, listUndismissedReminders } from './quer
 const MAX_VISIBLE_REMINDERS = 3;
 
 function ReminderRow({ reminder }: { reminder: Reminder }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { store } = useAccount();
   const { formatRelativeDate } = useFormatter();
   const linkTo = useLinkTo();
-  const { task, targetNames } = reminder;
+  const { task } = reminder;
   return (
     <ListRow
       icon={BellRing}
       title={task.title}
-      subtitle={[formatRelativeDate(task.dueAt), ...targetNames].join(' · ')}
-      onPress={() => linkTo(getReminderPath(task))}
+      subtitle={[formatRelativeDate(task.dueAt), ...describeReminderTargets(reminder, i18n.language as Language)].join(
+        ' · ',
+      )}
+      onPress={() => linkTo(getReminderPath(reminder))}
       trailingControl={
         <IconButton
           icon={X}

@@ -9,7 +9,7 @@ import { ListRow } from '../../ui/list-row';
 import { useAppNavigation } from '../../ui/navigation';
 import { useIsWideLayout } from '../../ui/theme';
 import { useHeldValue } from '../../ui/use-held-value';
-import { listDueTaskEntries } from './queries';
+import { listDueTaskEntries, mergeTaskRows } from './queries';
 import { TaskRow } from './task-row';
 
 /** On a phone, the apiaries come after these rows and must stay within one swipe. */
@@ -17,7 +17,7 @@ const MAX_ROW_COUNTS = { narrow: 5, wide: 8 };
 
 async function loadDueTasks(reader: Reader, now: number) {
   const [entries, apiaries] = await Promise.all([listDueTaskEntries(reader, now), reader.listRecords('apiaries')]);
-  return { entries, hasApiaries: apiaries.length > 0 };
+  return { entries: mergeTaskRows(entries), hasApiaries: apiaries.length > 0 };
 }
 
 export function DueTasksSection() {

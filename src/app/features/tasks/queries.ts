@@ -3,6 +3,7 @@ import { indexById } from '../../../domain/collections';
 import type { Apiary, Hive, Task } from '../../../domain/records/registry';
 import { sortByName } from '../../../domain/strings';
 import { indexUserNames } from '../../../domain/tasks/assignees';
+import { mergeGroupedTasks } from '../../../domain/tasks/merge-grouped-tasks';
 import { isTaskOverdue } from '../../../domain/tasks/overdue';
 import { getDueDay } from '../../../domain/tasks/schedule';
 import type { ListedTask, TaskFilter } from '../../../domain/tasks/task-groups';
@@ -16,6 +17,15 @@ export interface TaskEntry extends ListedTask {
   /** Undefined when no share of this user names the assignee. */
   assigneeName: string | undefined;
   access: Access;
+  /** Set by `mergeTaskRows`: the entries that this row stands for, itself included. */
+  groupEntries?: TaskEntry[];
+}
+
+/** Returns one row for the identical tasks that one action planned on several hives. */
+export function mergeTaskRows(entries: readonly TaskEntry[]): TaskEntry[] {
+  return mergeGroupedTasks(entries, ({ dueAt, status, title, assigneeId }) =>
+    [dueAt, status, assigneeId, title].join(),
+  );
 }
 
 /** Returns the entries in due order, then in the order of their hives' names. */

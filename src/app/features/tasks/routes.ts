@@ -4,6 +4,8 @@ import type { RouteTable, TabDefinition } from '../../ui/navigation';
 
 interface TaskRouteParams {
   TaskDetail: { id: string };
+  /** `id` is any task of the group. */
+  TaskGroup: { id: string };
   /** `hiveId`, `apiaryId` and `day` are the defaults of a new task. */
   TaskForm: { id?: string; hiveId?: string; apiaryId?: string; day?: string } | undefined;
 }
@@ -26,6 +28,10 @@ export const taskRoutes: RouteTable<TaskRouteParams> = {
   TaskDetail: {
     path: 'tasks/:id',
     screen: createLazyComponent(async () => (await import('./task-screen')).TaskScreen),
+  },
+  TaskGroup: {
+    path: 'tasks/:id/group',
+    screen: createLazyComponent(async () => (await import('./task-group-screen')).TaskGroupScreen),
   },
   TaskForm: {
     path: 'tasks/edit',

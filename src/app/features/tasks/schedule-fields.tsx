@@ -9,9 +9,10 @@ import { Checkbox } from '../../ui/checkbox';
 import { ChoiceField } from '../../ui/form/choice-field';
 import { DayPicker, InstantField } from '../../ui/form/date-field';
 import { NumberField } from '../../ui/form/number-field';
+import { setFormValues } from '../../ui/form/set-form-values';
 import { useField } from '../../ui/form/use-field';
 import { Stack } from '../../ui/layout';
-import { setTaskValues, type TaskForm } from './task-form-data';
+import type { TaskForm } from './task-form-data';
 
 const DEFAULT_DUE_TIME = '10:00';
 const DEFAULT_REPEAT_DAYS = 7;
@@ -28,7 +29,7 @@ export function DueField({ form }: { form: TaskForm }) {
   const schedule = useSchedule(form);
   const today = toCalendarDay(Date.now());
   const dueTime = getDueTime(schedule);
-  const changeTime = (time: string | null) => setTaskValues(form, setDueTime(schedule, time));
+  const changeTime = (time: string | null) => setFormValues(form, setDueTime(schedule, time));
   return (
     <Stack gap="sm">
       <DayPicker
@@ -39,7 +40,7 @@ export function DueField({ form }: { form: TaskForm }) {
           { value: addCalendarDays(today, 1), label: t('common.tomorrow') },
           { value: addCalendarDays(today, 7), label: t('common.inDays', { days: 7 }) },
         ]}
-        onChange={(day) => day && isCalendarDay(day) && setTaskValues(form, setDueDay(schedule, day))}
+        onChange={(day) => day && isCalendarDay(day) && setFormValues(form, setDueDay(schedule, day))}
       />
       <Checkbox
         label={t('tasks.addTime')}
@@ -66,7 +67,7 @@ export function ReminderFields({ form }: { form: TaskForm }) {
   const dueDay = getDueDay(schedule);
 
   function toggleReminder(isEnabled: boolean): void {
-    setTaskValues(form, { remindAt: isEnabled ? getDefaultRemindAt(schedule) : null });
+    setFormValues(form, { remindAt: isEnabled ? getDefaultRemindAt(schedule) : null });
     if (isEnabled) void notifications.requestPermission();
   }
 
@@ -103,7 +104,7 @@ export function RepeatFields({ form }: { form: TaskForm }) {
         hint={repeat ? t('tasks.repeatHint') : undefined}
         choices={[null, ...TASK_REPEATS].map((value) => ({ value, label: t(`tasks.repeats.${value ?? 'never'}`) }))}
         onEdit={(value) =>
-          setTaskValues(form, { repeatDays: value === 'days' ? (repeatDays ?? DEFAULT_REPEAT_DAYS) : null })
+          setFormValues(form, { repeatDays: value === 'days' ? (repeatDays ?? DEFAULT_REPEAT_DAYS) : null })
         }
       />
       {repeat === 'days' && (

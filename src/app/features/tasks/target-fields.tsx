@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { Apiary } from '../../../domain/records/registry';
 import { indexUserNames, listAssigneeIds } from '../../../domain/tasks/assignees';
 import { Select, SelectField, toChoices } from '../../ui/form/select-field';
+import { setFormValues } from '../../ui/form/set-form-values';
 import { canPlanOnApiary } from './task-actions';
-import { setTaskValues, type TaskForm, type TaskFormData } from './task-form-data';
+import type { TaskForm, TaskFormData } from './task-form-data';
 
 /** Where the task is, and who among the editors of that hive or apiary does it. */
 export function TargetFields({ form, data }: { form: TaskForm; data: TaskFormData }) {
@@ -21,7 +22,7 @@ export function TargetFields({ form, data }: { form: TaskForm; data: TaskFormDat
     listAssigneeIds(shares, { ownerId: apiary?.ownerId ?? userId, apiaryId: apiary?.id ?? null, hiveId: targetHiveId });
 
   function setTarget(apiary: Apiary | undefined, targetHiveId: string | null): void {
-    setTaskValues(form, {
+    setFormValues(form, {
       hiveId: targetHiveId,
       apiaryId: targetHiveId ? null : (apiary?.id ?? null),
       assigneeId: listEditorIds(apiary, targetHiveId).find((id) => id === assigneeId) ?? null,

@@ -48,8 +48,3 @@ export async function loadTaskForm(
     .filter((apiary) => requiredApiaryIds.has(apiary.id) || (!apiary.deleted && canPlanOnApiary({ apiary, access })));
   return { source, apiaries: sortByName(apiaries), hives: sortByName(hives), shares, access };
 }
-
-export function setTaskValues(form: TaskForm, values: Partial<RecordValues<'tasks'>>): void {
-  for (const [name, value] of Object.entries(values))
-    form.setValue(name as keyof typeof values, value, { shouldValidate: form.formState.isSubmitted });
-}

@@ -18,11 +18,16 @@ import { STATE_TONES, useTaskDescription } from './use-task-description';
 interface TaskRowProps {
   entry: TaskEntry;
   now: number;
+  /** For a list whose tasks all have one title. */
+  isTitledByHive?: boolean;
   /** Called when the checkbox is pressed, before the new status is saved. */
   onToggle?(): void;
 }
 
-function TaskCheckbox({ entry: { task, hive }, onToggle }: Omit<TaskRowProps, 'now'>) {
+function TaskCheckbox({ entry, onToggle }: Omit<TaskRowProps, 'now'>) {
+  const { t } = useTranslation();
+  const { task, hive, access, groupEntries = [entry] } = entry;
+  const hiveLabel = groupEntries.length > 1 ? t('hivePicker.count', { count: groupEntries.length }) : hive?.name;
   const setTaskStatus = useSetTaskStatus();
   // Each query result holds new objects, so the toggle is pending until the list shows the next result.
   const [toggledTask, setToggledTask] = useState<Task | null>(null);
@@ -33,30 +38,32 @@ function TaskCheckbox({ entry: { task, hive }, onToggle }: Omit<TaskRowProps, 'n
     if (isPending) return;
     setToggledTask(task);
     onToggle?.();
-    const isSaved = await setTaskStatus(task, isDone ? 'open' : 'done');
+    const tasks = groupEntries.map((member) => member.task).filter((member) => access.canEdit('tasks', member));
+    const isSaved = await setTaskStatus(tasks, isDone ? 'open' : 'done');
     if (!isSaved) setToggledTask(null);
   }
 
   return (
     <Checkbox
       isLabelHidden
-      label={hive ? `${task.title}, ${hive.name}` : task.title}
+      label={hiveLabel ? `${task.title}, ${hiveLabel}` : task.title}
       isChecked={isPending ? !isDone : isDone}
       onChange={toggleTask}
     />
   );
 }
 
-export function TaskRow({ entry, now, onToggle }: TaskRowProps) {
+export function TaskRow({ entry, now, isTitledByHive, onToggle }: TaskRowProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { state, due, location, assignee } = useTaskDescription(entry, now);
-  const { task, hive, access } = entry;
-  const visitParams = getVisitParams(entry);
+  const { task, hive, access, groupEntries = [] } = entry;
+  const isGroup = groupEntries.length > 1;
+  const visitParams = isGroup ? null : getVisitParams(entry);
   return (
     <ListRow
-      title={task.title}
-      subtitle={[location, assignee].filter(Boolean).join(' · ')}
+      title={isTitledByHive ? location || task.title : task.title}
+      subtitle={[!isTitledByHive && location, assignee].filter(Boolean).join(' · ')}
       leadingControl={
         task.status !== 'cancelled' &&
         access.canEdit('tasks', task) && <TaskCheckbox entry={entry} onToggle={onToggle} />
@@ -71,7 +78,7 @@ export function TaskRow({ entry, now, onToggle }: TaskRowProps) {
           />
         )
       }
-      onPress={() => navigation.navigate('TaskDetail', { id: task.id })}
+      onPress={() => navigation.navigate(isGroup ? 'TaskGroup' : 'TaskDetail', { id: task.id })}
     >
       <Row gap="xs">
         {state === 'overdue' && <Icon glyph={CircleAlert} color="redText" size={16} />}

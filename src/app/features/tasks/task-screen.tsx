@@ -4,17 +4,16 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Pill from 'lucide-react-native/icons/pill';
 import Repeat from 'lucide-react-native/icons/repeat';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
-import { getStartOfDay, toCalendarDay } from '../../../domain/calendar-day';
-import type { Task } from '../../../domain/records/registry';
-import { getDueDay, postponeSchedule } from '../../../domain/tasks/schedule';
+import { getStartOfDay } from '../../../domain/calendar-day';
 import { useNow } from '../../data/use-now';
 import { useStoreQuery } from '../../data/use-store-query';
 import { Badge } from '../../ui/banner';
 import { Button, IconButton } from '../../ui/button';
-import { Card, CardList, Section } from '../../ui/card';
+import { Card, CardList } from '../../ui/card';
 import { DeleteButton } from '../../ui/form/form-screen';
 import { useFormatter } from '../../ui/formatter';
 import { Row, Stack } from '../../ui/layout';
@@ -22,12 +21,11 @@ import { ListRow } from '../../ui/list-row';
 import { type ScreenProps, useAppNavigation } from '../../ui/navigation';
 import { FallbackScreen, Screen } from '../../ui/screen';
 import { Heading, Text } from '../../ui/text';
-import { useSaveEdits } from '../../ui/use-save-edits';
+import { PostponeSection } from './postpone-section';
 import { findTaskEntry, getVisitParams, type TaskEntry } from './queries';
+import { isTreatmentToRecord, useRecordTreatment } from './use-record-treatment';
 import { useSetTaskStatus } from './use-set-task-status';
 import { STATE_TONES, useTaskDescription } from './use-task-description';
-
-const POSTPONE_DAY_COUNTS = [1, 3, 7];
 
 function TaskFacts({ entry }: { entry: TaskEntry }) {
   const { t } = useTranslation();
@@ -84,42 +82,21 @@ function TaskFacts({ entry }: { entry: TaskEntry }) {
   );
 }
 
-function PostponeSection({ task }: { task: Task }) {
-  const { t } = useTranslation();
-  const { formatDay } = useFormatter();
-  const saveEdits = useSaveEdits();
-
-  function postponeTask(dayCount: number): void {
-    const fields = postponeSchedule(task, dayCount, toCalendarDay(Date.now()));
-    const message = t('tasks.postponed', { date: formatDay(getDueDay(fields)) });
-    void saveEdits([{ table: 'tasks', id: task.id, fields }], { message, offersUndo: true });
-  }
-
-  return (
-    <Section title={t('tasks.postpone')}>
-      <Row wraps>
-        {POSTPONE_DAY_COUNTS.map((count) => (
-          <Button key={count} fills label={t('tasks.dayCount', { count })} onPress={() => postponeTask(count)} />
-        ))}
-      </Row>
-    </Section>
-  );
-}
-
 function EditableTask({ entry }: { entry: TaskEntry }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const setTaskStatus = useSetTaskStatus();
+  const recordTreatment = useRecordTreatment();
   const { task } = entry;
   const isOpen = task.status === 'open';
   const visitParams = getVisitParams(entry);
 
   async function closeTask(status: 'done' | 'cancelled'): Promise<void> {
-    if ((await setTaskStatus(task, status)) && navigation.isFocused()) navigation.goBack();
+    if ((await setTaskStatus([task], status)) && navigation.isFocused()) navigation.goBack();
   }
 
   // The second tap of a double tap on "Mark as done" reaches this button while the screen animates out.
-  const reopenTask = () => navigation.isFocused() && setTaskStatus(task, 'open');
+  const reopenTask = () => navigation.isFocused() && setTaskStatus([task], 'open');
 
   return (
     <Screen
@@ -154,13 +131,21 @@ function EditableTask({ entry }: { entry: TaskEntry }) {
       }
     >
       <TaskFacts entry={entry} />
-      {isOpen && <PostponeSection task={task} />}
+      {isOpen && <PostponeSection tasks={[task]} />}
       <Stack>
         {isOpen && (
           <Button
             icon={Ban}
             label={t(task.repeat ? 'tasks.skip' : 'tasks.cancel')}
             onPress={() => closeTask('cancelled')}
+          />
+        )}
+        {task.status === 'done' && isTreatmentToRecord(task) && (
+          <Button
+            variant="tinted"
+            icon={Pill}
+            label={t('treatments.record')}
+            onPress={() => recordTreatment(navigation, [task])}
           />
         )}
         <DeleteButton

@@ -21,7 +21,7 @@ import { useIsWideLayout } from '../../ui/theme';
 import { useHeldValue } from '../../ui/use-held-value';
 import { NotificationsBanner } from '../notifications/notifications-banner';
 import { LONG_DAY_FORMAT, MonthCalendar } from './month-calendar';
-import { listTaskEntries } from './queries';
+import { listTaskEntries, mergeTaskRows } from './queries';
 import { ActiveTaskFilters, TaskFilterFields } from './task-filters';
 import { TaskRow } from './task-row';
 
@@ -43,7 +43,7 @@ export function TasksScreen() {
 
   const isCalendar = viewName === 'calendar';
   const selectedDay = pickedDay ?? toCalendarDay(now);
-  const entries = storedEntries.filter((entry) => matchesTaskFilter(entry, filter, now));
+  const entries = mergeTaskRows(storedEntries.filter((entry) => matchesTaskFilter(entry, filter, now)));
   const entriesByDay = groupByKey(entries, (entry) => entry.dueDay);
   const dayName = formatInstant(getStartOfDay(selectedDay), LONG_DAY_FORMAT);
   const groups = isCalendar

@@ -2,15 +2,26 @@ import { useTranslation } from 'react-i18next';
 import type { Task } from '../../../domain/records/registry';
 import { useAccount } from '../../data/contexts';
 import { loadTaskStatusEdits } from '../../data/task-status';
+import type { NextStep } from '../../ui/undo-bar';
 import { useSaveEdits } from '../../ui/use-save-edits';
+import { isTreatmentToRecord, useRecordTreatment } from './use-record-treatment';
 
-/** Returns a function that completes, cancels or reopens a task, and offers Undo. */
+/** Returns a function that completes, cancels or reopens tasks. It offers Undo, and to record a completed treatment. */
 export function useSetTaskStatus() {
   const { t } = useTranslation();
   const { store } = useAccount();
   const saveEdits = useSaveEdits();
-  return async ({ id }: Task, status: Task['status']) => {
-    const edits = await store.runQuery(loadTaskStatusEdits, [id], status);
-    return saveEdits(edits, { message: t(`tasks.statusSaved.${status}`), offersUndo: true });
+  const recordTreatment = useRecordTreatment();
+  return async (tasks: readonly Task[], status: Task['status']) => {
+    const edits = await store.runQuery(
+      loadTaskStatusEdits,
+      tasks.map(({ id }) => id),
+      status,
+    );
+    const nextStep: NextStep | undefined =
+      status === 'done' && tasks.every(isTreatmentToRecord)
+        ? { label: t('treatments.record'), openScreen: (navigation) => recordTreatment(navigation, tasks) }
+        : undefined;
+    return saveEdits(edits, { message: t(`tasks.statusSaved.${status}`), offersUndo: true, nextStep });
   };
 }

@@ -7,7 +7,10 @@ import type { TaskEntry } from './queries';
 export const STATE_TONES = { open: 'grey', overdue: 'red', done: 'green', cancelled: 'grey' } as const;
 
 /** The facts of a task in the user's words. A fact that the task lacks is an empty string. */
-export function useTaskDescription({ task, dueDay, hive, apiary, assigneeName, access }: TaskEntry, now: number) {
+export function useTaskDescription(
+  { task, dueDay, hive, apiary, assigneeName, access, groupEntries = [] }: TaskEntry,
+  now: number,
+) {
   const { t } = useTranslation();
   const { formatRelativeDate, formatTime } = useFormatter();
   const state: keyof typeof STATE_TONES = isTaskOverdue(task, now) ? 'overdue' : task.status;
@@ -18,10 +21,18 @@ export function useTaskDescription({ task, dueDay, hive, apiary, assigneeName, a
     return assigneeName ? t('tasks.assignedTo', { name: assigneeName }) : t('tasks.assignedToOther');
   }
 
+  const locationNames =
+    groupEntries.length > 1
+      ? [
+          t('hivePicker.count', { count: groupEntries.length }),
+          groupEntries.every((entry) => entry.apiary === apiary) && apiary?.name,
+        ]
+      : [hive?.name, apiary?.name];
+
   return {
     state,
     due: task.dueOn ? relativeDay : `${relativeDay}, ${formatTime(task.dueAt)}`,
-    location: [hive?.name, apiary?.name].filter(Boolean).join(' · '),
+    location: locationNames.filter(Boolean).join(' · '),
     repeat: task.repeat ? t(`tasks.repeatSummary.${task.repeat}`, { count: task.repeatDays ?? 1 }) : '',
     assignee: task.assigneeId ? describeAssignee() : '',
   };

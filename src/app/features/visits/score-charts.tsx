@@ -10,13 +10,13 @@ import { Card } from '../../ui/card';
 import { Chart } from '../../ui/chart/chart';
 import type { ChartAxis } from '../../ui/chart/chart-types';
 import { buildTimeAxis, insertGaps } from '../../ui/chart/time-axis';
-import { ChipGroup } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';
 import { useFormatter } from '../../ui/formatter';
 import { Stack } from '../../ui/layout';
 import type { ColorName } from '../../ui/theme';
 import type { HiveDetail } from '../hives/queries';
 import { describeAnswer } from './answers';
+import { PeriodChips } from './period-chips';
 
 const SCORE_COLORS: Record<ScoreName, ColorName> = {
   population: 'blue',
@@ -79,17 +79,7 @@ export function ScoreCharts({ detail }: { detail: HiveDetail }) {
   const xAxis = buildTimeAxis((visits[0] ?? lastVisit).at - AXIS_MARGIN_MS, lastVisit.at + AXIS_MARGIN_MS, formatter);
   return (
     <Stack>
-      {recentVisits.length < allVisits.length && (
-        <ChipGroup
-          label={t('visits.charts.period')}
-          choices={[
-            { value: false, label: t('visits.charts.lastYear') },
-            { value: true, label: t('visits.charts.all') },
-          ]}
-          value={showsAll}
-          onChange={setShowsAll}
-        />
-      )}
+      {recentVisits.length < allVisits.length && <PeriodChips showsAll={showsAll} onChange={setShowsAll} />}
       {SCORE_NAMES.map((name) => (
         <ScoreChart key={name} name={name} visits={visits} xAxis={xAxis} />
       ))}

@@ -16,11 +16,13 @@ import { useFormatter } from '../../../ui/formatter';
 import { FieldPair } from '../../../ui/layout';
 import type { ScreenProps } from '../../../ui/navigation';
 import { FallbackScreen } from '../../../ui/screen';
+import { ConflictBanner } from '../../treatments/harvest-flags';
 import { useHoneyFormatter } from '../use-honey-formatter';
 import { type HarvestFormData, loadHarvestForm } from './harvest-form-data';
 import {
   deriveHarvest,
   findSourceIssues,
+  getValidDate,
   type HarvestInputs,
   type HarvestValues,
   resolveHiveIds,
@@ -70,7 +72,16 @@ function HarvestForm({ data, savedWeighings, onWeighingSaved }: HarvestFormProps
   const hiveIds = resolveHiveIds(data, { scope, apiaryId, date, hiveIds: chosenHiveIds, hasChosenHives });
 
   return (
-    <FormScreen form={form} title={t(record ? 'harvests.edit' : 'harvests.newTitle')}>
+    <FormScreen
+      form={form}
+      title={t(record ? 'harvests.edit' : 'harvests.newTitle')}
+      footer={
+        <>
+          <ConflictBanner harvest={{ date: getValidDate(data, date), hiveIds }} hivesById={data.history.hivesById} />
+          <Button variant="primary" label={t('common.save')} onPress={form.submitForm} />
+        </>
+      }
+    >
       {savedWeighings.length > 0 && (
         <Banner
           tone="green"

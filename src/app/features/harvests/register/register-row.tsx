@@ -9,6 +9,7 @@ import { Row, Stack } from '../../../ui/layout';
 import { useAppNavigation } from '../../../ui/navigation';
 import { Heading, Text } from '../../../ui/text';
 import { SPACE } from '../../../ui/theme';
+import { ConflictBadges } from '../../treatments/harvest-flags';
 import { useHoneyFormatter } from '../use-honey-formatter';
 import type { Register } from './register-data';
 import type { HeadingItem, RegisterItem } from './register-items';
@@ -35,7 +36,13 @@ function HeadingRow({ item: { level, title, detail, grams } }: { item: HeadingIt
   );
 }
 
-function HarvestRow({ harvest, register: { names, access } }: { harvest: Harvest; register: Register }) {
+function HarvestRow({
+  harvest,
+  register: { names, access, treatmentIndex },
+}: {
+  harvest: Harvest;
+  register: Register;
+}) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDay } = useFormatter();
@@ -66,6 +73,7 @@ function HarvestRow({ harvest, register: { names, access } }: { harvest: Harvest
         <Text variant="caption" color="muted">
           {lines.filter(Boolean).join('\n')}
         </Text>
+        <ConflictBadges conflicts={treatmentIndex.listConflicts(harvest)} />
         {notes ? (
           <Text variant="caption" numberOfLines={2}>
             {notes}

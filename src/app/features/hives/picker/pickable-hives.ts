@@ -4,7 +4,9 @@ import { foldText, sortByName } from '../../../../domain/strings';
 import { type Access, loadAccess } from '../../../data/access';
 import type { Reader } from '../../../data/reader';
 
-export type PickableHive = Pick<Hive, 'id' | 'name' | 'ownerId' | 'apiaryId' | 'status'> & { apiaryName: string };
+export type PickableHive = Pick<Hive, 'id' | 'name' | 'ownerId' | 'apiaryId' | 'status' | 'isMerged'> & {
+  apiaryName: string;
+};
 
 export interface ApiaryGroup {
   id: string;

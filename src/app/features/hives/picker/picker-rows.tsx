@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getDisplayStatus } from '../../../../domain/hives/hive-condition';
 import { Checkbox } from '../../../ui/checkbox';
 import { Chip } from '../../../ui/chip';
 import { Row } from '../../../ui/layout';
@@ -51,7 +52,9 @@ function HiveChip({ hive, selection }: HiveProps) {
   return (
     <Chip
       role={selection.isSingle ? 'radio' : 'checkbox'}
-      label={hive.status === 'active' ? hive.name : `${hive.name} · ${t(`hiveTerms.statuses.${hive.status}`)}`}
+      label={
+        hive.status === 'active' ? hive.name : `${hive.name} · ${t(`hiveTerms.statuses.${getDisplayStatus(hive)}`)}`
+      }
       isSelected={isSelected}
       onPress={() => selection.setSelected([hive], !isSelected)}
     />
