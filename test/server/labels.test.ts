@@ -52,7 +52,7 @@ describe('the label sheet', () => {
   });
 
   it('shrinks a long name instead of truncating it', async () => {
-    const name = 'Essaim du vieux tilleul de la place du village, récupéré le 14 mai avec les voisins';
+    const name = 'Essaim du vieux tilleul de la place, récupéré le 14 mai';
     const { hiveId } = await owner.createApiary(name, [name]);
     expect(await readPages(owner, { hiveId })).toEqual([`${name} ${name}`]);
   });

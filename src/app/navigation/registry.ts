@@ -8,6 +8,7 @@ import { homeTab } from '../features/home/routes';
 import { inventoryRoutes, inventoryTab } from '../features/inventory/routes';
 import { labelRoutes } from '../features/labels/routes';
 import { moveRoutes } from '../features/moves/routes';
+import { roundRoutes } from '../features/rounds/routes';
 import { searchRoutes } from '../features/search/routes';
 import { sensorRoutes } from '../features/sensors/routes';
 import { settingsRoutes, settingsTab } from '../features/settings/routes';
@@ -33,6 +34,7 @@ export const STACK_ROUTES: RouteTable<Omit<RouteParams, 'Tabs'>> = {
   ...moveRoutes,
   ...inventoryRoutes,
   ...labelRoutes,
+  ...roundRoutes,
   ...searchRoutes,
   ...sensorRoutes,
   ...settingsRoutes,

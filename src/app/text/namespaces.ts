@@ -23,6 +23,7 @@ export { phone } from './phone';
 export { photos } from './photos';
 export { purchases } from './purchases';
 export { recordTypes } from './record-types';
+export { rounds } from './rounds';
 export { search } from './search';
 export { sensors } from './sensors';
 export { settings } from './settings';

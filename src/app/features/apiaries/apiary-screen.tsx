@@ -7,10 +7,12 @@ import { useStoreQuery } from '../../data/use-store-query';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
-import type { ScreenProps } from '../../ui/navigation';
+import { Row } from '../../ui/layout';
+import { type ScreenProps, useAppNavigation } from '../../ui/navigation';
 import { FallbackScreen, ListScreen } from '../../ui/screen';
 import { Heading, Text } from '../../ui/text';
 import { useIsWideLayout } from '../../ui/theme';
+import { canStartRound, RoundButton } from '../rounds/round-button';
 import { SyncLine } from '../sync/sync-line';
 import { canAddHives } from './apiary-actions';
 import { ApiaryMenu } from './apiary-menu';
@@ -35,7 +37,26 @@ function ApiarySummary({ detail: { apiary, hives } }: { detail: ApiaryDetail }) 
   );
 }
 
-export function ApiaryScreen({ route, navigation }: ScreenProps<'ApiaryDetail'>) {
+function ApiaryFooter({ detail }: { detail: ApiaryDetail }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const apiaryId = detail.apiary.id;
+  const addHiveProps = {
+    icon: Plus,
+    label: t('hives.add'),
+    onPress: () => navigation.navigate('HiveForm', { apiaryId }),
+  };
+  if (!canStartRound(detail))
+    return <Button {...addHiveProps} variant={detail.hives.length === 0 ? 'primary' : 'secondary'} />;
+  return (
+    <Row style={{ alignItems: 'stretch' }}>
+      {canAddHives(detail) && <Button {...addHiveProps} fills />}
+      <RoundButton apiaryId={apiaryId} />
+    </Row>
+  );
+}
+
+export function ApiaryScreen({ route }: ScreenProps<'ApiaryDetail'>) {
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
   const detail = useStoreQuery(loadApiaryDetail, route.params.id, useNow());
@@ -62,16 +83,7 @@ export function ApiaryScreen({ route, navigation }: ScreenProps<'ApiaryDetail'>)
       getKey={({ hive }) => hive.id}
       renderItem={(overview) => <HiveRow overview={overview} canVisit={access.canRecordOnHive(overview.hive)} />}
       emptyState={<EmptyState icon={Hexagon} title={t('apiaries.emptyTitle')} message={t('apiaries.emptyMessage')} />}
-      footer={
-        canAddHives(detail) && (
-          <Button
-            variant={hives.length === 0 ? 'primary' : 'secondary'}
-            icon={Plus}
-            label={t('hives.add')}
-            onPress={() => navigation.navigate('HiveForm', { apiaryId: apiary.id })}
-          />
-        )
-      }
+      footer={(canAddHives(detail) || canStartRound(detail)) && <ApiaryFooter detail={detail} />}
     />
   );
 }

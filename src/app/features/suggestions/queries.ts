@@ -1,21 +1,33 @@
 import type { CalendarDay } from '../../../domain/calendar-day';
-import { indexById } from '../../../domain/collections';
+import { groupByKey, indexById } from '../../../domain/collections';
 import type { ColonyRecords, ObservedVisit, Suggestion } from '../../../domain/health/suggestions';
 import { suggestFollowUps } from '../../../domain/health/suggestions';
 import { loadProfile } from '../../data/profile';
 import type { Reader } from '../../data/reader';
 import { listLinkedEvents } from '../colonies/queries';
 
-export async function loadColonyRecords(reader: Reader, hiveId: string): Promise<ColonyRecords> {
+/** Returns one entry per hive, with the same number of queries for any number of hives. */
+export async function listColonyRecords(reader: Reader, hiveIds: string[]): Promise<ColonyRecords[]> {
+  const groupByHiveId = <Item extends { hiveId: string }>(items: Item[]) => groupByKey(items, ({ hiveId }) => hiveId);
   const [visits, varroaCounts, treatments, feedings, events, thresholds] = await Promise.all([
-    reader.listRecords('visits', { hiveId }),
-    reader.listRecords('varroa_counts', { hiveId }),
-    reader.listRecords('treatments', { hiveId }),
-    reader.listRecords('feedings', { hiveId }),
-    listLinkedEvents(reader, hiveId),
+    reader.listRecords('visits', { hiveId: hiveIds }).then(groupByHiveId),
+    reader.listRecords('varroa_counts', { hiveId: hiveIds }).then(groupByHiveId),
+    reader.listRecords('treatments', { hiveId: hiveIds }).then(groupByHiveId),
+    reader.listRecords('feedings', { hiveId: hiveIds }).then(groupByHiveId),
+    listLinkedEvents(reader, hiveIds),
     loadProfile(reader),
   ]);
-  return { hiveId, visits, varroaCounts, treatments, feedings, events, thresholds };
+  const ownEvents = groupByHiveId(events);
+  const relatedEvents = groupByKey(events, ({ relatedHiveId }) => relatedHiveId);
+  return hiveIds.map((hiveId) => ({
+    hiveId,
+    visits: visits.get(hiveId) ?? [],
+    varroaCounts: varroaCounts.get(hiveId) ?? [],
+    treatments: treatments.get(hiveId) ?? [],
+    feedings: feedings.get(hiveId) ?? [],
+    events: [...(ownEvents.get(hiveId) ?? []), ...(relatedEvents.get(hiveId) ?? [])],
+    thresholds,
+  }));
 }
 
 /**
@@ -28,9 +40,10 @@ export async function listOpenSuggestions(
   today: CalendarDay,
   unsavedVisit?: ObservedVisit,
 ): Promise<Suggestion[]> {
-  const records = await loadColonyRecords(reader, hiveId);
-  const visits = unsavedVisit ? [...indexById([...records.visits, unsavedVisit]).values()] : records.visits;
-  const suggestions = suggestFollowUps({ ...records, visits }, today);
+  const suggestions = (await listColonyRecords(reader, [hiveId])).flatMap((records) => {
+    const visits = unsavedVisit ? [...indexById([...records.visits, unsavedVisit]).values()] : records.visits;
+    return suggestFollowUps({ ...records, visits }, today);
+  });
   const tasksById = indexById(await reader.listRecords('tasks', { id: suggestions.map(({ taskId }) => taskId) }));
   return suggestions.filter(({ taskId }) => !tasksById.has(taskId));
 }

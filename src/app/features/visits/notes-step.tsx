@@ -42,9 +42,16 @@ interface NotesStepProps {
   form: VisitForm;
   data: VisitFormData;
   onFillWeather: (() => void) | null;
+  /** Defaults to going back. */
+  onDeleted?(): void;
 }
 
-export function NotesStep({ form, data: { source, hive, storedPhotos, visitTask }, onFillWeather }: NotesStepProps) {
+export function NotesStep({
+  form,
+  data: { source, hive, storedPhotos, visitTask },
+  onFillWeather,
+  onDeleted,
+}: NotesStepProps) {
   const { t } = useTranslation();
   return (
     <>
@@ -60,6 +67,7 @@ export function NotesStep({ form, data: { source, hive, storedPhotos, visitTask 
         <DeleteButton
           label={t('visits.delete')}
           message={t('visits.deleted')}
+          onDeleted={onDeleted}
           records={[
             { table: 'visits', id: source.record.id },
             ...storedPhotos.map(({ id }) => ({ table: 'photos' as const, id })),

@@ -20,7 +20,7 @@ import type { Reader } from '../../data/reader';
 import { loadTaskStatusEdits } from '../../data/task-status';
 import { loadVisitSummaries } from '../../data/visit-summaries';
 import type { DraftForm } from '../../ui/form/use-draft-form';
-import { useRecordForm } from '../../ui/form/use-record-form';
+import { type RecordFormOptions, useRecordForm } from '../../ui/form/use-record-form';
 import { useStableIds } from '../../ui/form/use-stable-ids';
 import type { RouteParams } from '../../ui/navigation';
 import type { NewPhoto } from '../photos/photo-input';
@@ -57,6 +57,7 @@ interface VisitExtraValues extends FollowUpValues {
 
 export type VisitValues = RecordValues<'visits'> & VisitExtraValues;
 export type VisitForm = DraftForm<VisitValues>;
+type VisitSaveOptions = Pick<RecordFormOptions<'visits', VisitExtraValues>, 'extendBatch' | 'getFeedback' | 'onSaved'>;
 
 export async function loadVisitForm(
   reader: Reader,
@@ -102,7 +103,10 @@ function buildPhotoEdits({ hiveId, newPhotos, removedPhotoIds }: VisitValues, vi
   ];
 }
 
-export function useVisitForm({ source, storedPhotos, initialStepIndex, visitTask }: VisitFormData): VisitForm {
+export function useVisitForm(
+  { source, storedPhotos, initialStepIndex, visitTask }: VisitFormData,
+  saveOptions: VisitSaveOptions = {},
+): VisitForm {
   const { t } = useTranslation();
   const { store, photoFiles } = useAccount();
   const getStableId = useStableIds();
@@ -152,5 +156,6 @@ export function useVisitForm({ source, storedPhotos, initialStepIndex, visitTask
     buildRelatedEdits,
     getFeedback: () => ({ message: t('visits.saved') }),
     onDiscard: ({ newPhotos }) => void photoFiles.deleteFiles(newPhotos.map((photo) => getPhotoFileName(photo.id))),
+    ...saveOptions,
   });
 }

@@ -28,6 +28,17 @@ function InvalidFormNotice<Values extends FieldValues>({ form }: { form: DraftFo
   );
 }
 
+export function RestoredDraftBanner<Values extends FieldValues>({ form }: { form: DraftForm<Values> }) {
+  const { t } = useTranslation();
+  if (!form.isDraftRestored) return null;
+  return (
+    <Banner
+      message={t('common.draftRestored')}
+      action={<Button variant="plain" label={t('common.discardDraft')} onPress={form.discardDraft} />}
+    />
+  );
+}
+
 export function FormScreen<Values extends FieldValues>({
   form,
   saveLabel,
@@ -46,12 +57,7 @@ export function FormScreen<Values extends FieldValues>({
         </>
       }
     >
-      {form.isDraftRestored && (
-        <Banner
-          message={t('common.draftRestored')}
-          action={<Button variant="plain" label={t('common.discardDraft')} onPress={form.discardDraft} />}
-        />
-      )}
+      <RestoredDraftBanner form={form} />
       {children}
     </Screen>
   );

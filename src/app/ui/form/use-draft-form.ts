@@ -4,6 +4,7 @@ import type { ValidationIssue } from '../../../domain/records/declaration';
 import type { AnyEdit } from '../../../domain/sync/merge';
 import { useAccount } from '../../data/contexts';
 import { completeDraft, type Draft, saveDraft } from '../../data/drafts';
+import type { Batch } from '../../data/local/local-database';
 import { createSerialTask } from '../../data/serial-task';
 import { useAppNavigation } from '../navigation';
 import { type SaveFeedback, useSaveEdits } from '../use-save-edits';
@@ -19,6 +20,8 @@ export interface DraftFormOptions<Values> {
   automaticFields?: (keyof Values)[];
   findIssues(values: Values): ValidationIssue[];
   buildEdits(values: Values): AnyEdit[] | Promise<AnyEdit[]>;
+  /** Adds device-only writes to the transaction that saves the edits. */
+  extendBatch?(batch: Batch): void;
   getFeedback(values: Values): SaveFeedback;
   /** Defaults to going back. */
   onSaved?(values: Values): void;
@@ -74,9 +77,10 @@ export function useDraftForm<Values extends FieldValues>(options: DraftFormOptio
     const edits = await options.buildEdits(values);
     if (isSaving.current) return;
     isSaving.current = true;
-    const isSaved = await saveEdits(edits, options.getFeedback(values), (batch) =>
-      completeDraft(batch, draftKey, rejectedChangeId),
-    );
+    const isSaved = await saveEdits(edits, options.getFeedback(values), (batch) => {
+      completeDraft(batch, draftKey, rejectedChangeId);
+      options.extendBatch?.(batch);
+    });
     if (!isSaved) isSaving.current = false;
     else if (onSaved) onSaved(values);
     else navigation.goBack();

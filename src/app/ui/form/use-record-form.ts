@@ -6,10 +6,11 @@ import { findRecordIssues } from '../../../domain/records/validation';
 import type { AnyEdit } from '../../../domain/sync/merge';
 import type { Draft } from '../../data/drafts';
 import type { FormSource } from '../../data/form-source';
+import type { Batch } from '../../data/local/local-database';
 import { type DraftForm, type DraftFormOptions, pickChangedValues, useDraftForm } from './use-draft-form';
 import { useStableIds } from './use-stable-ids';
 
-interface RecordFormOptions<Table extends TableName, Extra, Values = RecordValues<Table> & NoInfer<Extra>>
+export interface RecordFormOptions<Table extends TableName, Extra, Values = RecordValues<Table> & NoInfer<Extra>>
   extends Partial<Pick<DraftFormOptions<Values>, 'automaticFields' | 'getFeedback' | 'onDiscard'>> {
   /** Initial values of inputs that are not fields of the record. The draft holds them too. */
   extraValues?: Extra;
@@ -19,6 +20,7 @@ interface RecordFormOptions<Table extends TableName, Extra, Values = RecordValue
   findIssues?(values: Values): ValidationIssue[];
   /** Further edits for the same transaction. */
   buildRelatedEdits?(values: Values, recordId: string): AnyEdit[] | Promise<AnyEdit[]>;
+  extendBatch?(batch: Batch, recordId: string): void;
   /** Defaults to going back. */
   onSaved?(recordId: string, values: Values): void;
 }
@@ -53,6 +55,7 @@ export function useRecordForm<Table extends TableName, Extra extends object = ob
       const relatedEdits = (await options.buildRelatedEdits?.(values, recordId)) ?? [];
       return [{ table, id: recordId, fields, fallbackFields: baseline } as AnyEdit, ...relatedEdits];
     },
+    extendBatch: (batch) => options.extendBatch?.(batch, recordId),
     onSaved: onSaved && ((values) => onSaved(recordId, values)),
   });
 }

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import type { Reader } from '../../data/reader';
+import { useStoreQuery } from '../../data/use-store-query';
+import { Button } from '../../ui/button';
+import { useAppNavigation } from '../../ui/navigation';
+import type { ApiaryDetail } from '../apiaries/queries';
+import { isRoundHive, listOpenRounds } from './stored-rounds';
+
+export function canStartRound({ hives, access }: ApiaryDetail): boolean {
+  return hives.filter(({ hive }) => isRoundHive(hive, access)).length > 1;
+}
+
+async function hasOpenRound(reader: Reader, apiaryId: string): Promise<boolean> {
+  return (await listOpenRounds(reader, [apiaryId])).length > 0;
+}
+
+export function RoundButton({ apiaryId }: { apiaryId: string }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isOpen = useStoreQuery(hasOpenRound, apiaryId);
+  return (
+    <Button
+      variant="primary"
+      fills
+      label={t(isOpen ? 'rounds.resume' : 'rounds.start')}
+      onPress={() => navigation.navigate('Round', { apiaryId })}
+    />
+  );
+}
