@@ -51,6 +51,11 @@ describe('the label sheet', () => {
     expect(await readPages(owner, { hiveId })).toEqual(['Cœur d’été Łąka Châtaigniers']);
   });
 
+  it('omits emoji, which the font lacks', async () => {
+    const { hiveId } = await owner.createApiary('Heath ❤️', ['🐝 12']);
+    expect(await readPages(owner, { hiveId })).toEqual(['12 Heath']);
+  });
+
   it('shrinks a long name instead of truncating it', async () => {
     const name = 'Essaim du vieux tilleul de la place, récupéré le 14 mai';
     const { hiveId } = await owner.createApiary(name, [name]);

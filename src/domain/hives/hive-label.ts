@@ -16,11 +16,16 @@ interface QrCode {
   path: string;
 }
 
+/** One rectangle per run of dark modules. */
+function buildRowPath(modules: boolean[], y: number): string {
+  const runs = [...modules.map(Number).join('').matchAll(/1+/g)];
+  return runs.map((run) => `M${run.index} ${y}h${run[0].length}v1H${run.index}z`).join('');
+}
+
 /** The code holds the hive's web address. Error correction level Q tolerates damage to a quarter of it. */
 export function buildHiveQrCode(appOrigin: string, hiveId: string): QrCode {
   const { size, data } = encode(`${appOrigin}/hives/${hiveId}`, { ecc: 'Q', border: 0 });
-  const squares = data.flatMap((row, y) => row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : '')));
-  return { moduleCount: size, path: squares.join('') };
+  return { moduleCount: size, path: data.map(buildRowPath).join('') };
 }
 
 /** Returns the hive id in a scanned code, or null. The host is ignored, so that labels outlive a change of domain. */

@@ -50,7 +50,7 @@ function ApiaryFooter({ detail }: { detail: ApiaryDetail }) {
     return <Button {...addHiveProps} variant={detail.hives.length === 0 ? 'primary' : 'secondary'} />;
   return (
     <Row style={{ alignItems: 'stretch' }}>
-      {canAddHives(detail) && <Button {...addHiveProps} fills />}
+      {canAddHives(detail) && <Button {...addHiveProps} label={t('common.add')} accessibleLabel={t('hives.add')} />}
       <RoundButton apiaryId={apiaryId} />
     </Row>
   );

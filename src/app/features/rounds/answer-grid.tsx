@@ -22,6 +22,7 @@ function AnswerRow({ name, answers, previousAnswers, onAnswer }: AnswerGridProps
   const { t } = useTranslation();
   const styles = useStyles();
   const answer = answers[name];
+  const options = listAnswers(name);
   const label = name === 'queenSeen' ? describeAnswer(t, name, true) : t(`visitTerms.names.${name}`);
   const lastPressAt = useRef(0);
 
@@ -61,9 +62,14 @@ function AnswerRow({ name, answers, previousAnswers, onAnswer }: AnswerGridProps
           {label}
         </Text>
         {typeof answer === 'number' && <Text variant="label">{describeAnswer(t, name, answer)}</Text>}
+        {answer === null && typeof options[0] === 'number' && (
+          <Text variant="caption" color="muted">
+            {describeAnswer(t, name, 1)} – {describeAnswer(t, name, options.length)}
+          </Text>
+        )}
       </Row>
       <View role="radiogroup" aria-label={label} style={styles.options}>
-        {listAnswers(name).map(renderOption)}
+        {options.map(renderOption)}
       </View>
     </View>
   );

@@ -1,4 +1,5 @@
-import type { Round } from '../../../domain/rounds/round';
+import { findLastAnswers, type Round } from '../../../domain/rounds/round';
+import type { VisitAnswers } from '../../../domain/visits/visit-summary';
 import type { Reader } from '../../data/reader';
 import { loadVisitForm, type VisitFormData } from '../visits/use-visit-form';
 import { listRoundEntries } from './stored-rounds';
@@ -8,6 +9,7 @@ export interface RoundStep {
   formData: VisitFormData;
   /** From the latest earlier visit that has a note. */
   lastNote: { notes: string; at: number } | null;
+  lastAnswers: VisitAnswers | null;
   hiveIndex: number;
   hiveCount: number;
   previousHiveId: string | null;
@@ -29,13 +31,15 @@ export async function loadRoundStep(reader: Reader, round: Round): Promise<Round
   ]);
   if (!formData) return null;
 
-  const [lastNote = null] = visits
-    .filter(({ id, notes }) => id !== visitId && notes.trim() !== '')
+  const earlierVisits = visits.filter(({ id }) => id !== visitId);
+  const [lastNote = null] = earlierVisits
+    .filter(({ notes }) => notes.trim() !== '')
     .sort((left, right) => right.at - left.at);
   const hiveIndex = entries.indexOf(entry);
   return {
     formData,
     lastNote,
+    lastAnswers: findLastAnswers(earlierVisits),
     hiveIndex,
     hiveCount: entries.length,
     previousHiveId: entries[hiveIndex - 1]?.hive.id ?? null,

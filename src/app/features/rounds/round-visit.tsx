@@ -59,8 +59,8 @@ function StepProgress({ step: { formData, hiveIndex, hiveCount }, visitAt }: { s
 
 function HiveStep({ step, round, onSaved, onSelectHive, onOpenSummary }: RoundVisitProps & { step: RoundStep }) {
   const { t } = useTranslation();
-  const { formData, lastNote, previousHiveId, nextHiveId } = step;
-  const { hive, source, previousAnswers } = formData;
+  const { formData, lastNote, lastAnswers, previousHiveId, nextHiveId } = step;
+  const { hive, source } = formData;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { isGuarded, releaseGuard } = useDoubleTapGuard();
 
@@ -79,7 +79,7 @@ function HiveStep({ step, round, onSaved, onSelectHive, onOpenSummary }: RoundVi
   const isImportingPhotos = useIsMutating({ mutationKey: PHOTO_IMPORT_KEY }) > 0;
   const isBusy = isImportingPhotos || form.formState.isSubmitting;
   const values = form.watch();
-  const repeatableAnswers = pickRepeatableAnswers(values, previousAnswers);
+  const repeatableAnswers = pickRepeatableAnswers(values, lastAnswers);
   const canSave = source.record !== null || !isBlankVisit(values) || values.newPhotos.length > 0 || values.hasFollowUp;
 
   // The first input makes a new round resumable.
@@ -146,7 +146,7 @@ function HiveStep({ step, round, onSaved, onSelectHive, onOpenSummary }: RoundVi
         <NoteStrip note={values.notes && values.at ? values : lastNote} onPress={() => setIsSheetOpen(true)} />
         <AnswerGrid
           answers={values}
-          previousAnswers={previousAnswers}
+          previousAnswers={lastAnswers}
           onAnswer={(name, answer) => setAnswers({ [name]: answer })}
         />
       </ScrollView>

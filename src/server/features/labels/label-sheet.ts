@@ -26,6 +26,9 @@ const APIARY_NAME_BOX: TextBox = { x: 130, y: 78, width: 139, height: 100, maxFo
 /** The space around this square is the code's quiet zone. */
 const QR_BOX = { x: 14, y: 78, size: 100 };
 
+/** The font has no emoji, and would draw a placeholder box for each. */
+const EMOJI_PATTERN = /\p{Emoji_Presentation}|\p{Extended_Pictographic}?\ufe0f|\u200d|\u20e3/gu;
+
 /** Selects the largest size at which `text` fits the box without a break inside a word. */
 function selectFontSize(document: PdfDocument, text: string, { width, height, maxFontSize }: TextBox): void {
   const words = text.split(/(?<=[ -])/);
@@ -36,7 +39,8 @@ function selectFontSize(document: PdfDocument, text: string, { width, height, ma
   }
 }
 
-function drawFittedText(document: PdfDocument, text: string, box: TextBox): void {
+function drawFittedText(document: PdfDocument, name: string, box: TextBox): void {
+  const text = name.replace(EMOJI_PATTERN, '').trim();
   const { x, y, width, height } = box;
   selectFontSize(document, text, box);
   const freeHeight = Math.max(0, height - document.heightOfString(text, { width }));
