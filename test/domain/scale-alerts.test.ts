@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { ALERT_INTERVAL_MS, mergeFindings } from '../../src/domain/sensors/alert-merging';
 import { isAlertActive } from '../../src/domain/sensors/alert-policy';
-import { applyEvidence, listFindings } from '../../src/domain/sensors/detector';
+import { applyEvidence, canHaveFindings, listFindings } from '../../src/domain/sensors/detector';
 import { isUrgentCause } from '../../src/domain/sensors/finding';
 import { isSensorOffline, normalizeReading } from '../../src/domain/sensors/reading';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time';
@@ -168,6 +168,19 @@ describe('on any curve', () => {
         }
       }),
       { numRuns: 500 },
+    );
+  });
+
+  it('finds nothing where the extremes rule findings out', () => {
+    const weightsArbitrary = fc.array(fc.constantFrom(40, 39.4, 39.1, 38.9, 40.7), { minLength: 2, maxLength: 4 });
+    const thresholdArbitrary = fc.constantFrom(null, 0.5, 3);
+    const siteArbitrary = fc.record({ dropThresholdKg: thresholdArbitrary, riseThresholdKg: thresholdArbitrary });
+    fc.assert(
+      fc.property(weightsArbitrary, siteArbitrary, (weights, site) => {
+        const weightRangeKg = Math.max(40, ...weights) - Math.min(40, ...weights);
+        fc.pre(!canHaveFindings({ weightRangeKg, minTempInC: null, maxTempInC: null }, site));
+        expect(detect(buildCurve(NOON, weights), site)).toEqual([]);
+      }),
     );
   });
 

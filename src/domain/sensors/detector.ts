@@ -1,9 +1,9 @@
 import { HOUR_MS } from '../time';
 import { type Finding, sliceByTime } from './finding';
 import type { Reading } from './reading';
-import { listTemperatureFindings } from './temperature-rules';
+import { INSIDE_RANGE_C, listTemperatureFindings } from './temperature-rules';
 import { type HiveSite, judgeWeightHit } from './weight-causes';
-import { listWeighings, listWeightEvents } from './weight-events';
+import { listWeighings, listWeightEvents, MIN_SWARM_KG, type Thresholds } from './weight-events';
 
 export const NEIGHBOR_WINDOW_MS = 3 * HOUR_MS;
 const MIN_DISTURBED_NEIGHBORS = 2;
@@ -17,6 +17,25 @@ export interface HandlingEvidence {
   neighborFindings: Finding[][];
   /** When visits and harvests of this hive were logged. */
   workTimes: number[];
+}
+
+export interface ReadingExtremes {
+  weightRangeKg: number | null;
+  minTempInC: number | null;
+  maxTempInC: number | null;
+}
+
+/** False when no rule can hit among readings with these extremes, whatever their history. */
+export function canHaveFindings(
+  { weightRangeKg, minTempInC, maxTempInC }: ReadingExtremes,
+  { dropThresholdKg, riseThresholdKg }: Thresholds,
+): boolean {
+  const minHitKg = Math.min(dropThresholdKg ?? MIN_SWARM_KG, riseThresholdKg ?? MIN_SWARM_KG);
+  return (
+    (weightRangeKg !== null && weightRangeKg >= minHitKg) ||
+    (minTempInC !== null && minTempInC < INSIDE_RANGE_C.min) ||
+    (maxTempInC !== null && maxTempInC > INSIDE_RANGE_C.max)
+  );
 }
 
 /**

@@ -66,6 +66,13 @@ export const claimPeriodsJob: Job<{ sensorId: string }> = {
   name: 'claimPeriods',
   run: ({ db }, { sensorId }) =>
     db.transaction().execute(async (transaction) => {
+      // The pairing is locked first, as when it is deleted, which rules out a deadlock.
+      await transaction
+        .selectFrom('pairings')
+        .select('serial')
+        .where('sensor_id', '=', sensorId)
+        .forNoKeyUpdate()
+        .execute();
       const { rows: periods } = await sql<Period>`
         with claimed as (delete from pending_detections where sensor_id = ${sensorId} returning periods)
         select lower(period) as "from", upper(period) as "to" from claimed, unnest(periods) as period order by 1`.execute(

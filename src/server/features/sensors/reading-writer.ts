@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type pg from 'pg';
 import { COMPARISON_WINDOW_MS } from '../../../domain/sensors/finding';
 import type { ScaleCredentials } from '../../../domain/sensors/pairing';
@@ -8,6 +9,7 @@ import { READING_RECORD_COLUMNS } from './reading-storage';
 import { hashSecret } from './scale-registry';
 
 const MAX_UPLOADS_PER_COMMIT = 64;
+const MAX_CONCURRENT_COMMITS = 3;
 const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
 
 export interface Upload extends ScaleCredentials {
@@ -80,7 +82,7 @@ async function storeUploads(pool: pg.Pool, uploads: Upload[]): Promise<Map<numbe
 /** Group commit: the uploads that arrive during one commit share the next. */
 export class ReadingWriter {
   private readonly queue: QueuedUpload[] = [];
-  private isFlushing = false;
+  private activeFlushCount = 0;
 
   constructor(private readonly pool: pg.Pool) {}
 
@@ -88,12 +90,14 @@ export class ReadingWriter {
   storeUpload(upload: Upload): Promise<UploadOutcome> {
     return new Promise((resolve, reject) => {
       this.queue.push({ upload, resolve, reject });
-      if (!this.isFlushing) void this.flushQueue();
+      if (this.activeFlushCount < MAX_CONCURRENT_COMMITS) void this.flushQueue();
     });
   }
 
   private async flushQueue(): Promise<void> {
-    this.isFlushing = true;
+    this.activeFlushCount += 1;
+    // Lets the other requests of this turn of the event loop join the batch.
+    await setImmediate();
     while (this.queue.length > 0) {
       const batch = this.queue.splice(0, MAX_UPLOADS_PER_COMMIT);
       try {
@@ -106,6 +110,6 @@ export class ReadingWriter {
         for (const { reject } of batch) reject(error);
       }
     }
-    this.isFlushing = false;
+    this.activeFlushCount -= 1;
   }
 }

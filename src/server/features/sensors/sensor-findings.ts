@@ -4,11 +4,13 @@ import type { Hive, RecordOf } from '../../../domain/records/registry';
 import { decodeRow } from '../../../domain/records/row';
 import {
   applyEvidence,
+  canHaveFindings,
   type DetectorReading,
   listFindings,
   NEIGHBOR_WINDOW_MS,
+  type ReadingExtremes,
 } from '../../../domain/sensors/detector';
-import { type Finding, HISTORY_DAY_COUNT, isUrgentCause } from '../../../domain/sensors/finding';
+import { COMPARISON_WINDOW_MS, type Finding, HISTORY_DAY_COUNT, isUrgentCause } from '../../../domain/sensors/finding';
 import { listWeighings, MAX_EVENT_DURATION_MS, SILENCE_TIMEOUT_MS } from '../../../domain/sensors/weight-events';
 import { DAY_MS } from '../../../domain/time';
 import type { Database } from '../../db/connection';
@@ -58,6 +60,21 @@ async function selectReadings(db: Database, hiveId: string, sensorId: string, { 
   return rows;
 }
 
+/** Covers `period` and any event that is still open at its start. */
+async function selectExtremes(db: Database, hiveId: string, { from, to }: Period): Promise<ReadingExtremes> {
+  return db
+    .selectFrom('readings')
+    .select(({ fn }) => [
+      sql<number | null>`max(weight_kg) - min(weight_kg)`.as('weightRangeKg'),
+      fn.min('temp_in_c').as('minTempInC'),
+      fn.max('temp_in_c').as('maxTempInC'),
+    ])
+    .where('hive_id', '=', hiveId)
+    .where('at', '>=', from - LOOKAHEAD_MS - COMPARISON_WINDOW_MS)
+    .where('at', '<=', to)
+    .executeTakeFirstOrThrow();
+}
+
 async function listWorkTimes(db: Database, hive: Hive, at: number): Promise<number[]> {
   const { rows } = await sql<{ at: number }>`
     select (body->'at')::bigint as at from records where type = 'visits' and hive_id = ${hive.id} and body->'deleted' = 'false'
@@ -94,6 +111,8 @@ export async function listPeriodFindings(
   silentAfter?: number,
 ): Promise<Finding[]> {
   const { sensor, hive, longitude } = subject;
+  // Most periods are flat, and need no history.
+  if (!canHaveFindings(await selectExtremes(db, hive.id, period), hive)) return [];
   const readings = await selectReadings(db, hive.id, sensor.id, { from: period.from, to: period.to + LOOKAHEAD_MS });
   const isSilent = listWeighings(readings).at(-1)?.at === silentAfter;
   const findings: Finding[] = [];
