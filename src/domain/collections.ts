@@ -1,6 +1,11 @@
+type NonEmptyList<Item> = [Item, ...Item[]];
+
 /** Hermes has no `Map.groupBy`. */
-export function groupByKey<Item, Key>(items: Iterable<Item>, getKey: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
+export function groupByKey<Item, Key>(
+  items: Iterable<Item>,
+  getKey: (item: Item) => Key,
+): Map<Key, NonEmptyList<Item>> {
+  const groups = new Map<Key, NonEmptyList<Item>>();
   for (const item of items) {
     const key = getKey(item);
     const group = groups.get(key);

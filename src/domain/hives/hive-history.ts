@@ -8,7 +8,7 @@ export function hasEndedBy({ status, endedOn }: Pick<Hive, 'status' | 'endedOn'>
   return status !== 'active' && (endedOn === null || endedOn <= day);
 }
 
-function isActiveOn(hive: Hive, day: CalendarDay): boolean {
+export function isActiveOn(hive: Hive, day: CalendarDay): boolean {
   return !hive.deleted && (hive.startedOn === null || hive.startedOn <= day) && !hasEndedBy(hive, day);
 }
 

@@ -6,6 +6,7 @@ import { hivesFeature } from './hives/feature';
 import { labelsFeature } from './labels/feature';
 import { mediaFeature } from './media/feature';
 import { notificationsFeature } from './notifications/feature';
+import { registersFeature } from './registers/feature';
 import { sensorsFeature } from './sensors/feature';
 import { sharingFeature } from './sharing/feature';
 import { statusFeature } from './status/feature';
@@ -26,4 +27,5 @@ export const SERVER_FEATURES: ServerFeature[] = [
   weatherFeature,
   notificationsFeature,
   sensorsFeature,
+  registersFeature,
 ];

@@ -9,6 +9,8 @@ export const PUBLIC_ROUTES = [
   'GET /health',
   'GET /labels.pdf',
   'GET /media/:photoId/:fileName',
+  'GET /registers/honey-house.pdf',
+  'GET /registers/livestock.pdf',
   'POST /auth/code',
   'POST /auth/nonce',
   'POST /auth/provider',
@@ -26,6 +28,8 @@ export const ACCOUNT_ROUTES = [
   'POST /auth/sign-out',
   'POST /notifications/local-reminders',
   'POST /notifications/token',
+  'POST /registers/honey-house.pdf',
+  'POST /registers/livestock.pdf',
   'POST /sync/pull',
   'POST /sync/push',
 ];
