@@ -8,7 +8,13 @@ import { createDiskFileStore } from '../platforms/server/disk-file-store';
 import { DEFAULT_MAP_CONFIG } from '../src/domain/server-config';
 import { createServer } from '../src/server/create-server';
 import type { Services } from '../src/server/services';
-import { DEFAULT_RATE_LIMITS, type RateLimits, type ServerSettings } from '../src/server/settings';
+import {
+  DEFAULT_DATABASE_POOL_SIZE,
+  DEFAULT_RATE_LIMITS,
+  DEFAULT_STORAGE_LIMITS,
+  type RateLimits,
+  type ServerSettings,
+} from '../src/server/settings';
 import { climateTable } from './climate-table';
 import { registerIdentityRoutes } from './identity/routes';
 import { StandInIdentityProvider } from './identity/stand-in-provider';
@@ -60,10 +66,14 @@ export async function createDevServer({
   const { router, context } = await createServer(
     {
       ...DEFAULT_MAP_CONFIG,
+      role: 'all',
       databaseUrl,
+      databasePoolSize: DEFAULT_DATABASE_POOL_SIZE,
+      trustedProxies: null,
       secret: await loadOrGenerateKey(dataDirectory, 'secret-key', () => randomBytes(32).toString('hex')),
       appDirectory: null,
       rateLimits: raiseRateLimits(),
+      storageLimits: DEFAULT_STORAGE_LIMITS,
       logLevel: 'warn',
       ...settings,
     },

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
-import { describeError } from '../platforms/server/process-lifecycle';
+import { describeError } from '../src/server/describe-error';
 // Sets pg's default user.
 import '../src/server/db/connection';
 

@@ -1,5 +1,5 @@
 import type { Services } from '../../src/server/services';
-import { createDiskFileStore } from './disk-file-store';
+import { createFileStore } from './create-file-store';
 import type { Environment } from './environment';
 import { createIdentityProviders } from './identity/environment';
 import { createOpenMeteoSource } from './open-meteo';
@@ -9,7 +9,7 @@ import { createSmtpMailer } from './smtp-mailer';
 export function createServices(environment: Environment): Services {
   return {
     mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
-    files: createDiskFileStore(environment.DATA_DIR),
+    files: createFileStore(environment),
     push: createPushService(environment),
     identityProviders: createIdentityProviders(environment),
     weather: environment.WEATHER_URL

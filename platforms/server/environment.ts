@@ -1,16 +1,34 @@
 import Joi from 'joi';
+import { MEBIBYTE } from '../../src/domain/limits';
 import { DEFAULT_MAP_CONFIG } from '../../src/domain/server-config';
-import type { ServerSettings } from '../../src/server/settings';
+import {
+  DEFAULT_DATABASE_POOL_SIZE,
+  DEFAULT_RATE_LIMITS,
+  DEFAULT_STORAGE_LIMITS,
+  PROCESS_ROLES,
+  type ServerSettings,
+} from '../../src/server/settings';
 import type { IdentityEnvironment } from './identity/environment';
 
 export interface Environment extends IdentityEnvironment {
   DATABASE_URL: string;
   SECRET_KEY: string;
-  DATA_DIR: string;
+  DATA_DIR?: string;
+  S3_BUCKET_URL?: string;
+  S3_REGION: string;
+  S3_ACCESS_KEY_ID?: string;
+  S3_SECRET_ACCESS_KEY?: string;
   SMTP_URL: string;
   MAIL_FROM: string;
   HOST: string;
   PORT: number;
+  PROCESS_ROLE: ServerSettings['role'];
+  DATABASE_POOL_SIZE: number;
+  TRUSTED_PROXIES?: string;
+  ADDRESS_REQUESTS_PER_MINUTE: number;
+  ACCOUNT_REQUESTS_PER_MINUTE: number;
+  ACCOUNT_PHOTO_MIB: number;
+  ACCOUNT_RECORD_MIB: number;
   LOG_LEVEL: ServerSettings['logLevel'];
   WEATHER_URL?: string;
   WEATHER_ARCHIVE_URL?: string;
@@ -30,15 +48,40 @@ export interface Environment extends IdentityEnvironment {
 
 const textSchema = Joi.string().empty('');
 const httpUrlSchema = textSchema.uri({ scheme: ['http', 'https'] });
+const countSchema = Joi.number().empty('').integer().min(1);
+const addressListSchema = Joi.array().items(
+  Joi.string()
+    .trim()
+    .ip({ version: ['ipv4', 'ipv6'] }),
+);
 
 const environmentSchema = Joi.object<Environment, true>({
-  DATABASE_URL: textSchema.required(),
+  // Joi's own message for a pattern would print the password.
+  DATABASE_URL: textSchema
+    .pattern(/^postgres(ql)?:\/\//)
+    .message('{#label} must start with postgres://')
+    .required(),
   SECRET_KEY: textSchema.min(32).required(),
-  DATA_DIR: textSchema.required(),
+  DATA_DIR: textSchema.when('S3_BUCKET_URL', { is: Joi.exist(), otherwise: Joi.required() }),
+  S3_BUCKET_URL: httpUrlSchema,
+  S3_REGION: textSchema.default('us-east-1'),
+  S3_ACCESS_KEY_ID: textSchema,
+  S3_SECRET_ACCESS_KEY: textSchema,
   SMTP_URL: textSchema.uri({ scheme: ['smtp', 'smtps'] }).required(),
   MAIL_FROM: textSchema.required(),
   HOST: textSchema.default('127.0.0.1'),
   PORT: Joi.number().empty('').port().default(3000),
+  PROCESS_ROLE: textSchema.valid(...PROCESS_ROLES).default('all'),
+  DATABASE_POOL_SIZE: countSchema.min(4).default(DEFAULT_DATABASE_POOL_SIZE),
+  TRUSTED_PROXIES: textSchema.custom((value: string, helpers) =>
+    addressListSchema.validate(value.split(',')).error
+      ? helpers.message({ custom: '{#label} must list IP addresses or CIDR ranges, separated by commas' })
+      : value,
+  ),
+  ADDRESS_REQUESTS_PER_MINUTE: countSchema.default(DEFAULT_RATE_LIMITS.requestsPerMinutePerAddress),
+  ACCOUNT_REQUESTS_PER_MINUTE: countSchema.default(DEFAULT_RATE_LIMITS.requestsPerMinutePerAccount),
+  ACCOUNT_PHOTO_MIB: countSchema.default(DEFAULT_STORAGE_LIMITS.photoBytes / MEBIBYTE),
+  ACCOUNT_RECORD_MIB: countSchema.default(DEFAULT_STORAGE_LIMITS.recordBytes / MEBIBYTE),
   LOG_LEVEL: textSchema.valid('silent', 'error', 'warn', 'info').default('info'),
   WEATHER_URL: httpUrlSchema,
   WEATHER_ARCHIVE_URL: httpUrlSchema,
@@ -62,6 +105,7 @@ const environmentSchema = Joi.object<Environment, true>({
   APPLE_KEY_FILE: textSchema,
   GOOGLE_CLIENT_IDS: textSchema,
 })
+  .and('S3_BUCKET_URL', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY')
   .and('APPLE_CLIENT_ID', 'APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_KEY_FILE')
   .and('APNS_KEY_FILE', 'APNS_KEY_ID', 'APNS_TEAM_ID', 'APNS_BUNDLE_ID')
   .and('VAPID_SUBJECT', 'VAPID_PUBLIC_KEY', 'VAPID_PRIVATE_KEY');

@@ -1,8 +1,7 @@
-/** A refused connection to `localhost` is an AggregateError with no message of its own. */
-export function describeError(error: unknown): string {
-  if (error instanceof AggregateError) return describeError(error.errors[0]);
-  return error instanceof Error ? error.message : String(error);
-}
+import { SECOND_MS } from '../../src/domain/time';
+import { describeError } from '../../src/server/describe-error';
+
+const SHUTDOWN_TIMEOUT_MS = 60 * SECOND_MS;
 
 /** Runs a command's `main`. A failure prints one message, without a stack trace, and exits with status 1. */
 export async function runMain(main: () => Promise<void>): Promise<void> {
@@ -14,6 +13,11 @@ export async function runMain(main: () => Promise<void>): Promise<void> {
   }
 }
 
+function abortShutdown(): void {
+  console.error(`Requests or jobs were still running ${SHUTDOWN_TIMEOUT_MS} ms after the shutdown signal.`);
+  process.exit(1);
+}
+
 export function registerShutdown(shutDown: () => Promise<void>): void {
   let isShuttingDown = false;
   for (const signal of ['SIGINT', 'SIGTERM']) {
@@ -21,6 +25,7 @@ export function registerShutdown(shutDown: () => Promise<void>): void {
     process.on(signal, () => {
       if (isShuttingDown) return;
       isShuttingDown = true;
+      setTimeout(abortShutdown, SHUTDOWN_TIMEOUT_MS);
       void runMain(shutDown).then(() => process.exit(0));
     });
   }

@@ -1,4 +1,4 @@
-const MEBIBYTE = 1024 * 1024;
+export const MEBIBYTE = 1024 * 1024;
 
 export const MAX_NAME_LENGTH = 60;
 export const MAX_LINE_LENGTH = 200;

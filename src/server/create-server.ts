@@ -1,9 +1,12 @@
 import type { ServerContext } from './context';
 import { createDatabase, createPool } from './db/connection';
-import { migrateDatabase } from './db/migrate';
+import { prepareDatabase } from './db/prepare-database';
 import { requireAccessToken } from './features/accounts/authentication';
 import { SERVER_FEATURES } from './features/registry';
+import { limitAccountRequests } from './http/account-rate-limit';
 import { serveBrowserApp } from './http/browser-app';
+import { documentAccessToken, registerOpenApi } from './http/openapi';
+import { registerProbes } from './http/probes';
 import { createRouter, type Router } from './http/router';
 import { startWorker } from './job-queue';
 import type { Services } from './services';
@@ -15,10 +18,22 @@ export interface Server {
   context: ServerContext;
 }
 
-/** Migrates the database, starts the job worker and registers every route. */
+async function registerRoutes(router: Router, context: ServerContext): Promise<void> {
+  await registerOpenApi(router);
+  await router.register(async (userRouter: Router) => {
+    requireAccessToken(userRouter, context);
+    documentAccessToken(userRouter);
+    limitAccountRequests(userRouter, context.settings.rateLimits.requestsPerMinutePerAccount);
+    for (const feature of SERVER_FEATURES) feature.registerRoutes?.({ publicRouter: router, userRouter }, context);
+  });
+  await serveBrowserApp(router, context.settings.appDirectory);
+}
+
+/** Migrates the database, then starts the job worker and registers the routes, as `settings.role` asks. */
 export async function createServer(settings: ServerSettings, services: Services): Promise<Server> {
-  const router = await createRouter(settings);
-  const pool = createPool(settings.databaseUrl, router.log, { max: 16, pipeline: true });
+  const router = await createRouter(settings, services.logStream);
+  await prepareDatabase(settings.databaseUrl, router.log);
+  const pool = createPool(settings.databaseUrl, router.log, { max: settings.databasePoolSize, pipeline: true });
   const context: ServerContext = {
     settings,
     services,
@@ -29,20 +44,14 @@ export async function createServer(settings: ServerSettings, services: Services)
     accountDeletionHooks: SERVER_FEATURES.flatMap((feature) => feature.deleteAccountData ?? []),
   };
 
-  await migrateDatabase(context.db);
-  const stopWorker = await startWorker(
-    context,
-    SERVER_FEATURES.flatMap((feature) => feature.jobs ?? []),
-  );
+  const jobs = SERVER_FEATURES.flatMap((feature) => feature.jobs ?? []);
+  const stopWorker = settings.role === 'api' ? null : await startWorker(context, jobs);
   router.addHook('onClose', async () => {
-    await stopWorker();
+    await stopWorker?.();
     await pool.end();
   });
 
-  await router.register(async (userRouter: Router) => {
-    requireAccessToken(userRouter, context);
-    for (const feature of SERVER_FEATURES) feature.registerRoutes?.({ publicRouter: router, userRouter }, context);
-  });
-  await serveBrowserApp(router, settings.appDirectory);
+  registerProbes(router, pool);
+  if (settings.role !== 'worker') await registerRoutes(router, context);
   return { router, context };
 }

@@ -1,4 +1,4 @@
-import { Logger, parseCronItems, run } from 'graphile-worker';
+import { Logger, parseCronItems, type Job as QueuedJob, run } from 'graphile-worker';
 import { sql } from 'kysely';
 import type { Job, ServerContext } from './context';
 import { createPool, type Database } from './db/connection';
@@ -38,7 +38,7 @@ export async function deleteJobsMentioning(db: Database, ids: string[]): Promise
   ))`.execute(db);
 }
 
-/** Migrates the queue's schema and starts running `jobs`. Resolves to the function that stops the worker. */
+/** Starts running `jobs`. Resolves to the function that stops the worker. */
 export async function startWorker(context: ServerContext, jobs: Job[]): Promise<() => Promise<void>> {
   const pool = createPool(context.settings.databaseUrl, context.log, { max: WORKER_CONCURRENCY + 1 });
   const runner = await run({
@@ -46,8 +46,11 @@ export async function startWorker(context: ServerContext, jobs: Job[]): Promise<
     concurrency: WORKER_CONCURRENCY,
     pollInterval: POLL_INTERVAL_MS,
     noHandleSignals: true,
-    logger: new Logger(() => (level, message) => {
-      if (level === 'error') context.log.error(message);
+    logger: new Logger(() => (level, message, meta) => {
+      if (level !== 'error') return;
+      const job = meta?.job as QueuedJob | undefined;
+      const details = { err: meta?.error, job: job?.task_identifier, attempt: job?.attempts };
+      context.log.error(details, job ? 'Job failed' : message);
     }),
     taskList: Object.fromEntries(
       jobs.map((job) => [job.name, (payload: unknown) => job.run(context, payload as never)]),

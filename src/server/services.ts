@@ -31,6 +31,10 @@ export interface FileStore {
   deletePath(path: string): Promise<void>;
 }
 
+export interface LogStream {
+  write(line: string): void;
+}
+
 /** Everything outside the process and PostgreSQL. An entry point hands it to `createServer`. */
 export interface Services {
   mailer: Mailer;
@@ -40,4 +44,6 @@ export interface Services {
   /** Holds only the providers that are set up. */
   identityProviders: Partial<Record<IdentityProviderName, IdentityProvider>>;
   push: PushService;
+  /** Defaults to standard output. */
+  logStream?: LogStream;
 }

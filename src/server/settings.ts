@@ -1,5 +1,8 @@
+import { MEBIBYTE } from '../domain/limits';
+
 export interface RateLimits {
   requestsPerMinutePerAddress: number;
+  requestsPerMinutePerAccount: number;
   codeMailsPerHourPerAddress: number;
   codeMailsPerHourPerEmail: number;
   invitationsPerHourPerAccount: number;
@@ -9,6 +12,7 @@ export interface RateLimits {
 
 export const DEFAULT_RATE_LIMITS: RateLimits = {
   requestsPerMinutePerAddress: 3000,
+  requestsPerMinutePerAccount: 1200,
   codeMailsPerHourPerAddress: 100,
   codeMailsPerHourPerEmail: 10,
   invitationsPerHourPerAccount: 100,
@@ -16,8 +20,27 @@ export const DEFAULT_RATE_LIMITS: RateLimits = {
   uploadsPerMinutePerScale: 600,
 };
 
+/** Per account. */
+export interface StorageLimits {
+  /** The photos that the account has uploaded, with their thumbnails. */
+  photoBytes: number;
+  /** The JSON text of the records that the account owns. */
+  recordBytes: number;
+}
+
+export const DEFAULT_STORAGE_LIMITS: StorageLimits = { photoBytes: 51_200 * MEBIBYTE, recordBytes: 1024 * MEBIBYTE };
+
+export const DEFAULT_DATABASE_POOL_SIZE = 16;
+
+export const PROCESS_ROLES = ['all', 'api', 'worker'] as const;
+
 export interface ServerSettings {
+  /** `api` runs no job. `worker` serves only `/health` and `/ready`. */
+  role: (typeof PROCESS_ROLES)[number];
   databaseUrl: string;
+  databasePoolSize: number;
+  /** Comma-separated addresses and CIDR ranges whose `X-Forwarded-For` header is believed. */
+  trustedProxies: string | null;
   /** The key from which token, code and URL signatures derive. */
   secret: string;
   /** The built browser app. Null serves the API only. */
@@ -25,5 +48,6 @@ export interface ServerSettings {
   mapTileUrl: string;
   mapAttribution: string;
   rateLimits: RateLimits;
+  storageLimits: StorageLimits;
   logLevel: 'silent' | 'error' | 'warn' | 'info';
 }

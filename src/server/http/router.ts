@@ -1,6 +1,5 @@
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, {
   type FastifyBaseLogger,
@@ -12,8 +11,11 @@ import Fastify, {
 } from 'fastify';
 import type Joi from 'joi';
 import { MINUTE_MS } from '../../domain/time';
+import { buildLoggerOptions } from '../logging';
+import type { LogStream } from '../services';
 import type { ServerSettings } from '../settings';
 import { HttpError } from './http-error';
+import { registerSecurityHeaders } from './security-headers';
 
 /** Types a route's body, query and params from its `Joi.object<Shape>()` schemas. */
 interface JoiTypeProvider extends FastifyTypeProvider {
@@ -21,6 +23,12 @@ interface JoiTypeProvider extends FastifyTypeProvider {
 }
 
 export type Router = FastifyInstance<Server, IncomingMessage, ServerResponse, FastifyBaseLogger, JoiTypeProvider>;
+
+/** Bounds the time to receive a whole request. A photo on a weak signal takes minutes. */
+const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
+const IDLE_CHECK_INTERVAL_MS = 100;
+/** A message may quote the request, whose size must not decide the size of the answer. */
+const MAX_ERROR_MESSAGE_LENGTH = 500;
 
 const CLIENT_ERROR_CODES: Record<number, string> = {
   404: 'notFound',
@@ -30,7 +38,8 @@ const CLIENT_ERROR_CODES: Record<number, string> = {
 };
 
 function sendError(error: FastifyError | HttpError, request: FastifyRequest, reply: FastifyReply) {
-  const { statusCode = 500, message } = error;
+  const { statusCode = 500 } = error;
+  const message = String(error.message).slice(0, MAX_ERROR_MESSAGE_LENGTH);
   if (error instanceof HttpError) return reply.code(statusCode).send({ code: error.code, message });
   if (statusCode < 500) {
     return reply.code(statusCode).send({ code: CLIENT_ERROR_CODES[statusCode] ?? 'invalidRequest', message });
@@ -39,14 +48,21 @@ function sendError(error: FastifyError | HttpError, request: FastifyRequest, rep
   return reply.code(500).send({ code: 'internalError', message: 'Internal server error.' });
 }
 
-export async function createRouter(settings: ServerSettings): Promise<Router> {
+/** Node keeps a connection that was busy at `close()` open for the whole keep-alive timeout. */
+function closeConnectionsWhenIdle(server: Server): void {
+  if (!server.listening) return;
+  const timer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  server.once('close', () => clearInterval(timer));
+}
+
+export async function createRouter(settings: ServerSettings, logStream?: LogStream): Promise<Router> {
   const router = Fastify({
-    logger: {
-      level: settings.logLevel,
-      // Query strings hold coordinates and URL signatures.
-      serializers: { req: ({ method, url }) => ({ method, url: url.split('?')[0] }) },
-    },
+    logger: buildLoggerOptions(settings.logLevel, logStream),
+    trustProxy: settings.trustedProxies ?? false,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendError,
   }).withTypeProvider<JoiTypeProvider>();
+  router.addHook('preClose', async () => closeConnectionsWhenIdle(router.server));
 
   router.setValidatorCompiler<Joi.Schema>(({ schema, httpPart = 'request' }) => {
     const requiredSchema = schema.required().label(httpPart);
@@ -60,23 +76,7 @@ export async function createRouter(settings: ServerSettings): Promise<Router> {
     body === '' ? done(null, undefined) : parseJson(request, body, done),
   );
 
-  await router.register(helmet, {
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: ["'self'"],
-        baseUri: ["'none'"],
-        objectSrc: ["'none'"],
-        frameAncestors: ["'none'"],
-        formAction: ["'self'"],
-        // react-native-web injects its style sheet at run time.
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        imgSrc: ["'self'", 'blob:', 'data:', new URL(settings.mapTileUrl).origin],
-      },
-    },
-    // OpenStreetMap's tile policy requires a Referer.
-    referrerPolicy: { policy: 'strict-origin' },
-  });
+  await registerSecurityHeaders(router, settings.mapTileUrl);
   await router.register(rateLimit, { max: settings.rateLimits.requestsPerMinutePerAddress, timeWindow: MINUTE_MS });
   await router.register(compress, { encodings: ['gzip'], zlibOptions: { level: 1 }, globalDecompression: false });
   return router;

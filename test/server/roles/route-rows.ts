@@ -11,6 +11,8 @@ export const PUBLIC_ROUTES = [
   'GET /media/:photoId/:fileName',
   'GET /registers/honey-house.pdf',
   'GET /registers/livestock.pdf',
+  'GET /openapi.json',
+  'GET /ready',
   'POST /auth/code',
   'POST /auth/nonce',
   'POST /auth/provider',

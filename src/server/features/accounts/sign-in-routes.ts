@@ -1,3 +1,4 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
 import Joi from 'joi';
 import { emailSchema, type SignInResponse, signInCodeSchema, type User } from '../../../domain/account';
@@ -47,7 +48,9 @@ export function registerSignInRoutes(router: Router, context: ServerContext): vo
 
   router.post('/auth/code', { schema: { body: codeBody } }, async (request) => {
     const { email } = request.body;
-    await sendSignInCode(context, { email, language: getRequestLanguage(request), networkAddress: request.ip });
+    // An IPv6 client chooses freely within its /64 subnet, so the subnet counts as one address.
+    const networkAddress = normalizeIP(request.ip);
+    await sendSignInCode(context, { email, language: getRequestLanguage(request), networkAddress });
     return {};
   });
 

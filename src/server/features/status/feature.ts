@@ -5,8 +5,6 @@ import type { ServerFeature } from '../../context';
 
 export const statusFeature: ServerFeature = {
   registerRoutes({ publicRouter }, { settings, services }) {
-    publicRouter.get('/health', async () => ({ status: 'ok' }));
-
     publicRouter.get(
       '/config',
       async (): Promise<ServerConfig> => ({
