@@ -6,6 +6,7 @@ import { addDemoApiaries } from './demo-apiaries';
 import { addDemoHarvests } from './demo-harvests';
 import { addDemoHealth } from './demo-health';
 import { addDemoInventory } from './demo-inventory';
+import { addDemoLots } from './demo-lots';
 import { DEMO_EMAIL, type DemoPlan, pushDemoRecords } from './demo-plan';
 import { addDemoScales } from './demo-scales';
 import { addDemoSharing } from './demo-sharing';
@@ -21,6 +22,7 @@ const DEMO_PARTS: ((plan: DemoPlan) => void | Promise<void>)[] = [
   addDemoInventory,
   addDemoScales,
   addDemoSharing,
+  addDemoLots,
 ];
 
 /** Fills the demo account through the same push as any device, unless it already holds records. */

@@ -47,7 +47,7 @@ function listScreenTabs() {
 beforeAll(async () => {
   device = await createSignedInPhone(demoUser);
   const hive = await findDemoRecord('hives');
-  parentParams = { hiveId: hive.id, apiaryId: hive.apiaryId };
+  parentParams = { hiveId: hive.id, apiaryId: hive.apiaryId, lotId: (await findDemoRecord('lots')).id };
 });
 
 test.each(ROUTE_CASES)('$name renders with each of its tabs', async ({ path, component, idTable }) => {

@@ -7,7 +7,9 @@ import { hiveRoutes } from '../features/hives/routes';
 import { homeTab } from '../features/home/routes';
 import { inventoryRoutes, inventoryTab } from '../features/inventory/routes';
 import { labelRoutes } from '../features/labels/routes';
+import { lotRoutes } from '../features/lots/routes';
 import { moveRoutes } from '../features/moves/routes';
+import { registerRoutes } from '../features/registers/routes';
 import { roundRoutes } from '../features/rounds/routes';
 import { searchRoutes } from '../features/search/routes';
 import { sensorRoutes } from '../features/sensors/routes';
@@ -35,6 +37,8 @@ export const STACK_ROUTES: RouteTable<Omit<RouteParams, 'Tabs'>> = {
   ...inventoryRoutes,
   ...labelRoutes,
   ...roundRoutes,
+  ...lotRoutes,
+  ...registerRoutes,
   ...searchRoutes,
   ...sensorRoutes,
   ...settingsRoutes,

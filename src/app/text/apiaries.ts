@@ -10,6 +10,8 @@ export const apiaries = defineText({
     actions: 'Apiary actions',
     deleteBlocked_one: 'This apiary cannot be deleted: it still holds {{count}} hive. Move or delete that hive first.',
     deleteBlocked_other: 'This apiary cannot be deleted: it still holds {{count}} hives. Move or delete them first.',
+    commune: 'Commune',
+    communeHint: 'Optional: the town or village.',
     hiveCount_zero: 'No hives',
     hiveCount_one: '{{count}} hive',
     hiveCount_other: '{{count}} hives',
@@ -48,6 +50,8 @@ export const apiaries = defineText({
       'Ce rucher ne peut pas être supprimé\u00a0: il contient encore {{count}} ruche. Déplacez-la ou supprimez-la d’abord.',
     deleteBlocked_other:
       'Ce rucher ne peut pas être supprimé\u00a0: il contient encore {{count}} ruches. Déplacez-les ou supprimez-les d’abord.',
+    commune: 'Commune',
+    communeHint: 'Facultatif.',
     hiveCount_zero: 'Aucune ruche',
     hiveCount_one: '{{count}} ruche',
     hiveCount_other: '{{count}} ruches',

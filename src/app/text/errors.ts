@@ -19,6 +19,7 @@ export const errors = defineText({
     pairingFailed:
       'That did not work. Check the serial number and the code. A scale that is paired in another account must be unpaired there first.',
     hiveHasScale: 'This hive already has a scale. Unpair that one first.',
+    registerTooLarge: 'That is too much for one file. Choose a shorter period.',
     forbidden: 'You are not allowed to do that.',
   },
   fr: {
@@ -40,6 +41,7 @@ export const errors = defineText({
     pairingFailed:
       'L’association a échoué. Vérifiez le numéro de série et le code. Une balance associée à un autre compte doit d’abord y être dissociée.',
     hiveHasScale: 'Cette ruche a déjà une balance. Dissociez-la d’abord.',
+    registerTooLarge: 'C’est trop pour un seul fichier. Choisissez une période plus courte.',
     forbidden: 'Vous n’avez pas le droit de faire cela.',
   },
 });

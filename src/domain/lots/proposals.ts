@@ -1,11 +1,11 @@
 import { addYears } from 'date-fns/addYears';
 import { type CalendarDay, getStartOfDay, toCalendarDay } from '../calendar-day';
 import { listDistinctHoneyTypes } from '../harvests/honey-types';
-import { getGrams, type Harvest, toKilograms } from '../harvests/yields';
+import { getGrams, getSeason, type Harvest, toKilograms } from '../harvests/yields';
 import type { Lot } from '../records/registry';
 
 const SHELF_LIFE_YEARS = 2;
-const BLENDED_HONEY_TYPE = 'wildflower';
+export const BLENDED_HONEY_TYPE = 'wildflower';
 /** Prefix, year, separator and sequence number, as in `L2025-03`. */
 const LOT_NUMBER_PATTERN = /^(\D*)(\d{4})(\D+)(\d{1,6})$/;
 
@@ -33,6 +33,14 @@ export function proposeLotNumber(year: number, lots: readonly NumberedLot[]): st
   return `${prefix}${year}${separator}${String(lastSequence + 1).padStart(sampleSequence.length, '0')}`;
 }
 
+/** Returns what the jars of a lot extracted on `extractedOn` would carry. */
+export function proposeLotLabel(
+  extractedOn: CalendarDay,
+  lots: readonly NumberedLot[],
+): Pick<Lot, 'name' | 'bestBeforeOn'> {
+  return { name: proposeLotNumber(getSeason(extractedOn), lots), bestBeforeOn: proposeBestBefore(extractedOn) };
+}
+
 /**
  * Subtracts each lot's weight from its harvests, in their order. A lot does not record how much each harvest gave, so
  * the lots with the fewest harvests, whose shares are the most certain, go first.
@@ -56,13 +64,13 @@ export function listAvailableHarvests(
 }
 
 /** Returns the honey type and the weight of a lot that takes all that is left of `harvests`. */
-export function proposeLotContent(harvests: readonly AvailableHarvest[]): { honeyType: string; weightKg?: number } {
+export function proposeLotContent(harvests: readonly AvailableHarvest[]): Pick<Lot, 'honeyType' | 'weightKg'> {
   const [honeyType = BLENDED_HONEY_TYPE, secondType] = listDistinctHoneyTypes(
     harvests.map((harvest) => harvest.honeyType),
   );
   const grams = harvests.reduce((total, harvest) => total + harvest.remainingGrams, 0);
   return {
     honeyType: secondType ? BLENDED_HONEY_TYPE : honeyType,
-    weightKg: grams > 0 ? toKilograms(grams) : undefined,
+    weightKg: toKilograms(grams),
   };
 }

@@ -62,3 +62,8 @@ export function computeLotStock(
   const jars = jarBalances.filter(({ jarCount }) => jarCount > 0);
   return { bulkGrams, jars, totalGrams: bulkGrams + sumJarGrams(jars), excessGrams };
 }
+
+export function countFillableJars({ bulkGrams }: LotStock, jarGrams: number): number {
+  // `bulkGrams` is rounded, and a jar in ounces is not a whole number of grams.
+  return Math.floor((bulkGrams + 0.5) / jarGrams);
+}

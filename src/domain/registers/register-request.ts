@@ -29,6 +29,10 @@ const FILE_NAME_STEMS: Record<Language, Record<RegisterName, string>> = {
   fr: { honeyHouse: 'cahier-de-miellerie', livestock: 'registre-d-elevage' },
 };
 
+export function buildYearPeriod(firstYear: number, lastYear = firstYear): RegisterPeriod {
+  return { from: `${firstYear}-01-01`, to: `${lastYear}-12-31` };
+}
+
 export function findPeriodIssues(period: RegisterPeriod): ValidationIssue[] {
   const issues = findFieldIssues(PERIOD_FIELDS, period);
   return issues.length === 0 && period.to < period.from ? [{ field: 'to', code: 'endBeforeStart' }] : issues;

@@ -31,6 +31,7 @@ function ApiaryForm({ source, mapCenter, goesBack }: ApiaryFormData & { goesBack
     <FormScreen form={form} title={t(source.record ? 'apiaries.edit' : 'apiaries.newTitle')}>
       <TextField control={form.control} name="name" label={t('common.name')} />
       <PinField control={form.control} initialCenter={mapCenter} />
+      <TextField control={form.control} name="commune" label={t('apiaries.commune')} hint={t('apiaries.communeHint')} />
       <TextField control={form.control} name="notes" label={t('common.notes')} multiline />
     </FormScreen>
   );

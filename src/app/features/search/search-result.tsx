@@ -16,6 +16,7 @@ import { useColors } from '../../ui/theme';
 const DETAIL_ROUTES: Partial<Record<TableName, keyof RouteParams>> = {
   apiaries: 'ApiaryDetail',
   hives: 'HiveDetail',
+  lots: 'LotDetail',
   tasks: 'TaskDetail',
 };
 

@@ -20,6 +20,7 @@ import { TabStrip } from '../../ui/tab-strip';
 import { useIsWideLayout } from '../../ui/theme';
 import { useHeldValue } from '../../ui/use-held-value';
 import { NotificationsBanner } from '../notifications/notifications-banner';
+import { CalendarExportButton } from './calendar-export-button';
 import { LONG_DAY_FORMAT, MonthCalendar } from './month-calendar';
 import { listTaskEntries, mergeTaskRows } from './queries';
 import { ActiveTaskFilters, TaskFilterFields } from './task-filters';
@@ -89,6 +90,7 @@ export function TasksScreen() {
             {isCalendar && (
               <MonthCalendar selectedDay={selectedDay} entriesByDay={entriesByDay} now={now} onSelect={setPickedDay} />
             )}
+            {isCalendar && <CalendarExportButton />}
             {isWide && filterFields}
           </>
         }

@@ -93,7 +93,7 @@ function HarvestForm({ data, savedWeighings, onWeighingSaved }: HarvestFormProps
       )}
       <SourceFields form={form} data={data} hiveIds={hiveIds} />
       <QuantityFields control={control} hiveCount={hiveIds.length} />
-      <HoneyTypeField control={control} honeyTypes={data.honeyTypes} />
+      <HoneyTypeField control={control} name="honeyType" honeyTypes={data.honeyTypes} />
       <DayField control={control} name="date" label={t('common.date')} />
       <TextField control={control} name="notes" label={t('common.notes')} multiline />
       {record && (

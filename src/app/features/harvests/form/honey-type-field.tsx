@@ -1,25 +1,26 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
-import type { Control } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getHoneyTypeKey } from '../../../../domain/harvests/honey-types';
 import { Button } from '../../../ui/button';
 import { ChipGroup } from '../../../ui/chip';
 import { FieldFrame } from '../../../ui/form/field-frame';
 import { TextBox } from '../../../ui/form/text-box';
-import { useField } from '../../../ui/form/use-field';
+import { type FieldProps, useField } from '../../../ui/form/use-field';
 import { useHoneyFormatter } from '../use-honey-formatter';
-import type { HarvestValues } from './harvest-values';
 
 const COLLAPSED_TYPE_COUNT = 5;
 
 /** Offers the likeliest of `honeyTypes`, then on demand all of them and a box for a new one. */
-export function HoneyTypeField({ control, honeyTypes }: { control: Control<HarvestValues>; honeyTypes: string[] }) {
+export function HoneyTypeField<Values extends FieldValues>({
+  honeyTypes,
+  ...fieldProps
+}: Omit<FieldProps<Values, string>, 'label'> & { honeyTypes: string[] }) {
   const { t } = useTranslation();
   const { formatHoneyType } = useHoneyFormatter();
-  const { value, setValue, frameProps } = useField<HarvestValues, string>({
-    control,
-    name: 'honeyType',
+  const { value, setValue, frameProps } = useField<Values, string>({
+    ...fieldProps,
     label: t('harvestTerms.columns.honeyType'),
   });
   const valueKey = getHoneyTypeKey(value ?? '');

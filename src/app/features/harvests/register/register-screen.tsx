@@ -12,6 +12,7 @@ import { useAppNavigation } from '../../../ui/navigation';
 import { FallbackScreen, ListScreen, Screen } from '../../../ui/screen';
 import { TabStrip } from '../../../ui/tab-strip';
 import { useIsWideLayout } from '../../../ui/theme';
+import { RegistersMenu } from '../../registers/registers-menu';
 import { useHoneyFormatter } from '../use-honey-formatter';
 import { ExportButton } from './export-button';
 import { loadRegister, type Register, type SeasonFilter } from './register-data';
@@ -73,6 +74,7 @@ function RegisterContent({ register }: { register: Register }) {
           onPress={() => navigation.navigate('HoneyFlows')}
         />
         <ExportButton register={register} filter={filter} />
+        <RegistersMenu />
       </>
     ),
     footer: canAddHarvest && (

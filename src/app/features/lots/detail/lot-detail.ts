@@ -1,0 +1,41 @@
+import { sortNewestFirst } from '../../../../domain/harvests/register';
+import { isLotNumberTaken } from '../../../../domain/lots/lot-rules';
+import { computeLotStock } from '../../../../domain/lots/stock';
+import { listLotOrigins, traceTreatments } from '../../../../domain/lots/trace';
+import type { Reader } from '../../../data/reader';
+import { loadRecordNames } from '../../../data/record-names';
+import { loadTreatmentIndex } from '../../treatments/harvest-flags';
+
+export async function loadLotDetail(reader: Reader, lotId: string) {
+  const lots = await reader.listRecords('lots');
+  const lot = lots.find(({ id }) => id === lotId);
+  if (!lot) return null;
+
+  const harvests = await reader.listRecords('harvests', { id: lot.harvestIds });
+  const [jarRuns, deliveries, treatments, treatmentIndex, names] = await Promise.all([
+    reader.listRecords('jar_runs', { lotId }),
+    reader.listRecords('deliveries', { lotId }),
+    reader.listRecords('treatments', { hiveId: [...new Set(harvests.flatMap((harvest) => harvest.hiveIds))] }),
+    loadTreatmentIndex(reader),
+    loadRecordNames(reader, ['apiaries', 'hives']),
+  ]);
+  const conflicts = harvests.flatMap((harvest) => treatmentIndex.listConflicts(harvest));
+  const otherLots = lots.filter(({ id }) => id !== lotId);
+  return {
+    lot,
+    names,
+    stock: computeLotStock(lot, jarRuns, deliveries),
+    harvests: sortNewestFirst(harvests),
+    jarRuns: sortNewestFirst(jarRuns),
+    deliveries: sortNewestFirst(deliveries),
+    origins: listLotOrigins(harvests),
+    treatments: traceTreatments(harvests, treatments),
+    distinctConflicts: [
+      ...new Map(conflicts.map((conflict) => [`${conflict.reason}.${conflict.product}`, conflict])).values(),
+    ],
+    // Two devices that are offline may both accept the same proposed number.
+    isNumberTaken: isLotNumberTaken(lot.name, otherLots),
+  };
+}
+
+export type LotDetail = NonNullable<Awaited<ReturnType<typeof loadLotDetail>>>;

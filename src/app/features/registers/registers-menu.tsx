@@ -1,0 +1,32 @@
+import BookText from 'lucide-react-native/icons/book-text';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Tag from 'lucide-react-native/icons/tag';
+import { useTranslation } from 'react-i18next';
+import { MenuButton } from '../../ui/menu-button';
+import { useAppNavigation } from '../../ui/navigation';
+
+export function RegistersMenu() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <MenuButton
+      label={t('registers.menu')}
+      icon={BookText}
+      actions={[
+        { label: t('lots.title'), hint: t('lots.hint'), icon: Tag, onPress: () => navigation.navigate('Lots') },
+        {
+          label: t('registers.title'),
+          hint: t('registers.hint'),
+          icon: BookText,
+          onPress: () => navigation.navigate('Registers'),
+        },
+        {
+          label: t('registers.declaration.title'),
+          hint: t('registers.declaration.hint'),
+          icon: Landmark,
+          onPress: () => navigation.navigate('Declaration'),
+        },
+      ]}
+    />
+  );
+}
