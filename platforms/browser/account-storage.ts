@@ -63,7 +63,7 @@ function createPhotoFileStore(blobStore: UseStore): PhotoFileStore {
 export async function openStorage(storageName: string): Promise<AccountStorage> {
   // Without it, the browser may evict unsent records when the disk fills. Not awaited: Firefox asks the user.
   void navigator.storage.persist();
-  const database = openLokiConnection(storageName);
+  const database = await openLokiConnection(storageName);
   const blobStore = createStore(`${storageName}_photos`, 'files');
   return {
     database,

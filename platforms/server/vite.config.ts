@@ -6,6 +6,8 @@ export default defineConfig({
     ssr: true,
     target: 'node20',
     outDir: 'dist/server',
-    rolldownOptions: { input: ['platforms/server/main.ts', 'platforms/server/register-scales.ts'] },
+    rolldownOptions: {
+      input: ['platforms/server/main.ts', 'platforms/server/restore.ts', 'platforms/server/register-scales.ts'],
+    },
   },
 });

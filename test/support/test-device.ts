@@ -53,6 +53,7 @@ export class TestDevice {
         serverUrl: this.server.url,
         getRandomBytes: randomBytes,
         openStorage,
+        secrets: this.secrets,
         notifications: this.notifications,
         languageTags: ['en'],
       },

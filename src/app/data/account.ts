@@ -5,9 +5,11 @@ import { ApiClient } from './api/api-client';
 import { NetworkError } from './api/http';
 import type { Session, SessionStore, SignOutReason } from './api/session-store';
 import { LocalDatabase } from './local/local-database';
+import { openGuardedStorage } from './local/schema-guard';
 import { AccountNotifications } from './notifications/account-notifications';
 import { Store } from './store';
 import { PhotoQueue } from './sync/photo-queue';
+import { adoptRecords } from './sync/recovery';
 import type { SyncContext } from './sync/sync-context';
 import { SyncEngine } from './sync/sync-engine';
 
@@ -30,16 +32,17 @@ export interface Account extends SyncContext {
 }
 
 export async function openAccount(
-  device: Pick<Device, 'serverUrl' | 'getRandomBytes' | 'openStorage' | 'notifications' | 'languageTags'>,
+  device: Pick<Device, 'serverUrl' | 'getRandomBytes' | 'openStorage' | 'secrets' | 'notifications' | 'languageTags'>,
   sessions: SessionStore,
   { user, storageName }: Pick<Session, 'user' | 'storageName'>,
 ): Promise<Account> {
-  const storage = await device.openStorage(storageName);
+  const storage = await openGuardedStorage(device, storageName);
   const context: SyncContext = {
     store: new Store(new LocalDatabase(storage.database), user.id, device.getRandomBytes),
     api: new ApiClient(device.serverUrl, sessions, user.id, () => closeAccount('accountDeleted')),
     photoFiles: storage.photoFiles,
   };
+  await adoptRecords(context.store);
   const notifications = new AccountNotifications(context, device, sessions);
   // The server must learn which reminders this device has shown before it receives their tasks.
   const sync = new SyncEngine(context, notifications.syncReminders);

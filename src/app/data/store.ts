@@ -6,6 +6,7 @@ import type { Device } from '../device';
 import type { Batch, LocalDatabase } from './local/local-database';
 import { NEW_PHOTO_UPLOAD, photoUploads } from './local/local-tables';
 import { ObservableValue } from './observable-value';
+import { markOwnWork } from './own-work';
 import { Reader, type StoreQuery } from './reader';
 import { createSerialTask } from './serial-task';
 import { loadSyncState } from './sync/sync-state';
@@ -93,6 +94,7 @@ export class Store {
       rows.set(formatRecordKey(edit), row);
       putSyncedRow(batch, edit.table, row);
       markPending(batch, edit);
+      markOwnWork(batch, this.userId, edit.table, row);
       if (edit.table === 'photos' && !current) photoUploads.putValue(batch, edit.id, NEW_PHOTO_UPLOAD);
       inverseEdits.push(buildInverseEdit(edit, current));
     }

@@ -25,6 +25,11 @@ export const sync = defineText({
       waiting: 'Waiting for the server. It carries on by itself once there is a connection.',
       storage: 'This device cannot store your records. Free some space, and it carries on by itself.',
     },
+    newerSchema: {
+      title: 'This version is too old',
+      message:
+        'A newer version of Hivelog saved your records. They are safe on this device, and open again once the app is updated.',
+    },
     notSaved: {
       title: 'Not saved',
       notice: 'The server refused some of your changes.',
@@ -70,6 +75,11 @@ export const sync = defineText({
       message: 'Cela n’arrive qu’une fois sur un nouvel appareil.',
       waiting: 'En attente du serveur. La récupération reprendra seule dès qu’il y aura du réseau.',
       storage: 'Cet appareil ne peut pas stocker vos données. Libérez de la place, la récupération reprendra seule.',
+    },
+    newerSchema: {
+      title: 'Cette version est trop ancienne',
+      message:
+        'Vos données ont été enregistrées par une version plus récente de Hivelog. Elles restent sur cet appareil et s’ouvriront dès que l’application sera à jour.',
     },
     notSaved: {
       title: 'Non enregistré',

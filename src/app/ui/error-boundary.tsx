@@ -1,6 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NewerSchemaError } from '../data/local/schema-guard';
 import { Button } from './button';
 import { EmptyState } from './empty-state';
 import { StandalonePage } from './standalone-page';
@@ -8,9 +9,10 @@ import { Text } from './text';
 
 function ErrorPage({ error, onRetry }: { error: unknown; onRetry(): void }) {
   const { t } = useTranslation();
+  const textKey = error instanceof NewerSchemaError ? 'sync.newerSchema' : 'common.crash';
   return (
     <StandalonePage>
-      <EmptyState icon={TriangleAlert} title={t('common.crash.title')} message={t('common.crash.message')}>
+      <EmptyState icon={TriangleAlert} title={t(`${textKey}.title`)} message={t(`${textKey}.message`)}>
         <Button variant="primary" label={t('common.retry')} onPress={onRetry} />
         <Text variant="caption" color="muted" isCentered selectable>
           {String(error)}

@@ -33,8 +33,9 @@ export interface Rejection {
   current: Row | null;
 }
 
+/** `current` is as in `Rejection`. */
 export type Deferral = RecordKey &
-  ({ code: 'missingParent'; parent: RecordKey } | { code: 'futureStamp'; maxStamp: number });
+  ({ code: 'missingParent'; parent: RecordKey; current: Row | null } | { code: 'futureStamp'; maxStamp: number });
 
 export interface PushResponse {
   rejected: Rejection[];

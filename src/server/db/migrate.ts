@@ -5,6 +5,7 @@ import { SYNC_MIGRATION } from './migrations/002-sync';
 import { SENSORS_MIGRATION } from './migrations/005-sensors';
 import { NOTIFICATIONS_MIGRATION } from './migrations/006-notifications';
 import { IDENTITY_MIGRATION } from './migrations/007-identity';
+import { RESTORE_MIGRATION } from './migrations/012-restore';
 
 /** Applied in name order. A released migration never changes. */
 const MIGRATIONS = {
@@ -13,6 +14,7 @@ const MIGRATIONS = {
   '005-sensors': SENSORS_MIGRATION,
   '006-notifications': NOTIFICATIONS_MIGRATION,
   '007-identity': IDENTITY_MIGRATION,
+  '012-restore': RESTORE_MIGRATION,
 };
 
 /** Safe when several processes start together: Kysely holds an advisory lock. */

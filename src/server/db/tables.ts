@@ -53,7 +53,7 @@ export interface Tables extends SensorTables {
   /** The reminders that a session's device shows by itself, as `getReminderVersion` formats them. */
   local_reminders: { session_id: string; versions: string[] };
   sent_reminders: { user_id: string; task_id: string; remind_at: Date };
-  sync_epoch: { epoch: number };
+  sync_epoch: { epoch: number; restored_at: Date | null };
   shares: {
     id: string;
     owner_id: string;

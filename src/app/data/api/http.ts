@@ -25,6 +25,7 @@ export interface RequestOptions {
   method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   body?: object;
   timeoutMs?: number;
+  signal?: AbortSignal;
 }
 
 /** Performs one HTTP exchange. Rejects when no answer arrives. */
@@ -34,11 +35,15 @@ export function createJsonTransport({
   body,
   method = body ? 'POST' : 'GET',
   timeoutMs = DEFAULT_TIMEOUT_MS,
+  signal,
 }: RequestOptions): Transport {
   return async (url, headers) => {
-    // React Native has no AbortSignal.timeout.
+    // React Native has no AbortSignal.timeout or AbortSignal.any.
     const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), timeoutMs);
+    const abortRequest = () => controller.abort();
+    const timer = setTimeout(abortRequest, timeoutMs);
+    signal?.addEventListener('abort', abortRequest);
+    if (signal?.aborted) abortRequest();
     try {
       const response = await fetch(url, {
         method,
@@ -49,6 +54,7 @@ export function createJsonTransport({
       return { status: response.status, body: await response.text() };
     } finally {
       clearTimeout(timer);
+      signal?.removeEventListener('abort', abortRequest);
     }
   };
 }

@@ -1,6 +1,7 @@
 import { Database, type DatabaseAdapter, Model, Q, type TableSchema } from '@nozbe/watermelondb';
 import type { BatchOperation } from '@nozbe/watermelondb/adapters/type';
 import { sanitizedRaw } from '@nozbe/watermelondb/RawRecord';
+import { indexById } from '../../../domain/collections';
 import type { TableName } from '../../../domain/records/registry';
 import type { Row, Scalar } from '../../../domain/records/row';
 import { ObservableValue } from '../observable-value';
@@ -49,6 +50,17 @@ function sanitizeRow(table: AnyTableName, row: object) {
   return sanitizedRaw(row, DATABASE_SCHEMA.schema.tables[table] as TableSchema);
 }
 
+interface RowChange {
+  table: AnyTableName;
+  id: string;
+  before: Row | null;
+  after: Row | null;
+}
+
+function buildOperation({ table, id, before, after }: RowChange): BatchOperation {
+  return after ? [before ? 'update' : 'create', table, sanitizeRow(table, after)] : ['destroyPermanently', table, id];
+}
+
 /**
  * Plain rows on WatermelonDB. It creates no model instance, because WatermelonDB would keep each one in memory for
  * the life of the process.
@@ -86,17 +98,7 @@ export class LocalDatabase {
     return this.database.write(async () => {
       const batch = new Batch();
       const result = await work(batch);
-      if (this.isClosed) return result;
-      const operations = await Promise.all(
-        [...batch.rowsByTable].map(([table, rows]) => this.buildOperations(table, rows)),
-      );
-      await this.database.adapter.batch(operations.flat());
-      try {
-        // Also for an empty batch: it may be the retry of a write whose flush failed.
-        if (isDurable) await this.connection.flushWrites();
-      } finally {
-        this.changedTables.setValue([...batch.rowsByTable.keys()]);
-      }
+      if (!this.isClosed && batch.rowsByTable.size > 0) await this.commitBatch(batch, isDurable);
       return result;
     });
   }
@@ -108,13 +110,24 @@ export class LocalDatabase {
     });
   }
 
-  private async buildOperations(table: AnyTableName, rows: Map<string, Row | null>): Promise<BatchOperation[]> {
-    const existingIds = new Set(await this.buildQuery(table, { id: [...rows.keys()] }).fetchIds());
-    return [...rows].map(([id, row]) =>
-      row
-        ? [existingIds.has(id) ? 'update' : 'create', table, sanitizeRow(table, row)]
-        : ['destroyPermanently', table, id],
-    );
+  private async commitBatch({ rowsByTable }: Batch, isDurable: boolean): Promise<void> {
+    const changes = (await Promise.all([...rowsByTable].map(([table, rows]) => this.listChanges(table, rows)))).flat();
+    await this.database.adapter.batch(changes.map(buildOperation));
+    try {
+      if (isDurable) await this.connection.flushWrites();
+    } catch (error) {
+      // LokiJS still holds the batch in memory, from where it would be shown, synced and stored by the next flush.
+      const inverseChanges = changes.map((change) => ({ ...change, before: change.after, after: change.before }));
+      await this.database.adapter.batch(inverseChanges.map(buildOperation));
+      throw error;
+    } finally {
+      this.changedTables.setValue([...rowsByTable.keys()]);
+    }
+  }
+
+  private async listChanges(table: AnyTableName, rows: Map<string, Row | null>): Promise<RowChange[]> {
+    const storedRows = indexById<Row>(await this.buildQuery(table, { id: [...rows.keys()] }).unsafeFetchRaw());
+    return [...rows].map(([id, after]) => ({ table, id, before: storedRows.get(id) ?? null, after }));
   }
 
   private buildQuery(table: AnyTableName, filter: RowFilter) {

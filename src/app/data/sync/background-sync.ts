@@ -16,7 +16,10 @@ export function startBackgroundSync(account: Account, network: Network): () => v
     clearTimeout(writeTimer);
     writeTimer = setTimeout(requestSync, WRITE_DEBOUNCE_MS);
   });
-  const unsubscribeFromNetwork = network.subscribe(requestSync);
+  const unsubscribeFromNetwork = network.subscribe(() => {
+    account.sync.restartRequests();
+    requestSync();
+  });
   const appStateSubscription = AppState.addEventListener('change', requestSync);
   const pollTimer = setInterval(() => AppState.currentState !== 'background' && requestSync(), POLL_INTERVAL_MS);
   requestSync();

@@ -1,17 +1,20 @@
 import { groupByKey } from '../../../domain/collections';
 import { formatRecordKey, TABLE_NAMES } from '../../../domain/records/registry';
 import type { Row } from '../../../domain/records/row';
-import type { Changes, Deferral, PushResponse, Rejection } from '../../../domain/sync/protocol';
+import type { Changes, Deferral, PushResponse } from '../../../domain/sync/protocol';
 import { clampStamps } from '../../../domain/sync/stamps';
+import { DAY_MS } from '../../../domain/time';
 import { NetworkError } from '../api/http';
-import type { Batch, LocalDatabase } from '../local/local-database';
 import { type PendingChange, pendingChanges } from '../local/local-tables';
-import { recordRejection } from '../rejected-changes';
-import { findRowsByKey, purgeSyncedRow, putSyncedRow } from '../synced-rows';
-import { SYNC_TIMEOUT_MS, type SyncContext } from './sync-context';
+import { isOwnWork } from '../own-work';
+import { findRowsByKey, putSyncedRow } from '../synced-rows';
+import { type SyncTransaction, settleRefusedChange } from './refused-changes';
+import { postSyncRequest, type SyncRun } from './sync-context';
+import { loadSyncState } from './sync-state';
 
 const MAX_BATCH_RECORDS = 1000;
 const MAX_BATCH_CHARACTERS = 500_000;
+const RECOVERED_PARENT_TIMEOUT_MS = 30 * DAY_MS;
 
 interface PendingRow extends PendingChange {
   row: Row;
@@ -26,72 +29,83 @@ function splitBySize(pendingRows: PendingRow[]): PendingRow[][] {
   return [...batches.values()];
 }
 
-function applyRejection(
-  batch: Batch,
-  { table, row, hiveName }: PendingRow,
-  rejection: Pick<Rejection, 'code' | 'issues' | 'current'>,
-) {
-  recordRejection(batch, { table, row, hiveName, code: rejection.code, issues: rejection.issues });
-  if (rejection.current) putSyncedRow(batch, table, rejection.current);
-  else purgeSyncedRow(batch, table, row);
+/** After a restore, the parent may still come back from its owner's device. */
+async function shouldWaitForParent({ store, state }: SyncTransaction, { table, row }: PendingRow): Promise<boolean> {
+  const { recoveryStartedAt } = state;
+  if (recoveryStartedAt === null || Date.now() > recoveryStartedAt + RECOVERED_PARENT_TIMEOUT_MS) return false;
+  return isOwnWork(store.database, store.userId, table, row);
 }
 
-async function applyDeferral(database: LocalDatabase, batch: Batch, pending: PendingRow, deferral: Deferral) {
+/** Resolves to whether the record should be sent again at once. */
+async function applyDeferral(transaction: SyncTransaction, pending: PendingRow, deferral: Deferral): Promise<boolean> {
+  const { table, row, hiveName } = pending;
   if (deferral.code === 'futureStamp') {
-    putSyncedRow(batch, pending.table, clampStamps(pending.row, deferral.maxStamp));
-    return;
+    putSyncedRow(transaction.batch, table, clampStamps(row, deferral.maxStamp));
+    return true;
   }
-  // A parent that this device does not hold either will never arrive.
-  const [parent] = await database.findRows(deferral.parent.table, { id: deferral.parent.id });
-  if (!parent) applyRejection(batch, pending, { code: 'missingParent', issues: [], current: null });
+  const [parent] = await transaction.store.database.findRows(deferral.parent.table, { id: deferral.parent.id });
+  if (!parent && !(await shouldWaitForParent(transaction, pending))) {
+    await settleRefusedChange(
+      transaction,
+      { table, row, hiveName, code: 'missingParent', issues: [] },
+      deferral.current,
+    );
+  }
+  return parent !== undefined;
 }
 
-function acknowledgePush(database: LocalDatabase, sentRows: PendingRow[], response: PushResponse): Promise<void> {
+/** Resolves to the number of records to send again at once. */
+async function acknowledgePush(transaction: SyncTransaction, sentRows: PendingRow[], response: PushResponse) {
   const rejections = new Map(response.rejected.map((rejection) => [formatRecordKey(rejection), rejection]));
   const deferrals = new Map(response.deferred.map((deferral) => [formatRecordKey(deferral), deferral]));
-  return database.runTransaction(async (batch) => {
-    const currentRows = await findRowsByKey(database, sentRows);
-    for (const sent of sentRows) {
-      const key = formatRecordKey(sent);
-      // A record edited during the request stays pending, and the next push decides.
-      if (currentRows.get(key)?.stamps !== sent.row.stamps) continue;
-      const rejection = rejections.get(key);
-      const deferral = deferrals.get(key);
-      if (rejection) applyRejection(batch, sent, rejection);
-      else if (deferral) await applyDeferral(database, batch, sent, deferral);
-      else pendingChanges.deleteValue(batch, key);
-    }
-  });
+  const currentRows = await findRowsByKey(transaction.store.database, sentRows);
+  let retryCount = 0;
+  for (const sent of sentRows) {
+    const { table, row, hiveName } = sent;
+    const key = formatRecordKey(sent);
+    // A record edited during the request stays pending, and the next push decides.
+    if (currentRows.get(key)?.stamps !== row.stamps) continue;
+    const rejection = rejections.get(key);
+    const deferral = deferrals.get(key);
+    if (rejection) {
+      const { code, issues, current } = rejection;
+      await settleRefusedChange(transaction, { table, row, hiveName, code, issues }, current);
+    } else if (!deferral) pendingChanges.deleteValue(transaction.batch, key);
+    else if (await applyDeferral(transaction, sent, deferral)) retryCount += 1;
+  }
+  return retryCount;
 }
 
-async function pushBatch({ store, api }: SyncContext, pendingRows: PendingRow[]): Promise<PushResponse> {
+async function pushBatch(context: SyncRun, pendingRows: PendingRow[]): Promise<number> {
+  const { database } = context.store;
+  const state = await loadSyncState(database);
   const changes: Changes = {};
   for (const [table, tableRows] of groupByKey(pendingRows, (pending) => pending.table)) {
     changes[table] = { created: [], updated: tableRows.map(({ row }) => row), deleted: [] };
   }
-  const response = await api.requestJson<PushResponse>('/sync/push', { body: { changes }, timeoutMs: SYNC_TIMEOUT_MS });
+  const isRecovery = state.recoveryStartedAt !== null;
+  const response = await postSyncRequest<PushResponse>(context, '/sync/push', { changes, isRecovery });
   if (!response?.rejected || !response.deferred)
     throw new NetworkError('The push response lacks rejected or deferred.');
-  await acknowledgePush(store.database, pendingRows, response);
-  return response;
+  return database.runTransaction((batch) => acknowledgePush({ ...context, batch, state }, pendingRows, response));
 }
 
 /** Sends every pending record once, parents first. */
-export async function pushChanges(context: SyncContext): Promise<{ sentCount: number; deferredCount: number }> {
+export async function pushChanges(context: SyncRun): Promise<{ sentCount: number; retryCount: number }> {
   const { database } = context.store;
   const keys = [...(await pendingChanges.findValues(database)).values()].sort(
     (left, right) => TABLE_NAMES.indexOf(left.table) - TABLE_NAMES.indexOf(right.table),
   );
-  let deferredCount = 0;
+  let retryCount = 0;
   for (let offset = 0; offset < keys.length; offset += MAX_BATCH_RECORDS) {
     const batchKeys = keys.slice(offset, offset + MAX_BATCH_RECORDS);
-    const rows = await findRowsByKey(database, batchKeys);
+    // In a transaction, so that a save which is about to be rolled back is not sent.
+    const rows = await database.runTransaction(() => findRowsByKey(database, batchKeys));
     const pendingRows = batchKeys.flatMap((key) => {
       const row = rows.get(formatRecordKey(key));
       return row ? { ...key, row } : [];
     });
-    for (const batchRows of splitBySize(pendingRows))
-      deferredCount += (await pushBatch(context, batchRows)).deferred.length;
+    for (const batchRows of splitBySize(pendingRows)) retryCount += await pushBatch(context, batchRows);
   }
-  return { sentCount: keys.length, deferredCount };
+  return { sentCount: keys.length, retryCount };
 }

@@ -3,8 +3,8 @@ import { ObservableValue } from '../observable-value';
 import { createSerialTask } from '../serial-task';
 import { pullChanges } from './pull';
 import { pushChanges } from './push';
-import { startRecovery } from './recovery';
-import type { SyncContext } from './sync-context';
+import { endCompletedRecovery, startRecovery } from './recovery';
+import type { SyncContext, SyncRun } from './sync-context';
 
 const MAX_ROUNDS = 3;
 
@@ -25,6 +25,7 @@ function classifyFailure(error: unknown): SyncFailure {
 
 export class SyncEngine {
   readonly status = new ObservableValue<SyncStatus>({ failure: null, pullProgress: 0 });
+  private abortController = new AbortController();
 
   constructor(
     private readonly context: SyncContext,
@@ -33,38 +34,57 @@ export class SyncEngine {
 
   /** Exchanges records with the server. Never rejects: `status` reports a failure, and the changes stay queued. */
   readonly syncRecords = createSerialTask(async () => {
-    let failure: SyncFailure | null = null;
-    try {
-      await this.beforeSync();
-      await this.pullOrRecover();
-      for (let round = 1; round <= MAX_ROUNDS; round += 1) {
-        if ((await this.pushAndPull()) === 'complete') break;
-      }
-    } catch (error) {
-      failure = classifyFailure(error);
-      if (failure === 'storage') console.error(error);
-    }
+    let failure: SyncFailure | null;
+    do {
+      this.abortController = new AbortController();
+      failure = await this.exchangeRecords({ ...this.context, signal: this.abortController.signal });
+    } while (failure && this.abortController.signal.aborted);
     this.status.setValue({ ...this.status.getValue(), failure });
   });
 
-  private async pullOrRecover(): Promise<void> {
+  /** Makes the sync in progress abort its request and start again, since that request may hang until its timeout. */
+  restartRequests(): void {
+    this.abortController.abort();
+  }
+
+  private async exchangeRecords(run: SyncRun): Promise<SyncFailure | null> {
+    try {
+      await this.beforeSync();
+      await this.pullOrRecover(run);
+      for (let round = 1; round <= MAX_ROUNDS; round += 1) {
+        if ((await this.pushAndPull(run)) === 'complete') break;
+      }
+      await endCompletedRecovery(run.store);
+      return null;
+    } catch (error) {
+      const failure = classifyFailure(error);
+      if (failure === 'storage') {
+        console.error(error);
+        // A device that cannot store a pull can still give its unsent work to the server.
+        await Promise.allSettled([pushChanges(run)]);
+      }
+      return failure;
+    }
+  }
+
+  private async pullOrRecover(run: SyncRun): Promise<void> {
     const reportProgress = (pullProgress: number) => this.status.setValue({ failure: null, pullProgress });
     try {
-      await pullChanges(this.context, reportProgress);
+      await pullChanges(run, reportProgress);
     } catch (error) {
       if (!hasErrorCode(error, 'cursorExpired')) throw error;
-      await startRecovery(this.context.store);
-      await pullChanges(this.context, reportProgress);
+      await startRecovery(run.store);
+      await pullChanges(run, reportProgress);
     }
   }
 
   /** The pull brings the new `rev` of each pushed record, and what the server derived from it. */
-  private async pushAndPull(): Promise<'complete' | 'retry'> {
-    const result = await pushChanges(this.context).catch((error: unknown) => {
+  private async pushAndPull(run: SyncRun): Promise<'complete' | 'retry'> {
+    const result = await pushChanges(run).catch((error: unknown) => {
       if (!hasErrorCode(error, 'conflict')) throw error;
       return null;
     });
-    if (result?.sentCount !== 0) await this.pullOrRecover();
-    return result?.deferredCount === 0 ? 'complete' : 'retry';
+    if (result?.sentCount !== 0) await this.pullOrRecover(run);
+    return result?.retryCount === 0 ? 'complete' : 'retry';
   }
 }

@@ -1,24 +1,37 @@
+import { rewindCursor } from '../../../domain/sync/cursor';
 import { JsonTable, type RowSource } from '../local/json-table';
 import type { Batch } from '../local/local-database';
 import { SCHEMA_VERSION } from '../local/schema';
 
 export interface SyncState {
+  /** The user whose feed `cursor` points into. Null before the first pull. */
+  userId: string | null;
   /** The `timestamp` of the last page applied. */
   cursor: number | null;
   /** Server clock minus device clock, in milliseconds. */
   clockOffset: number;
   hasCompletedFirstSync: boolean;
+  /** Device time at which a server restore was detected. Null again once the sync queue is empty. */
+  recoveryStartedAt: number | null;
 }
 
 const STATE_KEY = 'syncState';
-const INITIAL_STATE: SyncState = { cursor: null, clockOffset: 0, hasCompletedFirstSync: false };
+const INITIAL_STATE: SyncState = {
+  userId: null,
+  cursor: null,
+  clockOffset: 0,
+  hasCompletedFirstSync: false,
+  recoveryStartedAt: null,
+};
 
 const stateTable = new JsonTable<SyncState & { schemaVersion: number }>('local_values');
 
-/** After a schema migration the cursor is null: earlier pulls dropped the tables and fields that are known now. */
+/** After a schema migration the cursor is rewound: earlier pulls dropped the tables and fields that are known now. */
 export async function loadSyncState(source: RowSource): Promise<SyncState> {
-  const state = await stateTable.findValue(source, STATE_KEY);
-  return state?.schemaVersion === SCHEMA_VERSION ? state : { ...INITIAL_STATE, ...state, cursor: null };
+  const storedState = await stateTable.findValue(source, STATE_KEY);
+  const state = { ...INITIAL_STATE, ...storedState };
+  const isMigrated = storedState?.schemaVersion !== SCHEMA_VERSION;
+  return isMigrated && state.cursor ? { ...state, cursor: rewindCursor(state.cursor) } : state;
 }
 
 export function putSyncState(batch: Batch, state: SyncState): void {

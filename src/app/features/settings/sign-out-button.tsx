@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../data/contexts';
-import { loadUnsentWork } from '../../data/sync/unsent-work';
+import { syncBeforeSignOut } from '../../data/sync/final-sync';
 import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
@@ -10,12 +10,11 @@ import { Text } from '../../ui/text';
 /** Syncs first. Work that is still unsent is deleted only after a confirmation that counts it. */
 export function SignOutButton() {
   const { t } = useTranslation();
-  const { store, syncAll, signOut } = useAccount();
+  const account = useAccount();
   const attempt = useMutation({
     async mutationFn() {
-      await Promise.allSettled([syncAll()]);
-      const { totalCount } = await store.runQuery(loadUnsentWork);
-      if (totalCount === 0) await signOut();
+      const { totalCount } = await syncBeforeSignOut(account);
+      if (totalCount === 0) await account.signOut();
       return totalCount;
     },
   });
@@ -27,7 +26,7 @@ export function SignOutButton() {
         <Sheet title={t('settings.unsentTitle')} onClose={attempt.reset}>
           <Text>{t('settings.unsent', { count: unsentCount })}</Text>
           <Button variant="primary" label={t('settings.staySignedIn')} onPress={attempt.reset} />
-          <Button variant="danger" label={t('settings.discardAndSignOut')} onPress={signOut} />
+          <Button variant="danger" label={t('settings.discardAndSignOut')} onPress={account.signOut} />
         </Sheet>
       )}
     </>

@@ -8,7 +8,8 @@ const pullBody = Joi.object<{ lastPulledAt: number | null }>({
   lastPulledAt: Joi.number().integer().min(0).allow(null).default(null),
 }).unknown();
 
-const pushBody = Joi.object<{ changes: PushedChanges }>({
+const pushBody = Joi.object<{ changes: PushedChanges; isRecovery: boolean }>({
+  isRecovery: Joi.boolean().default(false),
   changes: Joi.object()
     .pattern(Joi.string().max(60), Joi.object({ created: Joi.array(), updated: Joi.array(), deleted: Joi.array() }))
     .required(),
@@ -22,7 +23,7 @@ export const syncFeature: ServerFeature = {
     });
 
     userRouter.post('/sync/push', { bodyLimit: MAX_PUSH_BYTES, schema: { body: pushBody } }, (request) =>
-      pushChanges(context, request.caller.userId, request.body.changes),
+      pushChanges(context, request.caller.userId, request.body.changes, { isRecovery: request.body.isRecovery }),
     );
   },
 };

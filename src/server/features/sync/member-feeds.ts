@@ -31,7 +31,9 @@ async function selectAffectedRows(client: Queryable, ownerId: string, before: Gr
 function buildFeedEntry({ table, row, previous }: RowWrite, before: Grants, after: Grants): FeedEntry | null {
   const previousView = previous ? getRowView(before, table, previous) : null;
   const view = getRowView(after, table, row);
-  if (isDeepStrictEqual(previousView, view)) return null;
+  // Its author's device holds a new record, even if the push that brought it also ended their access.
+  const isNewToAuthor = !previous && row.authorId === after.userId;
+  if (!isNewToAuthor && isDeepStrictEqual(previousView, view)) return null;
   const revokedStub = { id: row.id, revoked: true };
   return { userId: after.userId, table, id: row.id, view: view === row ? null : (view ?? revokedStub) };
 }

@@ -1,8 +1,8 @@
 import type pg from 'pg';
+import { EPOCH_FACTOR } from '../../../domain/sync/cursor';
 import type { PullResponse } from '../../../domain/sync/protocol';
 import { HttpError } from '../../http/http-error';
 
-const EPOCH_FACTOR = 2 ** 32;
 const MAX_PAGE_ROWS = 5000;
 const MAX_PAGE_BYTES = 4 * 1024 * 1024;
 

@@ -9,12 +9,19 @@ import type { Deferral, PushResponse } from '../../../domain/sync/protocol';
 import { getNextStamp } from '../../../domain/sync/stamps';
 import { HttpError } from '../../http/http-error';
 import type { LockedAccount } from './account-locks';
-import { isFutureStamp, parsePushedRow, validateRow } from './pushed-row';
+import { buildRecoveredRow, isFutureStamp, parsePushedRow, validateRow } from './pushed-row';
 import type { WriteHooks, WriteTransaction } from './write-transaction';
 
 export interface PushedRecord {
   table: TableName;
   input: Record<string, unknown>;
+}
+
+interface PushMode {
+  /** The device is sending back what it holds, other people's records included, after a restore. */
+  isRecovery: boolean;
+  /** A record that the server lacks keeps the author that the device names. */
+  keepsAuthors: boolean;
 }
 
 class ForbiddenError extends Error {
@@ -45,6 +52,7 @@ export class PushProcessor {
     private readonly transaction: WriteTransaction,
     private readonly caller: LockedAccount,
     private readonly writeHooks: WriteHooks[],
+    private readonly mode: PushMode,
   ) {}
 
   /** @param records parents first @throws HttpError 409 when a record carries an outdated `rev` */
@@ -96,12 +104,23 @@ export class PushProcessor {
 
     const merged = current ? mergeRows(current, incoming) : incoming;
     if (merged === current) return null;
-    const validated = validateRow(table, merged);
+    const isRecovered = !current && this.mode.keepsAuthors;
+    const validated = validateRow(table, isRecovered ? buildRecoveredRow(table, incoming, input) : merged);
 
     const parentKeys = listParentKeys(table, validated);
     const parents = await transaction.loadRows(parentKeys);
     const missingParent = parentKeys.find((_, index) => !parents[index]);
-    if (missingParent) return { ...key, code: 'missingParent', parent: missingParent };
+    if (missingParent) {
+      return {
+        ...key,
+        code: 'missingParent',
+        parent: missingParent,
+        current: await this.findCurrentView({ table, input }),
+      };
+    }
+    // A member's copy of a lost apiary must not become their own apiary.
+    const isNewRoot = !current && parentKeys.length === 0;
+    if (this.mode.isRecovery && isNewRoot && input.ownerId !== this.caller.id) throw new ForbiddenError(key);
 
     const row = current ? validated : this.assignOwnership(table, validated, parents[0]);
     await transaction.requireOwners([String(row.ownerId)]);
@@ -127,14 +146,17 @@ export class PushProcessor {
   /** A new record belongs to the owner of its parent, or to the caller when it has none. */
   private assignOwnership(table: TableName, row: Row, parent: Row | undefined): Row {
     const ownerId = parent?.ownerId ?? this.caller.id;
+    const isCallerAuthor = !this.mode.keepsAuthors || row.authorId === this.caller.id;
     const inheritsHive = getDeclaration(table).scope === 'hiveChild' && !row.hiveId;
     return {
       ...row,
       ...(inheritsHive && { hiveId: parent?.hiveId }),
       createdAt: row.createdAt ?? this.transaction.now,
       ownerId,
-      authorId: this.caller.id,
-      authorName: ownerId === this.caller.id ? '' : this.caller.displayName,
+      ...(isCallerAuthor && {
+        authorId: this.caller.id,
+        authorName: ownerId === this.caller.id ? '' : this.caller.displayName,
+      }),
     };
   }
 

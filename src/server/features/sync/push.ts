@@ -3,6 +3,7 @@ import { isTableName, TABLE_NAMES } from '../../../domain/records/registry';
 import type { PushResponse, Rejection } from '../../../domain/sync/protocol';
 import type { ServerContext } from '../../context';
 import { HttpError } from '../../http/http-error';
+import { isInRecoveryPeriod } from './epochs';
 import { PushProcessor } from './push-processor';
 import { runWrite } from './run-write';
 
@@ -34,6 +35,7 @@ export async function pushChanges(
   context: ServerContext,
   userId: string,
   changes: PushedChanges,
+  { isRecovery = false } = {},
 ): Promise<PushResponse> {
   const recordCount = Object.values(changes).reduce((sum, table) => sum + countRecords(table), 0);
   if (recordCount > MAX_PUSH_RECORDS) {
@@ -41,10 +43,13 @@ export async function pushChanges(
   }
 
   const records = TABLE_NAMES.flatMap((table) => listInputs(changes[table]).map((input) => ({ table, input })));
-  const { rejected, deferred } = await runWrite(context, [userId], (transaction) => {
+  const { rejected, deferred } = await runWrite(context, [userId], async (transaction) => {
     const caller = transaction.locks.findAccount(userId);
     if (!caller) throw new HttpError(401, 'unauthorized', `Account ${userId} no longer exists.`);
-    return new PushProcessor(transaction, caller, context.writeHooks).processRecords(records);
+    const keepsAuthors = isRecovery && (await isInRecoveryPeriod(transaction.db, transaction.now));
+    return new PushProcessor(transaction, caller, context.writeHooks, { isRecovery, keepsAuthors }).processRecords(
+      records,
+    );
   });
 
   const unknownTableRejections = Object.keys(changes)

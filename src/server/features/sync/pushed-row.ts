@@ -4,7 +4,7 @@ import { listFields, type TableName } from '../../../domain/records/registry';
 import { encodeColumns, isJsonField, type Row } from '../../../domain/records/row';
 import { FIELD_NAME_PATTERN, ValidationError, validateFields } from '../../../domain/records/validation';
 import { isFieldName } from '../../../domain/sync/merge';
-import { BASE_STAMP_KEY, encodeStamps } from '../../../domain/sync/stamps';
+import { BASE_STAMP_KEY, encodeStamps, readStamps } from '../../../domain/sync/stamps';
 import { MINUTE_MS } from '../../../domain/time';
 
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
@@ -75,6 +75,19 @@ export function parsePushedRow(table: TableName, input: Record<string, unknown>,
     if (field.serverOwned) delete row[name];
   }
   return row;
+}
+
+/**
+ * Completes the parsed `row` of a record that a restore lost with the author named in `input`, not validated yet.
+ * A field that an older app does not know gets the stamp 0, so that a newer app's copy of it still wins.
+ */
+export function buildRecoveredRow(table: TableName, row: Row, input: Record<string, unknown>): Row {
+  const stamps = readStamps(row);
+  for (const [name] of listFields(table)) {
+    if (!(name in input)) stamps.set(name, 0);
+  }
+  const author = encodeColumns({ authorId: input.authorId, authorName: input.authorName });
+  return { ...row, ...author, ...encodeStamps(stamps) };
 }
 
 /** Returns `row` with normalized values and defaults. @throws ValidationError */

@@ -1,0 +1,3 @@
+export const RESTORE_MIGRATION = `
+  alter table sync_epoch add column restored_at timestamptz;
+`;
