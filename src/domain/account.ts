@@ -1,5 +1,6 @@
 import Joi from 'joi';
 import type { Language } from './language';
+import { EMAIL_PATTERN, MAX_EMAIL_LENGTH, SIGN_IN_CODE_PATTERN } from './sign-in-input';
 
 export interface User {
   id: string;
@@ -20,10 +21,5 @@ export interface SignInResponse extends Tokens {
   isPreviousAccountDeleted?: boolean;
 }
 
-// Joi's own email rule needs TextEncoder and a TLD list, which the phone build lacks.
-const EMAIL_PATTERN = /^[\w.!#$%&'*+/=?^`{|}~-]+@[a-z0-9\u00e0-\u024f-]+(\.[a-z0-9\u00e0-\u024f-]+)+$/;
-
-export const emailSchema = Joi.string().trim().lowercase().max(254).pattern(EMAIL_PATTERN).required();
-
-export const SIGN_IN_CODE_LENGTH = 6;
-export const signInCodeSchema = Joi.string().replace(/\s/g, '').length(SIGN_IN_CODE_LENGTH).pattern(/^\d+$/).required();
+export const emailSchema = Joi.string().trim().lowercase().max(MAX_EMAIL_LENGTH).pattern(EMAIL_PATTERN).required();
+export const signInCodeSchema = Joi.string().replace(/\s/g, '').pattern(SIGN_IN_CODE_PATTERN).required();

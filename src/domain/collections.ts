@@ -18,3 +18,11 @@ export function groupByKey<Item, Key>(
 export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
   return new Map(items.map((item) => [item.id, item]));
 }
+
+export function mapValues<Key extends string, Value, Result>(
+  source: Readonly<Record<Key, Value>>,
+  convertValue: (value: Value) => Result,
+): Record<Key, Result> {
+  const entries = Object.entries<Value>(source).map(([key, value]) => [key, convertValue(value)]);
+  return Object.fromEntries(entries);
+}

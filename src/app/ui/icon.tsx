@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { type ColorName, useColors } from './theme';
 
@@ -11,11 +12,11 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ glyph: GlyphComponent, color = 'ink', size = 22 }: IconProps) {
+export const Icon = memo(function Icon({ glyph: GlyphComponent, color = 'ink', size = 22 }: IconProps) {
   const colors = useColors();
   return (
     <View aria-hidden>
       <GlyphComponent color={colors[color]} size={size} />
     </View>
   );
-}
+});

@@ -1,5 +1,6 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { mapValues } from '../../domain/collections';
 import { SPACE, useIsWideLayout } from './theme';
 
 interface FlexProps extends ViewProps {
@@ -9,11 +10,11 @@ interface FlexProps extends ViewProps {
 }
 
 export function Stack({ gap = 'md', fills, style, ...props }: FlexProps) {
-  return <View {...props} style={[gap !== 'none' && { gap: SPACE[gap] }, fills && styles.fill, style]} />;
+  return <View {...props} style={[gapStyles[gap], fills && styles.fill, style]} />;
 }
 
-export function Row({ wraps, gap = 'sm', style, ...props }: FlexProps & { wraps?: boolean }) {
-  return <Stack {...props} gap={gap} style={[styles.row, wraps && styles.wrap, style]} />;
+export function Row({ wraps, gap = 'sm', fills, style, ...props }: FlexProps & { wraps?: boolean }) {
+  return <View {...props} style={[styles.row, gapStyles[gap], wraps && styles.wrap, fills && styles.fill, style]} />;
 }
 
 /** Side by side in the wide layout, `primary` above `secondary` on a phone. */
@@ -48,6 +49,8 @@ export function FieldPair({ children }: PropsWithChildren) {
     </Row>
   );
 }
+
+const gapStyles = StyleSheet.create(mapValues({ ...SPACE, none: undefined }, (gap) => ({ gap })));
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

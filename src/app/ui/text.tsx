@@ -1,5 +1,6 @@
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
-import { type ColorName, TYPOGRAPHY, useColors } from './theme';
+import { mapValues } from '../../domain/collections';
+import { type ColorName, createThemedStyles, TYPOGRAPHY } from './theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
@@ -8,11 +9,11 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color = 'ink', isCentered, style, ...props }: TextProps) {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       {...props}
-      style={[styles.text, TYPOGRAPHY[variant], { color: colors[color] }, isCentered && styles.centered, style]}
+      style={[styles.text, TYPOGRAPHY[variant], colorStyles[color], isCentered && styles.centered, style]}
     />
   );
 }
@@ -20,6 +21,8 @@ export function Text({ variant = 'body', color = 'ink', isCentered, style, ...pr
 export function Heading({ level = 2, ...props }: TextProps & { level?: 1 | 2 | 3 }) {
   return <Text variant={level === 1 ? 'title' : 'heading'} role="heading" aria-level={level} {...props} />;
 }
+
+const useColorStyles = createThemedStyles((colors) => mapValues(colors, (color) => ({ color })));
 
 const styles = StyleSheet.create({
   // In a row, native text overflows instead of wrapping unless it may shrink.

@@ -1,4 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
@@ -9,7 +10,7 @@ import { SharedByBadge } from '../sharing/shared-by-badge';
 import { ConditionStrip, countColonies } from './condition-strip';
 import type { ApiaryOverview } from './queries';
 
-export function ApiaryCard({ overview: { apiary, hives } }: { overview: ApiaryOverview }) {
+export const ApiaryCard = memo(function ApiaryCard({ overview: { apiary, hives } }: { overview: ApiaryOverview }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
@@ -25,4 +26,4 @@ export function ApiaryCard({ overview: { apiary, hives } }: { overview: ApiaryOv
       <ConditionStrip hives={hives} />
     </Card>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { CardList } from '../../ui/card';
@@ -12,7 +13,7 @@ import type { HiveOverview } from '../hives/queries';
 import { SensorOfflineBadge } from '../sensors/offline-badge';
 import { TreatmentBadge } from '../treatments/treatment-badge';
 
-export function HiveRow({
+export const HiveRow = memo(function HiveRow({
   overview: { hive, summary, condition, hasOfflineSensor, runningTreatments },
   canVisit,
 }: {
@@ -52,4 +53,4 @@ export function HiveRow({
       </ListRow>
     </CardList>
   );
-}
+});

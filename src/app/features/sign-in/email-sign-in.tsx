@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import type { TFunction } from 'i18next';
-import Joi from 'joi';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { emailSchema, type SignInResponse, signInCodeSchema } from '../../../domain/account';
+import type { SignInResponse } from '../../../domain/account';
+import { parseEmail, parseSignInCode, SignInInputError } from '../../../domain/sign-in-input';
 import { Button } from '../../ui/button';
 import { TextBox } from '../../ui/form/text-box';
 import { Row, Stack } from '../../ui/layout';
@@ -20,7 +20,7 @@ interface EmailSignInProps {
 
 function describeFieldError(t: TFunction, error: Error | null, invalidInputMessage: string): string | undefined {
   if (!error) return undefined;
-  return Joi.isError(error) ? invalidInputMessage : describeSignInError(t, error);
+  return error instanceof SignInInputError ? invalidInputMessage : describeSignInError(t, error);
 }
 
 export function EmailSignIn({ initialEmail = '', linkToken, onSignedIn }: EmailSignInProps) {
@@ -32,11 +32,11 @@ export function EmailSignIn({ initialEmail = '', linkToken, onSignedIn }: EmailS
 
   const verification = useMutation({
     async mutationFn() {
-      await onSignedIn(await client.verifyCode(email, Joi.attempt(code, signInCodeSchema), linkToken));
+      await onSignedIn(await client.verifyCode(email, parseSignInCode(code), linkToken));
     },
   });
   const codeRequest = useMutation({
-    mutationFn: async () => client.requestCode(Joi.attempt(email, emailSchema)),
+    mutationFn: async () => client.requestCode(parseEmail(email)),
     onSuccess() {
       verification.reset();
       setCode('');

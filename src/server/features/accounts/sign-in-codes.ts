@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { sql } from 'kysely';
-import { SIGN_IN_CODE_LENGTH } from '../../../domain/account';
 import type { Language } from '../../../domain/language';
+import { SIGN_IN_CODE_LENGTH } from '../../../domain/sign-in-input';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/time';
 import type { ServerContext } from '../../context';
 import { consumeQuota, refundQuota } from '../../db/rate-counters';
