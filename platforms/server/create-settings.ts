@@ -16,6 +16,7 @@ export function createSettings(environment: Environment, appDirectory: string): 
       ...DEFAULT_RATE_LIMITS,
       requestsPerMinutePerAddress: environment.ADDRESS_REQUESTS_PER_MINUTE,
       requestsPerMinutePerAccount: environment.ACCOUNT_REQUESTS_PER_MINUTE,
+      uploadsPerMinutePerScale: environment.SCALE_UPLOADS_PER_MINUTE,
     },
     storageLimits: {
       photoBytes: environment.ACCOUNT_PHOTO_MIB * MEBIBYTE,

@@ -27,6 +27,7 @@ export interface Environment extends IdentityEnvironment {
   TRUSTED_PROXIES?: string;
   ADDRESS_REQUESTS_PER_MINUTE: number;
   ACCOUNT_REQUESTS_PER_MINUTE: number;
+  SCALE_UPLOADS_PER_MINUTE: number;
   ACCOUNT_PHOTO_MIB: number;
   ACCOUNT_RECORD_MIB: number;
   LOG_LEVEL: ServerSettings['logLevel'];
@@ -80,6 +81,7 @@ const environmentSchema = Joi.object<Environment, true>({
   ),
   ADDRESS_REQUESTS_PER_MINUTE: countSchema.default(DEFAULT_RATE_LIMITS.requestsPerMinutePerAddress),
   ACCOUNT_REQUESTS_PER_MINUTE: countSchema.default(DEFAULT_RATE_LIMITS.requestsPerMinutePerAccount),
+  SCALE_UPLOADS_PER_MINUTE: countSchema.default(DEFAULT_RATE_LIMITS.uploadsPerMinutePerScale),
   ACCOUNT_PHOTO_MIB: countSchema.default(DEFAULT_STORAGE_LIMITS.photoBytes / MEBIBYTE),
   ACCOUNT_RECORD_MIB: countSchema.default(DEFAULT_STORAGE_LIMITS.recordBytes / MEBIBYTE),
   LOG_LEVEL: textSchema.valid('silent', 'error', 'warn', 'info').default('info'),
