@@ -72,6 +72,7 @@ export async function createDevServer({
       trustedProxies: null,
       secret: await loadOrGenerateKey(dataDirectory, 'secret-key', () => randomBytes(32).toString('hex')),
       appDirectory: null,
+      importWorkerPath: path.join(import.meta.dirname, 'imports/worker.js'),
       rateLimits: raiseRateLimits(),
       storageLimits: DEFAULT_STORAGE_LIMITS,
       logLevel: 'warn',

@@ -3,6 +3,7 @@ import type { Device, ExportedFile } from '../../src/app/device';
 import { createLazyComponent } from '../../src/app/ui/lazy-component';
 import { openStorage } from './account-storage';
 import { DateTimeInput } from './date-time-input';
+import { pickDocument } from './document-picker';
 import { imagePicker } from './file-pickers';
 import { locationService } from './location';
 import { notificationService } from './notifications';
@@ -40,6 +41,7 @@ export const browserDevice: Device = {
   network: { isOnline: () => navigator.onLine, subscribe: subscribeToNetwork },
   location: locationService,
   imagePicker,
+  pickDocument,
   notifications: notificationService,
   exportFile,
   showToast,

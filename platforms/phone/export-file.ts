@@ -6,10 +6,10 @@ import { deletePath, downloadToPath, ensureDirectory, isFileUri, toFilePath, toF
 /** A file stays here until sign-out, because the receiving app may read it after the share sheet has closed. */
 export const EXPORT_DIRECTORY = `${BlobUtil.fs.dirs.CacheDir}/exports`;
 
-async function writeContent(path: string, { content, mimeType }: ExportedFile): Promise<void> {
+async function writeContent(path: string, { content, mimeType, downloadTimeoutMs }: ExportedFile): Promise<void> {
   if ('text' in content) await BlobUtil.fs.writeFile(path, content.text, 'utf8');
   else if (isFileUri(content.uri)) await BlobUtil.fs.cp(toFilePath(content.uri), path);
-  else await downloadToPath(content.uri, path, mimeType);
+  else await downloadToPath(content.uri, path, mimeType, downloadTimeoutMs);
 }
 
 export async function exportFile(file: ExportedFile): Promise<void> {

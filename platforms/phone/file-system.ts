@@ -40,10 +40,15 @@ function getMediaType(contentType = ''): string {
 }
 
 /** Rejects, and leaves `targetPath` as it was, unless the response is complete, has status 200 and has `mimeType`. */
-export async function downloadToPath(url: string, targetPath: string, mimeType: string): Promise<void> {
+export async function downloadToPath(
+  url: string,
+  targetPath: string,
+  mimeType: string,
+  timeoutMs = PHOTO_TRANSFER_TIMEOUT_MS,
+): Promise<void> {
   const request = BlobUtil.config({ fileCache: true }).fetch('GET', url);
   // On Android, the library's `timeout` option does not apply to reading a response into a file.
-  const response = await rejectAfterTimeout(request, PHOTO_TRANSFER_TIMEOUT_MS).catch((error: unknown) => {
+  const response = await rejectAfterTimeout(request, timeoutMs).catch((error: unknown) => {
     request.cancel();
     throw error;
   });

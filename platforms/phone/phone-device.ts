@@ -5,6 +5,7 @@ import { createLazyComponent } from '../../src/app/ui/lazy-component';
 import { openStorage } from './account-storage';
 import { BUILD_SETTINGS } from './build-settings';
 import { DateTimeInput } from './date-time-input';
+import { pickDocument } from './document-picker';
 import { exportFile } from './export-file';
 import { imagePicker } from './image-picker';
 import { keychain } from './keychain';
@@ -25,6 +26,7 @@ export const phoneDevice: Device = {
   network: createNetwork(),
   location: locationService,
   imagePicker,
+  pickDocument,
   notifications: notificationService,
   exportFile,
   showToast,

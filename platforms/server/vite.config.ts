@@ -7,7 +7,12 @@ export default defineConfig({
     target: 'node20',
     outDir: 'dist/server',
     rolldownOptions: {
-      input: ['platforms/server/main.ts', 'platforms/server/restore.ts', 'platforms/server/register-scales.ts'],
+      input: [
+        'platforms/server/main.ts',
+        'platforms/server/import-worker.ts',
+        'platforms/server/restore.ts',
+        'platforms/server/register-scales.ts',
+      ],
     },
   },
 });

@@ -57,11 +57,22 @@ export interface ImagePicker {
   pickFromLibrary(maxCount: number): Promise<string[]>;
 }
 
+export interface PickedDocument {
+  fileName: string;
+  byteCount: number;
+  /** Streams the file as the body of a POST. Rejects only when no HTTP answer arrives. */
+  uploadFile(url: string, headers: Record<string, string>): Promise<HttpResponse>;
+  /** Deletes the temporary copy, on a device that makes one. */
+  releaseFile?(): Promise<void>;
+}
+
 export interface ExportedFile {
   fileName: string;
   mimeType: string;
   /** UTF-8 text, a URI from `getFileUri`, or an absolute URL that needs no access token. */
   content: { text: string } | { uri: string };
+  /** For a URL that may take longer to download than a photo. */
+  downloadTimeoutMs?: number;
 }
 
 export interface MapPickerProps {
@@ -105,6 +116,8 @@ export interface Device {
   network: Network;
   location: LocationService;
   imagePicker: ImagePicker;
+  /** Resolves to null when the user cancels. */
+  pickDocument(): Promise<PickedDocument | null>;
   notifications: NotificationService;
   /** Opens the share sheet on a phone, and starts a download in a browser. */
   exportFile(file: ExportedFile): Promise<void>;

@@ -26,3 +26,9 @@ export function mapValues<Key extends string, Value, Result>(
   const entries = Object.entries<Value>(source).map(([key, value]) => [key, convertValue(value)]);
   return Object.fromEntries(entries);
 }
+
+export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}

@@ -22,6 +22,11 @@ export function escapeCsvText(text: string): string {
   return SPECIAL_CHARACTER.test(inertText) ? `"${inertText.replace(/"/g, '""')}"` : inertText;
 }
 
+/** Removes the apostrophe that `escapeCsvText` puts before a formula. */
+export function unescapeCsvText(text: string): string {
+  return text.startsWith("'") && FORMULA_START.test(text.slice(1)) ? text.slice(1) : text;
+}
+
 /** Returns one row with its line ending. */
 export function formatCsvRow(cells: readonly CsvCell[], language: Language): string {
   const { delimiter, decimalMark } = DIALECTS[language];

@@ -28,6 +28,20 @@ export function deriveId(id: string, offset: string): string {
   return encodeId(digits);
 }
 
+/** The number 1, as an id. */
+const UNIT_ID = 'aaaaaaaaaaaaaaab';
+
+/**
+ * Returns `id` minus `sourceAccountId` plus `targetAccountId`: the id of a record's copy in another account.
+ * It maps one account's id to the other's, is reversible, and keeps derived ids in step with their sources.
+ */
+export function translateId(id: string, sourceAccountId: string, targetAccountId: string): string {
+  const complement = encodeId(
+    Uint8Array.from([...sourceAccountId], (digit) => ID_ALPHABET.length - 1 - ID_ALPHABET.indexOf(digit)),
+  );
+  return [complement, UNIT_ID, targetAccountId].reduce(deriveId, id);
+}
+
 export function isId(value: unknown): value is string {
   return typeof value === 'string' && ID_PATTERN.test(value);
 }

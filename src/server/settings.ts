@@ -8,6 +8,8 @@ export interface RateLimits {
   invitationsPerHourPerAccount: number;
   pairingChangesPerHourPerAccount: number;
   uploadsPerMinutePerScale: number;
+  importUploadsPerHourPerAccount: number;
+  importPreviewsPerMinutePerAccount: number;
 }
 
 export const DEFAULT_RATE_LIMITS: RateLimits = {
@@ -18,6 +20,8 @@ export const DEFAULT_RATE_LIMITS: RateLimits = {
   invitationsPerHourPerAccount: 100,
   pairingChangesPerHourPerAccount: 600,
   uploadsPerMinutePerScale: 600,
+  importUploadsPerHourPerAccount: 120,
+  importPreviewsPerMinutePerAccount: 60,
 };
 
 /** Per account. */
@@ -45,6 +49,8 @@ export interface ServerSettings {
   secret: string;
   /** The built browser app. Null serves the API only. */
   appDirectory: string | null;
+  /** The module that worker threads load to parse imported files. */
+  importWorkerPath: string;
   mapTileUrl: string;
   mapAttribution: string;
   rateLimits: RateLimits;

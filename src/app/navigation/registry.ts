@@ -5,6 +5,7 @@ import { feedingRoutes } from '../features/feedings/routes';
 import { harvestRoutes, harvestsTab } from '../features/harvests/routes';
 import { hiveRoutes } from '../features/hives/routes';
 import { homeTab } from '../features/home/routes';
+import { importRoutes } from '../features/imports/routes';
 import { inventoryRoutes, inventoryTab } from '../features/inventory/routes';
 import { labelRoutes } from '../features/labels/routes';
 import { lotRoutes } from '../features/lots/routes';
@@ -33,6 +34,7 @@ export const STACK_ROUTES: RouteTable<Omit<RouteParams, 'Tabs'>> = {
   ...feedingRoutes,
   ...harvestRoutes,
   ...hiveRoutes,
+  ...importRoutes,
   ...moveRoutes,
   ...inventoryRoutes,
   ...labelRoutes,

@@ -1,6 +1,7 @@
 export { harvestTerms } from '../../domain/text/harvest-terms';
 export { healthTerms } from '../../domain/text/health-terms';
 export { hiveTerms } from '../../domain/text/hive-terms';
+export { importTerms } from '../../domain/text/import-terms';
 export { visitTerms } from '../../domain/text/visit-terms';
 export { accountDeletion } from './account-deletion';
 export { apiaries } from './apiaries';
@@ -15,6 +16,7 @@ export { health } from './health';
 export { hivePicker } from './hive-picker';
 export { hives } from './hives';
 export { home } from './home';
+export { imports } from './imports';
 export { inventory } from './inventory';
 export { labels } from './labels';
 export { lots } from './lots';

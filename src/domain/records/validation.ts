@@ -3,6 +3,7 @@ import { isCalendarDay } from '../calendar-day';
 import { ID_PATTERN } from '../id';
 import { MAX_NOTES_LENGTH, MAX_UNKNOWN_FIELDS } from '../limits';
 import { MAX_INSTANT, MIN_INSTANT } from '../time';
+import { isTimeZone } from '../time-zone';
 import { type Field, type Fields, getDefaultValue, type IssueCode, type ValidationIssue } from './declaration';
 import { getDeclaration, listFields, type RecordFields, type TableName } from './registry';
 
@@ -28,6 +29,9 @@ export const idSchema = Joi.string().pattern(ID_PATTERN);
 export const instantSchema = Joi.number().integer().min(MIN_INSTANT).max(MAX_INSTANT);
 export const calendarDaySchema = Joi.string().custom((value: string, helpers) =>
   isCalendarDay(value) ? value : helpers.error('any.invalid'),
+);
+export const timeZoneSchema = Joi.string().custom((value: string, helpers) =>
+  isTimeZone(value) ? value : helpers.error('any.invalid'),
 );
 
 const blankSchema = Joi.valid(null, '');

@@ -11,7 +11,7 @@ export interface SearchableTable {
   dateField: string | undefined;
 }
 
-function describeTable(table: TableName): SearchableTable {
+export function describeTable(table: TableName): SearchableTable {
   const fields = Object.entries(getDeclaration(table).fields);
   const listNames = (isIncluded: (field: Field, name: string) => boolean | undefined) =>
     fields.filter(([name, field]) => isIncluded(field, name)).map(([name]) => name);

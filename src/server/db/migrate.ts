@@ -5,6 +5,7 @@ import { SYNC_MIGRATION } from './migrations/002-sync';
 import { SENSORS_MIGRATION } from './migrations/005-sensors';
 import { NOTIFICATIONS_MIGRATION } from './migrations/006-notifications';
 import { IDENTITY_MIGRATION } from './migrations/007-identity';
+import { IMPORTS_MIGRATION } from './migrations/010-imports';
 import { RESTORE_MIGRATION } from './migrations/012-restore';
 
 /** Applied in name order. A released migration never changes. */
@@ -15,6 +16,7 @@ const MIGRATIONS = {
   '006-notifications': NOTIFICATIONS_MIGRATION,
   '007-identity': IDENTITY_MIGRATION,
   '012-restore': RESTORE_MIGRATION,
+  '010-imports': IMPORTS_MIGRATION,
 };
 
 /** Safe when several processes start together: Kysely holds an advisory lock. */

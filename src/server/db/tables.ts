@@ -3,9 +3,10 @@ import type { IdentityProviderName } from '../../domain/identity';
 import type { Language } from '../../domain/language';
 import type { Share, TableName } from '../../domain/records/registry';
 import type { Row } from '../../domain/records/row';
+import type { ImportTables } from './import-tables';
 import type { SensorTables } from './sensor-tables';
 
-export interface Tables extends SensorTables {
+export interface Tables extends ImportTables, SensorTables {
   users: {
     id: string;
     email: string;

@@ -1,8 +1,10 @@
 import type { ServerFeature } from '../context';
 import { accountDeletionFeature } from './account-deletion/feature';
 import { accountsFeature } from './accounts/feature';
+import { exportsFeature } from './exports/feature';
 import { harvestsFeature } from './harvests/feature';
 import { hivesFeature } from './hives/feature';
+import { importsFeature } from './imports/feature';
 import { labelsFeature } from './labels/feature';
 import { mediaFeature } from './media/feature';
 import { notificationsFeature } from './notifications/feature';
@@ -27,5 +29,7 @@ export const SERVER_FEATURES: ServerFeature[] = [
   weatherFeature,
   notificationsFeature,
   sensorsFeature,
+  importsFeature,
+  exportsFeature,
   registersFeature,
 ];

@@ -35,6 +35,7 @@ export function createTestPhone() {
     location: { isPermissionDenied: async () => true, getPosition: async () => 'denied' },
     imagePicker: { takePhotos: openCamera, pickFromLibrary: async () => [] },
     notifications: new MemoryNotifications(),
+    pickDocument: async () => null,
     exportFile: jest.fn(),
     showToast: jest.fn(),
     keepScreenAwake: () => () => undefined,

@@ -1,3 +1,4 @@
+import { IMPORT_REQUEST, uploadFile } from '../../support/imports';
 import { createJpeg } from '../../support/jpeg';
 import { inviteMember } from '../../support/sharing';
 
@@ -6,6 +7,7 @@ const jpeg = await createJpeg(16, 16);
 /** Routes that take no access token. Each has its own credential, or serves nothing private. */
 export const PUBLIC_ROUTES = [
   'GET /config',
+  'GET /export.zip',
   'GET /health',
   'GET /labels.pdf',
   'GET /media/:photoId/:fileName',
@@ -26,8 +28,11 @@ export const PUBLIC_ROUTES = [
 /** Routes that need an access token, and name no record. role-records.test.ts covers what the sync routes carry. */
 export const ACCOUNT_ROUTES = [
   'DELETE /account',
+  'GET /imports',
   'GET /weather',
   'POST /auth/sign-out',
+  'POST /export.zip',
+  'POST /imports',
   'POST /notifications/local-reminders',
   'POST /notifications/token',
   'POST /registers/honey-house.pdf',
@@ -56,6 +61,18 @@ async function pairOwnScale({ owner, hiveId }) {
  * `expected` lists the status for: owner, apiaryEditor, editor, apiaryViewer, viewer, pending, revoked, stranger.
  */
 export const ROUTE_ROWS = [
+  ...[
+    ['GET', '', undefined, 200],
+    ['POST', '/preview', IMPORT_REQUEST, 200],
+    ['POST', '/start', IMPORT_REQUEST, 200],
+    // A draft has nothing to undo.
+    ['POST', '/undo', {}, 409],
+  ].map(([method, suffix, body, ownerStatus]) => ({
+    route: `${method} /imports/:id${suffix}`,
+    sendRequest: async (user, { owner }) =>
+      user.sendRequest(method, (await uploadFile(owner, 'Date,Hive\nunknown,H1')) + suffix, body),
+    expected: [ownerStatus, 404, 404, 404, 404, 404, 404, 404],
+  })),
   {
     route: 'GET /media/:photoId',
     sendRequest: async (user, fixture) =>

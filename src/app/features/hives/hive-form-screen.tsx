@@ -83,6 +83,7 @@ function HiveForm({ source, takenNames, canDelete }: HiveFormData) {
             { value: null, label: t('common.unknown') },
           ]}
         />
+        <TextField control={control} name="notes" label={t('common.notes')} multiline />
       </MoreFields>
       {record && canDelete && (
         <DeleteButton

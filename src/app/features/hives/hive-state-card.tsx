@@ -33,6 +33,11 @@ export function HiveStateCard({ detail }: { detail: HiveDetail }) {
           </Text>
           {hive.queenYear !== null && <QueenMark year={hive.queenYear} mark={hive.queenMark} />}
         </Row>
+        {hive.notes ? (
+          <Text variant="caption" numberOfLines={4}>
+            {hive.notes}
+          </Text>
+        ) : null}
       </Stack>
       {summary && hive.status === 'active' && <ScoreGrid answers={summary} />}
     </Card>

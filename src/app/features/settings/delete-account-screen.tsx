@@ -12,8 +12,11 @@ import { Button } from '../../ui/button';
 import { CardList } from '../../ui/card';
 import { describeRequestError } from '../../ui/describe-request-error';
 import { TextBox } from '../../ui/form/text-box';
+import { Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { ExportEverythingButton } from '../exports/export-everything-button';
 
 const CONSEQUENCES = [
   { name: 'records', icon: Trash },
@@ -64,6 +67,10 @@ export function DeleteAccountScreen() {
   return (
     <Screen title={t('accountDeletion.title')} footer={<DeletionConfirmation />}>
       <Banner tone="amber" message={t('accountDeletion.warning', { email: user.email })} />
+      <Stack>
+        <Text>{t('imports.exportFirst')}</Text>
+        <ExportEverythingButton />
+      </Stack>
       <CardList>
         {CONSEQUENCES.map(({ name, icon }) => (
           <ListRow

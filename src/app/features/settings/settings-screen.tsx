@@ -10,6 +10,7 @@ import { ListRow } from '../../ui/list-row';
 import { useAppNavigation } from '../../ui/navigation';
 import { FallbackScreen, Screen } from '../../ui/screen';
 import { SyncLine } from '../sync/sync-line';
+import { ImportExportSection } from './import-export-section';
 import { DisplaySection, NotificationSection } from './preference-sections';
 import { SignOutButton } from './sign-out-button';
 
@@ -29,22 +30,25 @@ export function SettingsScreen() {
           </>
         }
         secondary={
-          <Section title={t('settings.account')}>
-            <CardList>
-              <ListRow
-                icon={UserRound}
-                title={profile.displayName || user.displayName}
-                subtitle={user.email}
-                onPress={() => navigation.navigate('ProfileForm')}
-              />
-              <ListRow
-                icon={Trash}
-                title={t('accountDeletion.title')}
-                onPress={() => navigation.navigate('DeleteAccount')}
-              />
-            </CardList>
-            <SignOutButton />
-          </Section>
+          <>
+            <ImportExportSection />
+            <Section title={t('settings.account')}>
+              <CardList>
+                <ListRow
+                  icon={UserRound}
+                  title={profile.displayName || user.displayName}
+                  subtitle={user.email}
+                  onPress={() => navigation.navigate('ProfileForm')}
+                />
+                <ListRow
+                  icon={Trash}
+                  title={t('accountDeletion.title')}
+                  onPress={() => navigation.navigate('DeleteAccount')}
+                />
+              </CardList>
+              <SignOutButton />
+            </Section>
+          </>
         }
       />
     </Screen>

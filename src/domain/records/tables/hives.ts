@@ -1,4 +1,4 @@
-import { LINE_FIELD, NAME_FIELD } from '../common-fields';
+import { LINE_FIELD, NAME_FIELD, NOTES_FIELD } from '../common-fields';
 import { declareRecord } from '../declaration';
 import { QUEEN_MARKS } from './colony-events';
 
@@ -20,6 +20,7 @@ export const hives = declareRecord({
     endedOn: { kind: 'day', stampGroup: 'status' },
     // With the status `dead`: the colony was joined to another, and is not a loss.
     isMerged: { kind: 'boolean', default: false, stampGroup: 'status', since: 2 },
+    notes: { ...NOTES_FIELD, since: 2 },
     sensorId: { kind: 'id', serverOwned: true },
     hasReadings: { kind: 'boolean', default: false, serverOwned: true },
     // Null applies the default threshold.

@@ -1,8 +1,7 @@
 import Joi from 'joi';
 import { sql } from 'kysely';
-import { idSchema, instantSchema } from '../../../domain/records/validation';
+import { idSchema, instantSchema, timeZoneSchema } from '../../../domain/records/validation';
 import { DAY_MS } from '../../../domain/time';
-import { isTimeZone } from '../../../domain/time-zone';
 import type { AccountDeletionHook, ServerFeature } from '../../context';
 import { getVisibleRecord } from '../sync/sharing-state';
 import { claimPeriodsJob, detectAlertsJob } from './detection-jobs';
@@ -24,9 +23,7 @@ const seriesQuery = Joi.object<SeriesRequest>({
     .less(Joi.ref('from', { adjust: (from: number) => from + MAX_SERIES_DAYS * DAY_MS }))
     .message(`"to" must be less than ${MAX_SERIES_DAYS} days after "from"`)
     .required(),
-  timeZone: Joi.string()
-    .custom((value: string, helpers) => (isTimeZone(value) ? value : helpers.error('any.invalid')))
-    .default('UTC'),
+  timeZone: timeZoneSchema.default('UTC'),
 });
 
 const deleteAccountData: AccountDeletionHook = async ({ db }, userId) => {

@@ -1,0 +1,1 @@
+export { runPlanTask as default } from '../../src/server/features/imports/parsing/worker-task';
