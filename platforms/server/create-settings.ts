@@ -1,14 +1,16 @@
+import path from 'node:path';
 import { MEBIBYTE } from '../../src/domain/limits';
 import { DEFAULT_RATE_LIMITS, type ServerSettings } from '../../src/server/settings';
 import type { Environment } from './environment';
 
-export function createSettings(environment: Environment, appDirectory: string): ServerSettings {
+export function createSettings(environment: Environment, buildDirectory: string): ServerSettings {
   return {
     role: environment.PROCESS_ROLE,
     databaseUrl: environment.DATABASE_URL,
     databasePoolSize: environment.DATABASE_POOL_SIZE,
     secret: environment.SECRET_KEY,
-    appDirectory,
+    appDirectory: path.join(buildDirectory, 'browser'),
+    importWorkerPath: path.join(buildDirectory, 'server/import-worker.js'),
     trustedProxies: environment.TRUSTED_PROXIES ?? null,
     mapTileUrl: environment.MAP_TILE_URL,
     mapAttribution: environment.MAP_ATTRIBUTION,

@@ -9,7 +9,7 @@ import { registerShutdown, runMain } from './process-lifecycle';
 await runMain(async () => {
   const environment = parseEnvironment(process.env);
   // This file runs as dist/server/main.js.
-  const settings = createSettings(environment, path.join(import.meta.dirname, '../browser'));
+  const settings = createSettings(environment, path.join(import.meta.dirname, '..'));
   const services = createServices(environment);
   await checkFileStore(services.files);
   const { router } = await createServer(settings, services);

@@ -3,6 +3,7 @@ import { type ImportRequest, isImportRunning, RUNNING_STATUSES } from '../../../
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../domain/time';
 import type { Job, ServerContext } from '../../context';
 import type { Database } from '../../db/connection';
+import { HttpError } from '../../http/http-error';
 import { enqueueJob } from '../../job-queue';
 import { type ImportRow, selectImport, updateImport } from './import-rows';
 import { planUpload } from './plan-upload';
@@ -68,7 +69,8 @@ async function runNextStep(
     else if (status === 'undoing') await undoNextEffects(context, importRow);
     else await writeNextBatch(context, importRow, openArchive);
   } catch (error) {
-    if (!(error instanceof ImportRefusal)) throw error;
+    // A retry would meet the same refusal.
+    if (!(error instanceof ImportRefusal || error instanceof HttpError)) throw error;
     await finishImport(context, importRow, { status: 'failed', failure: error.code });
   }
 }

@@ -31,7 +31,8 @@ async function restorePhotoFile(
     await storePhoto(context, photo, await zip.readEntry(entryName, MAX_PHOTO_BYTES));
     return [];
   } catch (error) {
-    if (error instanceof ImportRefusal || error instanceof HttpError) return [{ ...location, code: 'invalidPhoto' }];
+    const isInvalidJpeg = error instanceof HttpError && error.code === 'invalidJpeg';
+    if (error instanceof ImportRefusal || isInvalidJpeg) return [{ ...location, code: 'invalidPhoto' }];
     throw error;
   }
 }

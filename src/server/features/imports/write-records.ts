@@ -12,6 +12,8 @@ import { PushProcessor } from '../sync/push-processor';
 import type { WriteTransaction } from '../sync/write-transaction';
 import type { BatchOutcome, ImportRow } from './import-rows';
 
+const PUSH_MODE = { isRecovery: false, keepsAuthors: false };
+
 /** The fields that an import changed on a visit that already existed. */
 export interface VisitChange {
   before: Record<string, unknown>;
@@ -86,9 +88,12 @@ export class RecordWriter {
       const values = { ...createValues(table, fields), createdAt: fields.createdAt, deleted: fields.deleted === true };
       return { table, input: { ...encodeColumns(values), id, updatedAt: getNextStamp(current, stamp) } };
     });
-    const { rejected, deferred } = await new PushProcessor(transaction, caller, this.context.writeHooks).processRecords(
-      inputs,
-    );
+    const { rejected, deferred } = await new PushProcessor(
+      transaction,
+      caller,
+      this.context.writeHooks,
+      PUSH_MODE,
+    ).processRecords(inputs);
     const failures = new Map([...rejected, ...deferred].map((failure) => [formatRecordKey(failure), failure]));
     for (const record of currentRows.keys()) {
       const failure = failures.get(formatRecordKey(record));
