@@ -20,6 +20,7 @@ export interface Server {
 
 async function registerRoutes(router: Router, context: ServerContext): Promise<void> {
   await registerOpenApi(router);
+  registerProbes(router, context.pool);
   await router.register(async (userRouter: Router) => {
     requireAccessToken(userRouter, context);
     documentAccessToken(userRouter);
@@ -51,7 +52,7 @@ export async function createServer(settings: ServerSettings, services: Services)
     await pool.end();
   });
 
-  registerProbes(router, pool);
-  if (settings.role !== 'worker') await registerRoutes(router, context);
+  if (settings.role === 'worker') registerProbes(router, pool);
+  else await registerRoutes(router, context);
   return { router, context };
 }

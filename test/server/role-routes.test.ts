@@ -1,19 +1,9 @@
-import { subscribe } from 'node:diagnostics_channel';
 import { expect, it } from 'vitest';
 import { createId } from '../../src/server/create-id';
+import { listRegisteredRoutes } from '../support/registered-routes';
 import { startTestServer } from '../support/test-server';
 import { createRoleFixture, ROLES, signInRoles } from './roles/role-fixture';
 import { ACCOUNT_ROUTES, PUBLIC_ROUTES, ROUTE_ROWS } from './roles/route-rows';
-
-// By instance, because the stand-in sign-in providers are Fastify servers too.
-const routesByInstance = new Map();
-subscribe('fastify.initialization', ({ fastify }) => {
-  const routes = [];
-  routesByInstance.set(fastify, routes);
-  fastify.addHook('onRoute', ({ method, url }) => {
-    if (method !== 'HEAD' && !/^\/dev(\/|$)/.test(url)) routes.push(`${method} ${url}`);
-  });
-});
 
 const server = await startTestServer();
 const users = await signInRoles(server);
@@ -22,7 +12,11 @@ const authenticatedRoutes = [...new Set([...ACCOUNT_ROUTES, ...ROUTE_ROWS.map((r
 const keyByRole = (statuses) => Object.fromEntries(ROLES.map((role, index) => [role, statuses[index]]));
 
 it('has a row in roles/route-rows.ts for every route', () => {
-  expect([...PUBLIC_ROUTES, ...authenticatedRoutes].sort()).toEqual(routesByInstance.get(server.router).toSorted());
+  expect([...PUBLIC_ROUTES, ...authenticatedRoutes].sort()).toEqual(
+    listRegisteredRoutes(server)
+      .map(({ name }) => name)
+      .sort(),
+  );
 });
 
 it.each(authenticatedRoutes)('%s needs an access token', async (route) => {

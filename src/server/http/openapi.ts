@@ -6,6 +6,8 @@ import { isJsonField } from '../../domain/records/row';
 import { getRecordSchema } from '../../domain/records/validation';
 import type { Router } from './router';
 
+const SECURITY_SCHEMES = { accessToken: { type: 'http', scheme: 'bearer' } } as const;
+
 const RESPONSES = {
   '2xx': { description: 'Success.' },
   '4xx': {
@@ -47,13 +49,17 @@ function describeRecord(table: TableName): object {
 /** Serves `GET /openapi.json`, which describes every route that is registered after this call. */
 export async function registerOpenApi(router: Router): Promise<void> {
   await router.register(swagger, {
-    openapi: { openapi: '3.1.0', info: { title: 'Hivelog', version: '1' } },
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Hivelog', version: '1' },
+      components: { securitySchemes: SECURITY_SCHEMES },
+    },
     transform: ({ schema, url }) => ({ schema: describeRoute(schema), url }),
   });
   let components: object | undefined;
   router.get('/openapi.json', async () => {
     components ??= {
-      securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } },
+      securitySchemes: SECURITY_SCHEMES,
       schemas: Object.fromEntries(TABLE_NAMES.map((table) => [table, describeRecord(table)])),
     };
     return { ...router.swagger(), components };

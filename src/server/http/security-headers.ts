@@ -1,6 +1,13 @@
 import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
 
+/** The style elements that libraries inject. When an upgrade changes one, the browser tests fail with its new hash. */
+const INLINE_STYLE_HASHES = {
+  reactNativeWeb: "'sha256-47DEQpj8HBSa+/TImW+5JCeuQeRkm5NMpJWZG3hSuFU='",
+  reactNavigation: "'sha256-uvb21NzwV1y6pFLXjsjoIurVpftchdt/uVanOagNv8Y='",
+  sonner: "'sha256-StEaX+se6YS7pqjzrzMIA0KaX9zF/8zAhvQXZAe5epY='",
+};
+
 const DEFAULT_HEADERS = {
   'permissions-policy': 'camera=(self), geolocation=(self), microphone=(), payment=(), usb=()',
   // Routes whose answers may be cached replace it.
@@ -20,8 +27,7 @@ export async function registerSecurityHeaders(router: FastifyInstance, mapTileUr
         fontSrc: ["'self'"],
         manifestSrc: ["'self'"],
         scriptSrc: ["'self'"],
-        // react-native-web injects its style sheet at run time.
-        styleSrc: ["'self'", "'unsafe-inline'"],
+        styleSrc: ["'self'", ...Object.values(INLINE_STYLE_HASHES)],
         imgSrc: ["'self'", 'blob:', 'data:', new URL(mapTileUrl).origin],
       },
     },
