@@ -7,8 +7,8 @@ export const labels = defineText({
     preview: 'Preview of the label of {{name}}',
     labelCount_one: '{{count}} label',
     labelCount_other: '{{count}} labels',
-    pageCount_one: '{{count}} A4 page',
-    pageCount_other: '{{count}} A4 pages',
+    pageCount_one: '{{count}} page (A4)',
+    pageCount_other: '{{count}} pages (A4)',
     purpose: 'Scan a label from Home to open its hive, even with no signal. It still works after a move or a new name.',
     printHint:
       'Print at 100%, on weatherproof 99.1 × 67.7 mm labels (8 a sheet), or on plain paper to cut and laminate.',

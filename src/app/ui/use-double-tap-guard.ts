@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 /** Longer than the systems' 300 ms: a gloved hand is slower. */
 export const DOUBLE_TAP_TIMEOUT_MS = 500;
@@ -13,5 +13,5 @@ export function useDoubleTapGuard() {
     const timer = setTimeout(() => setIsGuarded(false), DOUBLE_TAP_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, []);
-  return { isGuarded, releaseGuard: () => setIsGuarded(false) };
+  return { isGuarded, releaseGuard: useCallback(() => setIsGuarded(false), []) };
 }

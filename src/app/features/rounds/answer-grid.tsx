@@ -1,5 +1,5 @@
 import type { ParseKeys } from 'i18next';
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SCORE_NAMES } from '../../../domain/records/tables/visits';
@@ -18,10 +18,15 @@ interface AnswerGridProps {
   onAnswer(name: AnswerName, answer: Answer | null): void;
 }
 
-function AnswerRow({ name, answers, previousAnswers, onAnswer }: AnswerGridProps & { name: AnswerName }) {
+interface AnswerRowProps extends Pick<AnswerGridProps, 'onAnswer'> {
+  name: AnswerName;
+  answer: Answer | null;
+  previousAnswer: Answer | null;
+}
+
+const AnswerRow = memo(function AnswerRow({ name, answer, previousAnswer, onAnswer }: AnswerRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const answer = answers[name];
   const options = listAnswers(name);
   const label = name === 'queenSeen' ? describeAnswer(t, name, true) : t(`visitTerms.names.${name}`);
   const lastPressAt = useRef(0);
@@ -35,7 +40,7 @@ function AnswerRow({ name, answers, previousAnswers, onAnswer }: AnswerGridProps
   function renderOption(option: Answer, index: number) {
     const isScore = typeof option === 'number';
     const isSelected = option === answer;
-    const isPrevious = option === previousAnswers?.[name];
+    const isPrevious = option === previousAnswer;
     const text = isScore ? String(option) : t(`rounds.shortAnswers.${option}` as ParseKeys);
     const description = isScore ? `${option} ${describeAnswer(t, name, option)}` : text;
     return (
@@ -73,19 +78,26 @@ function AnswerRow({ name, answers, previousAnswers, onAnswer }: AnswerGridProps
       </View>
     </View>
   );
-}
+});
 
 /** The six questions as five rows of glove-sized targets, which fit a 360 × 640 screen and grow on a taller one. */
-export function AnswerGrid(props: AnswerGridProps) {
+export function AnswerGrid({ answers, previousAnswers, onAnswer }: AnswerGridProps) {
   const styles = useStyles();
+  const renderRow = (name: AnswerName) => (
+    <AnswerRow
+      key={name}
+      name={name}
+      answer={answers[name]}
+      previousAnswer={previousAnswers?.[name] ?? null}
+      onAnswer={onAnswer}
+    />
+  );
   return (
     <View style={styles.grid}>
-      {SCORE_NAMES.map((name) => (
-        <AnswerRow key={name} name={name} {...props} />
-      ))}
+      {SCORE_NAMES.map(renderRow)}
       <View style={styles.questionPair}>
-        <AnswerRow name="swarming" {...props} />
-        <AnswerRow name="queenSeen" {...props} />
+        {renderRow('swarming')}
+        {renderRow('queenSeen')}
       </View>
     </View>
   );

@@ -1,12 +1,12 @@
 import { useIsMutating } from '@tanstack/react-query';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { toCalendarDay } from '../../../domain/calendar-day';
 import { isBlankVisit, pickRepeatableAnswers, type Round } from '../../../domain/rounds/round';
-import { ANSWER_NAMES, type VisitAnswers } from '../../../domain/visits/visit-summary';
+import { ANSWER_NAMES, type AnswerName } from '../../../domain/visits/visit-summary';
 import { useStoreSnapshot } from '../../data/use-store-query';
 import { Button, IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -21,6 +21,7 @@ import { CONTENT_MAX_WIDTH, SPACE } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { useDoubleTapGuard } from '../../ui/use-double-tap-guard';
 import { PHOTO_IMPORT_KEY } from '../photos/photo-input';
+import type { Answer } from '../visits/answers';
 import { NotesStep } from '../visits/notes-step';
 import { useVisitForm } from '../visits/use-visit-form';
 import { useWeatherFill } from '../visits/use-weather-fill';
@@ -88,12 +89,18 @@ function HiveStep({ step, round, onSaved, onSelectHive, onOpenSummary }: RoundVi
     if (canSave) storeNewRound();
   }, [canSave]);
 
-  function setAnswers(answers: Partial<VisitAnswers>): void {
-    releaseGuard();
-    for (const name of ANSWER_NAMES) {
-      const answer = answers[name];
-      if (answer !== undefined) form.setValue(name, answer);
-    }
+  // Stable, so that a tap renders only its own row.
+  const { setValue } = form;
+  const setAnswer = useCallback(
+    (name: AnswerName, answer: Answer | null) => {
+      releaseGuard();
+      setValue(name, answer);
+    },
+    [releaseGuard, setValue],
+  );
+
+  function repeatAnswers(): void {
+    for (const name of ANSWER_NAMES) setAnswer(name, repeatableAnswers[name] ?? values[name]);
   }
 
   function completeStep(): void {
@@ -118,7 +125,7 @@ function HiveStep({ step, round, onSaved, onSelectHive, onOpenSummary }: RoundVi
           fills
           label={t('rounds.repeatAnswers')}
           isDisabled={Object.keys(repeatableAnswers).length === 0}
-          onPress={() => setAnswers(repeatableAnswers)}
+          onPress={repeatAnswers}
         />
       </Stack>
       <View style={styles.mainAction}>
@@ -144,11 +151,7 @@ function HiveStep({ step, round, onSaved, onSelectHive, onOpenSummary }: RoundVi
       <ScrollView contentContainerStyle={styles.content}>
         <RestoredDraftBanner form={form} />
         <NoteStrip note={values.notes && values.at ? values : lastNote} onPress={() => setIsSheetOpen(true)} />
-        <AnswerGrid
-          answers={values}
-          previousAnswers={lastAnswers}
-          onAnswer={(name, answer) => setAnswers({ [name]: answer })}
-        />
+        <AnswerGrid answers={values} previousAnswers={lastAnswers} onAnswer={setAnswer} />
       </ScrollView>
       {isSheetOpen && (
         <Sheet title={hive.name} onClose={() => setIsSheetOpen(false)}>
