@@ -3,10 +3,12 @@ import { logger } from '@nozbe/watermelondb/utils/common';
 import type { DatabaseConnection } from '../../src/app/data/local/local-database';
 import { DATABASE_SCHEMA } from '../../src/app/data/local/schema';
 import { TABLE_NAMES } from '../../src/domain/records/registry';
+import type { Row } from '../../src/domain/records/row';
 import { IndexedDbPersistence } from './indexeddb-persistence';
 
 /** The part of LokiJS that `unsafeExecute` exposes and that this module uses. */
 interface Loki {
+  getCollection(name: string): { by(uniqueField: 'id', value: string): Row | undefined };
   saveDatabase(callback: (error?: unknown) => void): void;
 }
 
@@ -42,6 +44,7 @@ export async function openLokiConnection(
 
   return {
     adapter,
+    findRowById: (table, id) => loki.getCollection(table).by('id', id),
     flushWrites: () =>
       new Promise((resolve, reject) => loki.saveDatabase((error) => (error ? reject(error) : resolve()))),
     deleteDatabase: () => persistence.deleteStoredData(databaseName),

@@ -32,3 +32,11 @@ export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number)
     items.slice(index * chunkSize, (index + 1) * chunkSize),
   );
 }
+
+/**
+ * Returns an object to spread before filling `keys` in a loop. V8 turns an object that gains many computed keys one
+ * by one into a hash table, which is several times slower to build, copy and serialize.
+ */
+export function createObjectTemplate(keys: readonly string[]): Readonly<Record<string, null>> {
+  return Object.fromEntries(keys.map((key) => [key, null]));
+}

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { decodeRow } from '../../src/domain/records/row';
-import { applyEdit, mergeRows } from '../../src/domain/sync/merge';
+import { applyEdit } from '../../src/domain/sync/apply-edit';
+import { mergeRows } from '../../src/domain/sync/merge';
 
 const ID = 'a'.repeat(16);
 const editVisit = (row, fields, now) => applyEdit(row, { table: 'visits', id: ID, fields }, now);

@@ -1,7 +1,7 @@
 import { encodeId, ID_LENGTH } from '../../domain/id';
 import { formatRecordKey, type TableName } from '../../domain/records/registry';
 import { decodeRow, encodeColumns, listParentKeys, type Row } from '../../domain/records/row';
-import { type AnyEdit, applyEdit } from '../../domain/sync/merge';
+import type { AnyEdit } from '../../domain/sync/merge';
 import type { Device } from '../device';
 import type { Batch, LocalDatabase } from './local/local-database';
 import { NEW_PHOTO_UPLOAD, photoUploads } from './local/local-tables';
@@ -11,6 +11,9 @@ import { Reader, type StoreQuery } from './reader';
 import { createSerialTask } from './serial-task';
 import { loadSyncState } from './sync/sync-state';
 import { findRowsByKey, markPending, putSyncedRow } from './synced-rows';
+
+/** Not imported statically, because it loads joi, which the first screen does not need. */
+const importApplyEdit = () => import('../../domain/sync/apply-edit');
 
 function buildInverseEdit({ table, id, fields }: AnyEdit, current: Row | undefined): AnyEdit {
   const previous: Record<string, unknown> | undefined = current && decodeRow<TableName>(table, current);
@@ -39,15 +42,25 @@ export class Store {
     return encodeId(this.getRandomBytes(ID_LENGTH));
   }
 
+  /** Loads what the first save and the first timeline would wait for. The browser parses a table on its first query. */
+  async preloadResources(): Promise<void> {
+    await importApplyEdit();
+    await this.database.findRows('visits', { id: '' });
+  }
+
   runQuery<Args extends unknown[], Result>(query: StoreQuery<Args, Result>, ...args: Args): Promise<Result> {
     return query(new Reader(this.database, this.userId), ...args);
   }
 
-  /** Runs `query` now, and after each change to a table that it has read. Returns the function that stops it. */
+  /**
+   * Runs `query` now, and after each change to a table that it has read. Returns the function that stops it.
+   * @param scheduleRefresh decides when a run that follows a change starts
+   */
   observeQuery<Result>(
     query: StoreQuery<[], Result>,
     onResult: (result: Result) => void,
     onError: (error: unknown) => void,
+    scheduleRefresh = (startRefresh: () => void) => startRefresh(),
   ) {
     const reader = new Reader(this.database, this.userId);
     let isStopped = false;
@@ -57,7 +70,7 @@ export class Store {
     });
     const unsubscribe = this.database.changedTables.subscribe(() => {
       if (this.database.changedTables.getValue().some((table) => reader.tablesRead.has(table)))
-        refreshResult().catch(onError);
+        scheduleRefresh(() => refreshResult().catch(onError));
     });
     refreshResult().catch(onError);
     return () => {
@@ -82,6 +95,7 @@ export class Store {
   }
 
   private async stageEdits(batch: Batch, edits: readonly AnyEdit[]): Promise<AnyEdit[]> {
+    const { applyEdit } = await importApplyEdit();
     const now = Date.now() + (await loadSyncState(this.database)).clockOffset;
     const rows = await findRowsByKey(this.database, [...edits, ...edits.flatMap((edit) => findParentKey(edit) ?? [])]);
     const inverseEdits: AnyEdit[] = [];

@@ -3,7 +3,7 @@ import { DefaultTheme, type LinkingOptions, NavigationContainer, type ParamListB
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, useEffect, useState } from 'react';
 import { SECOND_MS } from '../../domain/time';
-import { useSessionStore } from '../data/contexts';
+import { useAccount, useSessionStore } from '../data/contexts';
 import { ObservableValue } from '../data/observable-value';
 import { NotificationTapHandler } from '../features/notifications/notification-tap-handler';
 import { FormRoutesContext, type RouteDefinition } from '../ui/navigation';
@@ -63,6 +63,7 @@ function getScreenId({ params = {} }: { params?: object }): string {
 
 export const Navigator = memo(function Navigator() {
   const colors = useColors();
+  const { store } = useAccount();
   // After a sign-out, the current link is the previous user's screen, such as the one that deleted their account.
   const initialState = useSessionStore().signOutReason ? HOME_STATE : undefined;
   const [undoOffer] = useState(() => new ObservableValue<UndoOffer | null>(null));
@@ -74,9 +75,9 @@ export const Navigator = memo(function Navigator() {
   };
 
   useEffect(() => {
-    const timer = setTimeout(preloadScreens, PRELOAD_DELAY_MS);
+    const timer = setTimeout(() => Promise.allSettled([store.preloadResources()]).then(preloadScreens), PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [store]);
 
   return (
     <UndoOfferContext value={undoOffer}>

@@ -1,3 +1,4 @@
+import { createObjectTemplate } from '../collections';
 import { type Field, getDefaultValue } from './declaration';
 import {
   getDeclaration,
@@ -5,6 +6,7 @@ import {
   type RecordKey,
   type RecordOf,
   type RecordValues,
+  TABLE_NAMES,
   type TableName,
 } from './registry';
 
@@ -18,9 +20,13 @@ export function isJsonField(field: Field): boolean {
   return field.kind === 'idList' || field.kind === 'enumList' || field.kind === 'object';
 }
 
+const RECORD_TEMPLATES = new Map(
+  TABLE_NAMES.map((table) => [table, createObjectTemplate(['id', 'updatedAt', ...listFields(table).map(([name]) => name)])]),
+);
+
 /** Decodes a row that has passed validation. A field that the row predates takes its default. */
 export function decodeRow<Table extends TableName>(table: Table, row: Row): RecordOf<Table> {
-  const record: Record<string, unknown> = { id: row.id, updatedAt: row.updatedAt };
+  const record: Record<string, unknown> = { ...RECORD_TEMPLATES.get(table), id: row.id, updatedAt: row.updatedAt };
   for (const [name, field] of listFields(table)) {
     const value = row[name];
     record[name] =

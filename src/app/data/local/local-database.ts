@@ -1,16 +1,19 @@
-import { Database, type DatabaseAdapter, Model, Q, type TableSchema } from '@nozbe/watermelondb';
-import type { BatchOperation } from '@nozbe/watermelondb/adapters/type';
-import { sanitizedRaw } from '@nozbe/watermelondb/RawRecord';
+import type { BatchOperation, DatabaseAdapter } from '@nozbe/watermelondb/adapters/type';
+import * as Q from '@nozbe/watermelondb/QueryDescription';
+import { toPromise } from '@nozbe/watermelondb/utils/fp/Result';
 import { indexById } from '../../../domain/collections';
 import type { TableName } from '../../../domain/records/registry';
 import type { Row, Scalar } from '../../../domain/records/row';
 import { ObservableValue } from '../observable-value';
-import { DATABASE_SCHEMA, type LocalTableName } from './schema';
+import { sanitizeRow } from './raw-rows';
+import type { LocalTableName } from './schema';
 
 export interface DatabaseConnection {
   adapter: DatabaseAdapter;
   /** Resolves once every batch so far would survive the end of the process. */
   flushWrites(): Promise<void>;
+  /** For an adapter that would scan the whole table to answer a query by id. */
+  findRowById?(table: AnyTableName, id: string): Row | undefined;
 }
 
 export type AnyTableName = TableName | LocalTableName;
@@ -46,8 +49,9 @@ function buildComparison(value: RowFilter[string]) {
   return 'not' in value ? Q.notEq(value.not) : Q.includes(value.includes);
 }
 
-function sanitizeRow(table: AnyTableName, row: object) {
-  return sanitizedRaw(row, DATABASE_SCHEMA.schema.tables[table] as TableSchema);
+function buildQuery(table: AnyTableName, filter: RowFilter) {
+  const clauses = Object.entries(filter).map(([column, value]) => Q.where(column, buildComparison(value)));
+  return { table, description: Q.buildQueryDescription(clauses), associations: [] };
 }
 
 interface RowChange {
@@ -62,45 +66,42 @@ function buildOperation({ table, id, before, after }: RowChange): BatchOperation
 }
 
 /**
- * Plain rows on WatermelonDB. It creates no model instance, because WatermelonDB would keep each one in memory for
- * the life of the process.
+ * Plain rows on a WatermelonDB adapter. It does without `Database` and `Model`, which keep every instance in memory
+ * for the life of the process, and load RxJS at the app's start.
  */
 export class LocalDatabase {
   /** The tables that the last transaction changed. */
   readonly changedTables = new ObservableValue<readonly AnyTableName[]>([]);
-  private readonly database: Database;
+  private lastTransaction: Promise<unknown> = Promise.resolve();
   private isClosed = false;
 
-  constructor(private readonly connection: DatabaseConnection) {
-    const modelClasses = Object.keys(DATABASE_SCHEMA.schema.tables).map(
-      (tableName) =>
-        class extends Model {
-          static override table = tableName;
-        },
-    );
-    this.database = new Database({ adapter: connection.adapter, modelClasses });
-  }
+  constructor(private readonly connection: DatabaseConnection) {}
 
   async findRows(table: AnyTableName, filter: RowFilter = {}): Promise<Row[]> {
-    const rawRows = await this.buildQuery(table, filter).unsafeFetchRaw();
-    return rawRows.map((rawRow) => sanitizeRow(table, rawRow) as unknown as Row);
+    return (await this.findRawRows(table, filter)).map((rawRow) => sanitizeRow(table, rawRow));
   }
 
   countRows(table: AnyTableName): Promise<number> {
-    return this.buildQuery(table, {}).fetchCount();
+    return toPromise((callback) => this.connection.adapter.count(buildQuery(table, {}), callback));
   }
 
   /**
    * Runs `work` with no other transaction in progress, then stores its batch atomically.
-   * Reads inside `work` do not see the batch. Pass `isDurable: false` only for data that can be derived again.
+   * Reads inside `work` do not see the batch.
+   * @param isDurable false, for data that can be derived again, resolves before the flush and ignores its failure
    */
   runTransaction<Result>(work: (batch: Batch) => Promise<Result> | Result, { isDurable = true } = {}): Promise<Result> {
-    return this.database.write(async () => {
+    const transaction = this.lastTransaction.then(async () => {
       const batch = new Batch();
       const result = await work(batch);
       if (!this.isClosed && batch.rowsByTable.size > 0) await this.commitBatch(batch, isDurable);
       return result;
     });
+    const deferredFlush = transaction.then(async () => {
+      if (!isDurable && !this.isClosed) await this.connection.flushWrites();
+    });
+    this.lastTransaction = Promise.allSettled([deferredFlush]);
+    return transaction;
   }
 
   /** Waits for the transaction in progress, and discards later ones: a late sync must not recreate deleted storage. */
@@ -112,13 +113,13 @@ export class LocalDatabase {
 
   private async commitBatch({ rowsByTable }: Batch, isDurable: boolean): Promise<void> {
     const changes = (await Promise.all([...rowsByTable].map(([table, rows]) => this.listChanges(table, rows)))).flat();
-    await this.database.adapter.batch(changes.map(buildOperation));
+    await this.applyChanges(changes);
     try {
       if (isDurable) await this.connection.flushWrites();
     } catch (error) {
       // LokiJS still holds the batch in memory, from where it would be shown, synced and stored by the next flush.
       const inverseChanges = changes.map((change) => ({ ...change, before: change.after, after: change.before }));
-      await this.database.adapter.batch(inverseChanges.map(buildOperation));
+      await this.applyChanges(inverseChanges);
       throw error;
     } finally {
       this.changedTables.setValue([...rowsByTable.keys()]);
@@ -126,12 +127,22 @@ export class LocalDatabase {
   }
 
   private async listChanges(table: AnyTableName, rows: Map<string, Row | null>): Promise<RowChange[]> {
-    const storedRows = indexById<Row>(await this.buildQuery(table, { id: [...rows.keys()] }).unsafeFetchRaw());
+    const storedRows = indexById(await this.findRawRows(table, { id: [...rows.keys()] }));
     return [...rows].map(([id, after]) => ({ table, id, before: storedRows.get(id) ?? null, after }));
   }
 
-  private buildQuery(table: AnyTableName, filter: RowFilter) {
-    const clauses = Object.entries(filter).map(([column, value]) => Q.where(column, buildComparison(value)));
-    return this.database.get(table).query(clauses);
+  private applyChanges(changes: RowChange[]): Promise<void> {
+    return toPromise((callback) => this.connection.adapter.batch(changes.map(buildOperation), callback));
+  }
+
+  private async findRawRows(table: AnyTableName, filter: RowFilter): Promise<Row[]> {
+    const { adapter, findRowById } = this.connection;
+    const conditions = Object.values(filter);
+    if (conditions.some((condition) => Array.isArray(condition) && condition.length === 0)) return [];
+
+    const ids = typeof filter.id === 'string' ? [filter.id] : filter.id;
+    if (findRowById && Array.isArray(ids) && conditions.length === 1)
+      return [...new Set(ids)].flatMap((id) => findRowById(table, id) ?? []);
+    return toPromise((callback) => adapter.unsafeQueryRaw(buildQuery(table, filter), callback));
   }
 }

@@ -1,4 +1,4 @@
-import { appSchema, type ColumnSchema, tableSchema } from '@nozbe/watermelondb';
+import { appSchema, type ColumnSchema, tableSchema } from '@nozbe/watermelondb/Schema';
 import { addColumns, createTable, schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 import type { Field } from '../../../domain/records/declaration';
 import { getDeclaration, listFields, TABLE_NAMES, type TableName } from '../../../domain/records/registry';
