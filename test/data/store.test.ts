@@ -1,4 +1,4 @@
-import { beforeEach, expect, it, onTestFinished } from 'vitest';
+import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 import { loadVisitSummaries } from '../../src/app/data/visit-summaries';
 import { TestDevice } from '../support/test-device';
 import { startTestServer } from '../support/test-server';
@@ -83,4 +83,22 @@ it('updates the summary of a hive when its last visit is deleted', async () => {
     brood: 2,
     lastVisitAt: 1000,
   });
+});
+
+it('reads no visit for a summary that was built before a restart', async () => {
+  await device.saveRecord('visits', { hiveId, at: 1000, brood: 2 });
+  await device.store.runQuery(loadVisitSummaries, [hiveId]);
+  await device.store.database.closeDatabase();
+  await device.restartApp();
+  const findRows = vi.spyOn(device.store.database, 'findRows');
+  await device.store.runQuery(loadVisitSummaries, [hiveId]);
+  expect(findRows.mock.calls.map(([table]) => table)).toEqual(['visit_summaries']);
+});
+
+it('finds each existing record of an id list once', async () => {
+  expect(await device.listRecords('hives', { id: [hiveId, 'constructor', hiveId] })).toMatchObject([{ id: hiveId }]);
+});
+
+it('applies the other conditions of a filter by id', async () => {
+  expect(await device.listRecords('hives', { id: hiveId, status: 'dead' })).toEqual([]);
 });

@@ -75,7 +75,10 @@ export const Navigator = memo(function Navigator() {
   };
 
   useEffect(() => {
-    const timer = setTimeout(() => Promise.allSettled([store.preloadResources()]).then(preloadScreens), PRELOAD_DELAY_MS);
+    const timer = setTimeout(
+      () => Promise.allSettled([store.preloadResources()]).then(preloadScreens),
+      PRELOAD_DELAY_MS,
+    );
     return () => clearTimeout(timer);
   }, [store]);
 

@@ -12,6 +12,8 @@ import { Heading, Text } from './text';
 import { CONTENT_MAX_WIDTH, createThemedStyles, SPACE, useIsWideLayout } from './theme';
 import { UndoBar } from './undo-bar';
 
+const DEFAULT_VISIBLE_ITEM_COUNT = 7;
+
 export interface ScreenFrameProps {
   title: string;
   /** A string, or an element such as the sync line. */
@@ -113,6 +115,8 @@ export interface ListScreenProps<Item> extends ScreenFrameProps {
   /** Beside the list in the wide layout, and above `header` on a phone. */
   aside?: ReactNode;
   items: readonly Item[];
+  /** How many items fill a phone's screen below the header. The first frame renders no more. */
+  visibleItemCount?: number;
   getKey(item: Item): string;
   renderItem(item: Item): ReactElement;
   emptyState?: ReactElement | null;
@@ -123,6 +127,7 @@ export function ListScreen<Item>({
   header,
   aside,
   items,
+  visibleItemCount = DEFAULT_VISIBLE_ITEM_COUNT,
   getKey,
   renderItem,
   emptyState,
@@ -153,7 +158,7 @@ export function ListScreen<Item>({
             ) : null
           }
           ListEmptyComponent={emptyState}
-          initialNumToRender={8}
+          initialNumToRender={isAsideBeside ? DEFAULT_VISIBLE_ITEM_COUNT : visibleItemCount}
           windowSize={7}
           keyboardShouldPersistTaps="handled"
           style={styles.list}

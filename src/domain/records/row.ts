@@ -21,7 +21,10 @@ export function isJsonField(field: Field): boolean {
 }
 
 const RECORD_TEMPLATES = new Map(
-  TABLE_NAMES.map((table) => [table, createObjectTemplate(['id', 'updatedAt', ...listFields(table).map(([name]) => name)])]),
+  TABLE_NAMES.map((table) => [
+    table,
+    createObjectTemplate(['id', 'updatedAt', ...listFields(table).map(([name]) => name)]),
+  ]),
 );
 
 /** Decodes a row that has passed validation. A field that the row predates takes its default. */

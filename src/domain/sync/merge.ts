@@ -1,6 +1,6 @@
 import { listFields, type RecordFields, type TableName } from '../records/registry';
-import { type Columns, decodeRow, encodeColumns, type Row } from '../records/row';
-import { BASE_STAMP_KEY, encodeStamps, getFieldStamp, getNextStamp, readStamps } from './stamps';
+import type { Columns, Row } from '../records/row';
+import { encodeStamps, getFieldStamp, readStamps } from './stamps';
 
 /** Columns of a row that belong to the protocol or to WatermelonDB, and are not fields. */
 const METADATA_COLUMNS = new Set(['id', 'updatedAt', 'stamps', 'rev', 'revoked', '_status', '_changed', '$loki']);

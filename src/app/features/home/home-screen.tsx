@@ -54,6 +54,7 @@ export function HomeScreen() {
         )
       }
       items={overviews}
+      visibleItemCount={5}
       getKey={({ apiary }) => apiary.id}
       renderItem={(overview) => <ApiaryCard overview={overview} />}
       emptyState={

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { Platform } from 'react-native';
-import Svg from 'react-native-svg';
-import { VictoryAxis, VictoryBar, VictoryLine, VictoryScatter } from 'victory-native';
+import Svg, { Path } from 'react-native-svg';
+import { VictoryAxis, VictoryBar, VictoryLine } from 'victory-native';
 import { useColors } from '../theme';
-import { type ChartPoint, type ChartProps, type ChartSeries, PLOT_PADDING } from './chart-types';
+import { type ChartAxis, type ChartPoint, type ChartProps, type ChartSeries, PLOT_PADDING } from './chart-types';
 
 const TICK_FONT_FAMILY = Platform.select({
   ios: 'System',
@@ -11,6 +11,7 @@ const TICK_FONT_FAMILY = Platform.select({
   default: '-apple-system, "Segoe UI", Roboto, sans-serif',
 });
 const MAX_BAR_WIDTH = 28;
+const MARK_RADIUS = 3.5;
 
 type VictoryPlotProps = Omit<ChartProps, 'title'> & { width: number; height: number };
 
@@ -25,6 +26,10 @@ function listMarkedPoints({ kind, points }: ChartSeries): ChartPoint[] {
   const hasValue = (index: number) => typeof points[index]?.y === 'number';
   const isMarked = (index: number) => kind === 'markedLine' || (!hasValue(index - 1) && !hasValue(index + 1));
   return kind === 'bar' ? [] : points.filter((_, index) => hasValue(index) && isMarked(index));
+}
+
+function getAxisFraction({ domain: [min, max] }: ChartAxis, value: number): number {
+  return (value - min) / (max - min);
 }
 
 /** The only module that imports victory-native. `Chart` loads it on first use. */
@@ -46,6 +51,15 @@ export const VictoryPlot = memo(function VictoryPlot({
   };
   const tickLabels = { fill: colors.muted, fontSize: 13, fontFamily: TICK_FONT_FAMILY, padding: 6 };
   const plotWidth = width - PLOT_PADDING.left - PLOT_PADDING.right;
+  const plotHeight = height - PLOT_PADDING.top - PLOT_PADDING.bottom;
+
+  /** The marks of a series share one path. VictoryScatter would mount a native view for each. */
+  function buildMarkPath({ x, y }: ChartPoint): string {
+    const centerX = PLOT_PADDING.left + plotWidth * getAxisFraction(xAxis, x);
+    const centerY = PLOT_PADDING.top + plotHeight * (1 - getAxisFraction(yAxis, Number(y)));
+    const halfCircle = `a${MARK_RADIUS} ${MARK_RADIUS} 0 1 0`;
+    return `M${centerX - MARK_RADIUS} ${centerY}${halfCircle} ${2 * MARK_RADIUS} 0${halfCircle} ${-2 * MARK_RADIUS} 0`;
+  }
 
   return (
     <Svg width={width} height={height}>
@@ -100,7 +114,7 @@ export const VictoryPlot = memo(function VictoryPlot({
         .map((item) => ({ ...item, points: listMarkedPoints(item) }))
         .filter(({ points }) => points.length > 0)
         .map(({ label, color, points }) => (
-          <VictoryScatter key={label} {...frame} data={points} size={3.5} style={{ data: { fill: colors[color] } }} />
+          <Path key={label} d={points.map(buildMarkPath).join('')} fill={colors[color]} />
         ))}
     </Svg>
   );

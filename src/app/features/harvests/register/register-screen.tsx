@@ -121,6 +121,7 @@ function RegisterContent({ register }: { register: Register }) {
         )
       }
       items={items}
+      visibleItemCount={4}
       getKey={(item) => item.key}
       renderItem={(item) => <RegisterRow item={item} register={register} />}
     />
