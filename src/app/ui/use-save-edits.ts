@@ -47,7 +47,11 @@ export function useSaveEdits() {
       const undoEdits = await store.saveEdits(edits, extendBatch);
       // The second tap of a double tap changes nothing, and must not replace the first one's offer.
       if (message && offersUndo && undoEdits.length > 0) offerUndo(message, undoEdits, nextStep);
-      if (message && !offersUndo) showToast(message, 'success');
+      if (message && !offersUndo) {
+        // An earlier offer would read as the Undo of this save.
+        undoOffer.setValue(null);
+        showToast(message, 'success');
+      }
       return true;
     } catch (error) {
       console.error(error);

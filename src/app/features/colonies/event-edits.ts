@@ -5,6 +5,7 @@ import {
   isEndEvent,
   isStartEvent,
 } from '../../../domain/health/colony-life';
+import { getDisplayStatus } from '../../../domain/hives/hive-condition';
 import { HiveNameSet } from '../../../domain/hives/hive-names';
 import type { ValidationIssue } from '../../../domain/records/declaration';
 import type { ColonyEvent } from '../../../domain/records/registry';
@@ -12,7 +13,7 @@ import { createValues } from '../../../domain/records/row';
 import { findRecordIssues } from '../../../domain/records/validation';
 import type { AnyEdit, Edit } from '../../../domain/sync/merge';
 import type { Reader } from '../../data/reader';
-import { loadTreatmentEndEdits } from '../treatments/treatment-end-edits';
+import { loadTreatmentEndEdits } from '../treatments/treatment-edits';
 import type { EventFormData, EventInputs, EventValues } from './event-form-data';
 
 /** Whether saving houses a new colony, unlike the correction of a stored split or swarm. */
@@ -89,6 +90,20 @@ async function loadEventContext(reader: Reader, hiveId: string, eventId: string 
     reader.listRecords('colony_events', { hiveId }),
   ]);
   return { hive, otherEvents: events.filter(({ id }) => id !== eventId) };
+}
+
+/** Restocking clears a hive's status. A death that only the status held becomes an event, so that it stays a loss. */
+export async function loadRestockEdits(reader: Reader, hiveId: string, deathEventId: string): Promise<AnyEdit[]> {
+  const { hive, otherEvents } = await loadEventContext(reader, hiveId, undefined);
+  if (!hive?.endedOn || getDisplayStatus(hive) !== 'dead') return [];
+  if (otherEvents.some(({ kind, date }) => kind === 'death' && date === hive.endedOn)) return [];
+  return [
+    {
+      table: 'colony_events',
+      id: deathEventId,
+      fields: { hiveId, kind: 'death', date: hive.endedOn, deathCause: 'unknown' },
+    },
+  ];
 }
 
 /** An ended colony rings no reminder: its treatments end, and its other open tasks are cancelled. */

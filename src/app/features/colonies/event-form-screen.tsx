@@ -25,6 +25,7 @@ import {
   findEventIssues,
   loadEventDeletionEdits,
   loadEventEffects,
+  loadRestockEdits,
   startsColony,
 } from './event-edits';
 import { EventFields } from './event-fields';
@@ -71,10 +72,20 @@ function EventEditor({ data }: { data: EventFormData }) {
           id: source.id ?? getStableId('event'),
           fields: record ? pickChangedValues(baseline, event) : event,
         },
+        ...(startsColony(data, event.kind)
+          ? await store.runQuery(loadRestockEdits, event.hiveId, getStableId('death'))
+          : []),
         ...(await store.runQuery(loadEventEffects, event, record)),
       ];
     },
-    getFeedback: () => ({ message: t('common.saved'), offersUndo: true }),
+    getFeedback: (values) => ({
+      message: t('common.labelledValue', {
+        label: t('common.saved'),
+        value: t(`healthTerms.eventKinds.${values.kind}`),
+      }),
+      // Undo would delete the new hive, which only its owner may do.
+      offersUndo: data.apiaries[0]?.ownerId === store.userId || !startsColony(data, values.kind),
+    }),
   });
   const { control } = form;
   const kind = useWatch({ control, name: 'kind' });

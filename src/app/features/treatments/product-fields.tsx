@@ -5,17 +5,16 @@ import { findUsualProduct } from '../../../domain/health/treatment-products';
 import { useStoreQuery } from '../../data/use-store-query';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { ChipGroup } from '../../ui/chip';
 import { Select } from '../../ui/form/select-field';
 import { setFormValues } from '../../ui/form/set-form-values';
-import { TextField } from '../../ui/form/text-field';
 import { useAddedRecord } from '../../ui/form/use-added-record';
 import { useFormatter } from '../../ui/formatter';
 import { Stack } from '../../ui/layout';
 import { useAppNavigation } from '../../ui/navigation';
+import { ProductNameField } from './product-name-field';
 import { listPurchases } from './queries';
 import type { TreatmentForm } from './treatment-form-data';
-import { findPlannedEnd, pickProductFields, USUAL_PRODUCT_CHOICES } from './treatment-form-data';
+import { findPlannedEnd, pickProductFields } from './treatment-form-data';
 
 interface ProductFieldsProps {
   form: TreatmentForm;
@@ -61,7 +60,7 @@ export function ProductFields({ form, canUsePurchases }: ProductFieldsProps) {
   }
 
   return (
-    <Stack gap="sm">
+    <>
       {purchases.length > 0 && (
         <Select
           label={t('treatments.fromPurchase')}
@@ -80,23 +79,11 @@ export function ProductFields({ form, canUsePurchases }: ProductFieldsProps) {
         <Banner tone="amber" message={t('treatments.expired', { date: formatDay(purchase.expiresOn) })} />
       ) : null}
       {!purchase && (
-        <>
-          <TextField
-            control={control}
-            name="product"
-            label={t('treatments.product')}
-            autoCorrect={false}
-            onEdit={setProduct}
-          />
-          <ChipGroup
-            label={t('treatments.usualProducts')}
-            choices={USUAL_PRODUCT_CHOICES}
-            value={product}
-            onChange={setProduct}
-          />
+        <Stack gap="sm">
+          <ProductNameField control={control} name="product" onEdit={setProduct} />
           {canUsePurchases && <Button variant="plain" icon={Plus} label={t('purchases.add')} onPress={addPurchase} />}
-        </>
+        </Stack>
       )}
-    </Stack>
+    </>
   );
 }

@@ -13,7 +13,6 @@ import type { Reader } from '../../data/reader';
 import { useStoreQuery, useStoreSnapshot } from '../../data/use-store-query';
 import { Banner } from '../../ui/banner';
 import { Section } from '../../ui/card';
-import { ChipGroup } from '../../ui/chip';
 import { ChoiceField } from '../../ui/form/choice-field';
 import { DayField } from '../../ui/form/date-field';
 import { DeleteButton, FormScreen } from '../../ui/form/form-screen';
@@ -24,16 +23,12 @@ import { setFormValues } from '../../ui/form/set-form-values';
 import { TextField } from '../../ui/form/text-field';
 import type { DraftForm } from '../../ui/form/use-draft-form';
 import { useRecordForm } from '../../ui/form/use-record-form';
-import { Stack } from '../../ui/layout';
 import type { RouteParams, ScreenProps } from '../../ui/navigation';
 import { FallbackScreen } from '../../ui/screen';
+import { ProductNameField } from './product-name-field';
 import { listPurchases } from './queries';
-import {
-  listSubstanceChoices,
-  loadRemovalTaskEdits,
-  pickProductFields,
-  USUAL_PRODUCT_CHOICES,
-} from './treatment-form-data';
+import { loadRemovalTaskEdits } from './treatment-edits';
+import { listSubstanceChoices, pickProductFields } from './treatment-form-data';
 
 type PurchaseValues = RecordValues<'treatment_purchases'>;
 
@@ -111,21 +106,7 @@ function PurchaseEditor({ source }: { source: FormSource<'treatment_purchases'> 
 
   return (
     <FormScreen form={form} title={t('recordTypes.treatment_purchases')}>
-      <Stack gap="sm">
-        <TextField
-          control={control}
-          name="product"
-          label={t('treatments.product')}
-          autoCorrect={false}
-          onEdit={setProduct}
-        />
-        <ChipGroup
-          label={t('treatments.usualProducts')}
-          choices={USUAL_PRODUCT_CHOICES}
-          value={product}
-          onChange={setProduct}
-        />
-      </Stack>
+      <ProductNameField control={control} name="product" onEdit={setProduct} />
       <SelectField
         control={control}
         name="substance"

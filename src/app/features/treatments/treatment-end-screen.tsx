@@ -21,7 +21,7 @@ import type { HiveTarget, HiveTargetParams } from '../bulk/hive-target';
 import { describeHiveTarget, loadHiveTarget } from '../bulk/hive-target';
 import { HivePickerField } from '../hives/picker/hive-picker';
 import { listRunningTreatments } from './queries';
-import { loadTreatmentEndEdits } from './treatment-end-edits';
+import { loadTreatmentEndEdits } from './treatment-edits';
 
 const END_FIELDS = { endOn: { kind: 'day', required: true } } as const satisfies Fields;
 

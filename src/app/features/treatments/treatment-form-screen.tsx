@@ -22,8 +22,9 @@ import { GroupScopeField } from '../bulk/group-scope-field';
 import { describeHiveTarget, resolveTargetIds } from '../bulk/hive-target';
 import { PeriodFields } from './period-fields';
 import { ProductFields } from './product-fields';
+import { loadRemovalTaskEdits } from './treatment-edits';
 import type { TreatmentForm } from './treatment-form-data';
-import { listSubstanceChoices, loadRemovalTaskEdits, loadTreatmentForm } from './treatment-form-data';
+import { listSubstanceChoices, loadTreatmentForm } from './treatment-form-data';
 
 function RegisterFields({ form: { control } }: { form: TreatmentForm }) {
   const { t } = useTranslation();

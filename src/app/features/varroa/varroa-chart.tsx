@@ -38,7 +38,7 @@ export function VarroaChart({ measure, counts, treatments, thresholds }: VarroaC
   // Each count's threshold holds until halfway to the next count. One millisecond keeps the points of a step in order.
   const thresholdPoints = results.flatMap(({ x, threshold }, index) => {
     const [previous, next] = [results[index - 1], results[index + 1]];
-    return [previous ? (previous.x + x) / 2 + 1 : minX, next ? (x + next.x) / 2 : maxX].map((stepX) => ({
+    return [previous ? (previous.x + x) / 2 + 1 : minX, x, next ? (x + next.x) / 2 : maxX].map((stepX) => ({
       x: stepX,
       y: threshold,
     }));
@@ -57,7 +57,13 @@ export function VarroaChart({ measure, counts, treatments, thresholds }: VarroaC
             kind: 'markedLine',
             points: results.map(({ x, rate }) => ({ x, y: rate })),
           },
-          { label: t('varroa.threshold'), color: 'red', kind: 'referenceLine', points: thresholdPoints },
+          {
+            label: t('varroa.threshold'),
+            color: 'red',
+            kind: 'referenceLine',
+            isBackground: true,
+            points: thresholdPoints,
+          },
         ]}
         markers={[
           { label: t('varroa.treatmentStart'), color: 'purple', axis: 'x', values: starts },

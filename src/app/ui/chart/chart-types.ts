@@ -13,6 +13,8 @@ export interface ChartSeries {
   negativeColor?: ColorName;
   /** `markedLine` also draws each point, for sparse data such as visits. `referenceLine` is thin, for comparison. */
   kind: 'line' | 'markedLine' | 'referenceLine' | 'bar';
+  /** The readout never stops at this series' own points, such as the corners of a threshold. */
+  isBackground?: boolean;
   /** Sorted by `x`. */
   points: ChartPoint[];
 }

@@ -13,7 +13,9 @@ import { type ChartMarkers, type ChartProps, type ChartSeries, PLOT_PADDING } fr
 const VictoryPlot = createLazyComponent(async () => (await import('./victory-plot')).VictoryPlot);
 
 function listMeasuredXValues(series: ChartSeries[]): number[] {
-  const xValues = series.flatMap(({ points }) => points.filter((point) => point.y !== null).map((point) => point.x));
+  const xValues = series
+    .filter(({ isBackground }) => !isBackground)
+    .flatMap(({ points }) => points.filter((point) => point.y !== null).map((point) => point.x));
   return [...new Set(xValues)].sort((left, right) => left - right);
 }
 
