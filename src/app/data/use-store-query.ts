@@ -1,9 +1,12 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useAccount } from './contexts';
 import type { StoreQuery } from './reader';
+import { useRefreshScheduler } from './use-refresh-scheduler';
 
 function useQueryResult<Args extends unknown[], Result>(query: StoreQuery<Args, Result>, args: Args, isLive: boolean) {
   const { store } = useAccount();
+  const scheduleRefresh = useRefreshScheduler();
   const [result, setResult] = useState<Result>();
   const [failure, setFailure] = useState<{ error: unknown }>();
 
@@ -13,12 +16,13 @@ function useQueryResult<Args extends unknown[], Result>(query: StoreQuery<Args, 
       (reader) => query(reader, ...args),
       (nextResult) => {
         if (!isLive) stopObserving();
-        setResult(() => nextResult);
+        setResult((previousResult) => replaceEqualDeep(previousResult, nextResult));
       },
       (error) => setFailure({ error }),
+      scheduleRefresh,
     );
     return stopObserving;
-  }, [store, query, isLive, JSON.stringify(args)]);
+  }, [store, query, isLive, scheduleRefresh, JSON.stringify(args)]);
 
   if (failure) throw failure.error;
   return result;
@@ -27,6 +31,7 @@ function useQueryResult<Args extends unknown[], Result>(query: StoreQuery<Args, 
 /**
  * Returns the current result of `query`, or undefined until the first one. After a change of `args`, it returns the
  * previous result until the next. `query` must be a module-level function, and `args` JSON values.
+ * Plain objects and arrays that have not changed keep their identity, so that a memoized row does not render again.
  */
 export function useStoreQuery<Args extends unknown[], Result>(query: StoreQuery<Args, Result>, ...args: Args) {
   return useQueryResult(query, args, true);

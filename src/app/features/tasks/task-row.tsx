@@ -29,7 +29,7 @@ function TaskCheckbox({ entry, onToggle }: Omit<TaskRowProps, 'now'>) {
   const { task, hive, access, groupEntries = [entry] } = entry;
   const hiveLabel = groupEntries.length > 1 ? t('hivePicker.count', { count: groupEntries.length }) : hive?.name;
   const setTaskStatus = useSetTaskStatus();
-  // Each query result holds new objects, so the toggle is pending until the list shows the next result.
+  // A changed task is a new object, so the toggle is pending until the list shows the next result.
   const [toggledTask, setToggledTask] = useState<Task | null>(null);
   const isPending = toggledTask === task;
   const isDone = task.status === 'done';
