@@ -8,7 +8,10 @@ import { IndexedDbPersistence } from './indexeddb-persistence';
 
 /** The part of LokiJS that `unsafeExecute` exposes and that this module uses. */
 interface Loki {
-  getCollection(name: string): { by(uniqueField: 'id', value: string): Row | undefined };
+  getCollection(name: string): {
+    binaryIndices: Record<string, unknown>;
+    by(uniqueField: 'id', value: string): Row | undefined;
+  };
   saveDatabase(callback: (error?: unknown) => void): void;
 }
 
@@ -41,6 +44,8 @@ export async function openLokiConnection(
   const loki = await new Promise<Loki>((resolve, reject) => {
     adapter.unsafeExecute({ loki: resolve }, (result) => 'error' in result && reject(setUpError ?? result.error));
   });
+  // No query uses this index, and LokiJS serializes every index of a table at each write to it.
+  for (const table of Object.keys(databaseSchema.schema.tables)) delete loki.getCollection(table).binaryIndices._status;
 
   return {
     adapter,

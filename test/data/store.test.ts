@@ -90,9 +90,9 @@ it('reads no visit for a summary that was built before a restart', async () => {
   await device.store.runQuery(loadVisitSummaries, [hiveId]);
   await device.store.database.closeDatabase();
   await device.restartApp();
-  const findRows = vi.spyOn(device.store.database, 'findRows');
+  const findRawRows = vi.spyOn(device.store.database, 'findRawRows');
   await device.store.runQuery(loadVisitSummaries, [hiveId]);
-  expect(findRows.mock.calls.map(([table]) => table)).toEqual(['visit_summaries']);
+  expect(findRawRows.mock.calls.map(([table]) => table)).toEqual(['visit_summaries']);
 });
 
 it('finds each existing record of an id list once', async () => {

@@ -26,6 +26,11 @@ export class Reader {
     return this.database.findRows(table, filter);
   }
 
+  findRawRows(table: AnyTableName, filter?: RowFilter): Promise<Row[]> {
+    this.tablesRead.add(table);
+    return this.database.findRawRows(table, filter);
+  }
+
   countRows(table: AnyTableName): Promise<number> {
     this.tablesRead.add(table);
     return this.database.countRows(table);
@@ -36,7 +41,7 @@ export class Reader {
     table: Table,
     filter: RecordFilter<Table> = {},
   ): Promise<RecordOf<Table>[]> {
-    const rows = await this.findRows(table, filter as RowFilter);
+    const rows = await this.findRawRows(table, filter as RowFilter);
     return rows.map((row) => decodeRow(table, row));
   }
 

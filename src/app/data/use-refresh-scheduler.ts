@@ -1,4 +1,9 @@
-import { NavigationContext, type NavigationProp, NavigationRouteContext, type ParamListBase } from '@react-navigation/native';
+import {
+  NavigationContext,
+  type NavigationProp,
+  NavigationRouteContext,
+  type ParamListBase,
+} from '@react-navigation/native';
 import { useContext, useEffect, useMemo } from 'react';
 import { SECOND_MS } from '../../domain/time';
 

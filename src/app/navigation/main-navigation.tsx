@@ -6,7 +6,7 @@ import {
   type ParamListBase,
   StackActions,
 } from '@react-navigation/native';
-import type { PropsWithChildren } from 'react';
+import { memo, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,15 +18,17 @@ import { createThemedStyles, RADIUS, SPACE, useIsWideLayout } from '../ui/theme'
 import { Touchable } from '../ui/touchable';
 import { TABS } from './registry';
 
-export function BottomTabBar({ state, navigation, insets }: BottomTabBarProps) {
+type TabButtonsProps = Pick<BottomTabBarProps, 'navigation'> & { selectedIndex: number; bottomInset: number };
+
+const TabButtons = memo(function TabButtons({ selectedIndex, navigation, bottomInset }: TabButtonsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   if (useIsWideLayout()) return null;
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View role="navigation" style={[styles.bar, { paddingBottom: bottomInset }]}>
       <Row gap="none" role="tablist" aria-label={t('common.mainNavigation')}>
         {TABS.map(({ name, labelKey, icon }, index) => {
-          const isSelected = index === state.index;
+          const isSelected = index === selectedIndex;
           return (
             <Touchable
               key={name}
@@ -47,6 +49,10 @@ export function BottomTabBar({ state, navigation, insets }: BottomTabBarProps) {
       </Row>
     </View>
   );
+});
+
+export function BottomTabBar({ state, navigation, insets }: BottomTabBarProps) {
+  return <TabButtons selectedIndex={state.index} navigation={navigation} bottomInset={insets.bottom} />;
 }
 
 interface SideRailProps {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect } from 'react';
+import { memo, type PropsWithChildren, type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -122,6 +122,13 @@ export interface ListScreenProps<Item> extends ScreenFrameProps {
   emptyState?: ReactElement | null;
 }
 
+function ListItem<Item>({ item, renderItem }: Pick<ListScreenProps<Item>, 'renderItem'> & { item: Item }) {
+  return renderItem(item);
+}
+
+/** Otherwise each batch that the list adds while it scrolls may render the mounted items again. */
+const MemoizedListItem = memo(ListItem) as typeof ListItem;
+
 /** A screen around a virtualized list. Use it for anything that grows with the account. */
 export function ListScreen<Item>({
   header,
@@ -148,7 +155,7 @@ export function ListScreen<Item>({
         <FlatList
           data={items}
           keyExtractor={getKey}
-          renderItem={({ item }) => renderItem(item)}
+          renderItem={({ item }) => <MemoizedListItem item={item} renderItem={renderItem} />}
           ListHeaderComponent={
             inlineAside || header ? (
               <Stack>
@@ -159,6 +166,7 @@ export function ListScreen<Item>({
           }
           ListEmptyComponent={emptyState}
           initialNumToRender={isAsideBeside ? DEFAULT_VISIBLE_ITEM_COUNT : visibleItemCount}
+          maxToRenderPerBatch={visibleItemCount}
           windowSize={7}
           keyboardShouldPersistTaps="handled"
           style={styles.list}

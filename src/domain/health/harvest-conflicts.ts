@@ -29,14 +29,13 @@ export function getWithdrawalEnd({
 /** Finds the treatments that affect a harvest. `treatments` and `harvests` exclude deleted records. */
 export class TreatmentIndex {
   private readonly treatmentsByHive: Map<string, Treatment[]>;
-  private readonly harvestsByHive: Map<string, { date: CalendarDay }[]>;
+  private harvestsByHive?: Map<string, { date: CalendarDay }[]>;
 
-  constructor(treatments: readonly Treatment[], harvests: readonly HarvestOrigin[]) {
+  constructor(
+    treatments: readonly Treatment[],
+    private readonly harvests: readonly HarvestOrigin[],
+  ) {
     this.treatmentsByHive = groupByKey(treatments, (treatment) => treatment.hiveId);
-    this.harvestsByHive = groupByKey(
-      harvests.flatMap(({ date, hiveIds }) => hiveIds.map((hiveId) => ({ hiveId, date }))),
-      ({ hiveId }) => hiveId,
-    );
   }
 
   /** Returns one conflict per reason and product, most severe first. */
@@ -63,6 +62,11 @@ export class TreatmentIndex {
 
   /** Exposed supers count as still on for the rest of the year, and after it until the hive has been harvested. */
   private mayHoldExposedSupers({ hiveId, startOn, endOn }: Treatment, date: CalendarDay): boolean {
+    // Built on first use: few accounts have an amitraz treatment with supers on.
+    this.harvestsByHive ??= groupByKey(
+      this.harvests.flatMap((harvest) => harvest.hiveIds.map((id) => ({ id, date: harvest.date }))),
+      ({ id }) => id,
+    );
     const wasHarvested = this.harvestsByHive
       .get(hiveId)
       ?.some((harvest) => harvest.date > startOn && harvest.date < date);

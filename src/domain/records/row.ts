@@ -20,22 +20,33 @@ export function isJsonField(field: Field): boolean {
   return field.kind === 'idList' || field.kind === 'enumList' || field.kind === 'object';
 }
 
-const RECORD_TEMPLATES = new Map(
-  TABLE_NAMES.map((table) => [
-    table,
-    createObjectTemplate(['id', 'updatedAt', ...listFields(table).map(([name]) => name)]),
-  ]),
-);
+/** What depends only on the table is computed once, because a list may decode thousands of rows. */
+function createRowDecoder(table: TableName): (row: Row) => object {
+  const columns = listFields(table).map(([name, field]) => ({
+    name,
+    field,
+    isJson: isJsonField(field),
+    isBoolean: field.kind === 'boolean',
+  }));
+  const template = createObjectTemplate(['id', 'updatedAt', ...columns.map(({ name }) => name)]);
+  return (row) => {
+    const record: Record<string, unknown> = { ...template, id: row.id, updatedAt: row.updatedAt };
+    for (const { name, field, isJson, isBoolean } of columns) {
+      const value = row[name];
+      if (value === null || value === undefined) record[name] = getDefaultValue(field);
+      else if (isJson && typeof value === 'string') record[name] = JSON.parse(value);
+      // SQLite returns 1 for true.
+      else record[name] = isBoolean ? Boolean(value) : value;
+    }
+    return record;
+  };
+}
+
+const ROW_DECODERS = new Map(TABLE_NAMES.map((table) => [table, createRowDecoder(table)]));
 
 /** Decodes a row that has passed validation. A field that the row predates takes its default. */
 export function decodeRow<Table extends TableName>(table: Table, row: Row): RecordOf<Table> {
-  const record: Record<string, unknown> = { ...RECORD_TEMPLATES.get(table), id: row.id, updatedAt: row.updatedAt };
-  for (const [name, field] of listFields(table)) {
-    const value = row[name];
-    record[name] =
-      typeof value === 'string' && isJsonField(field) ? JSON.parse(value) : (value ?? getDefaultValue(field));
-  }
-  return record as RecordOf<Table>;
+  return ROW_DECODERS.get(table)?.(row) as RecordOf<Table>;
 }
 
 export function encodeColumns(values: object): Columns {

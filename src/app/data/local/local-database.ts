@@ -81,6 +81,18 @@ export class LocalDatabase {
     return (await this.findRawRows(table, filter)).map((rawRow) => sanitizeRow(table, rawRow));
   }
 
+  /** Saves the copy that `findRows` makes. A row must not be changed or stored, and its booleans may be 0 or 1. */
+  async findRawRows(table: AnyTableName, filter: RowFilter = {}): Promise<Row[]> {
+    const { adapter, findRowById } = this.connection;
+    const conditions = Object.values(filter);
+    if (conditions.some((condition) => Array.isArray(condition) && condition.length === 0)) return [];
+
+    const ids = typeof filter.id === 'string' ? [filter.id] : filter.id;
+    if (findRowById && Array.isArray(ids) && conditions.length === 1)
+      return [...new Set(ids)].flatMap((id) => findRowById(table, id) ?? []);
+    return toPromise((callback) => adapter.unsafeQueryRaw(buildQuery(table, filter), callback));
+  }
+
   countRows(table: AnyTableName): Promise<number> {
     return toPromise((callback) => this.connection.adapter.count(buildQuery(table, {}), callback));
   }
@@ -133,16 +145,5 @@ export class LocalDatabase {
 
   private applyChanges(changes: RowChange[]): Promise<void> {
     return toPromise((callback) => this.connection.adapter.batch(changes.map(buildOperation), callback));
-  }
-
-  private async findRawRows(table: AnyTableName, filter: RowFilter): Promise<Row[]> {
-    const { adapter, findRowById } = this.connection;
-    const conditions = Object.values(filter);
-    if (conditions.some((condition) => Array.isArray(condition) && condition.length === 0)) return [];
-
-    const ids = typeof filter.id === 'string' ? [filter.id] : filter.id;
-    if (findRowById && Array.isArray(ids) && conditions.length === 1)
-      return [...new Set(ids)].flatMap((id) => findRowById(table, id) ?? []);
-    return toPromise((callback) => adapter.unsafeQueryRaw(buildQuery(table, filter), callback));
   }
 }

@@ -54,11 +54,12 @@ export function HiveScreen({ route, navigation }: ScreenProps<'HiveDetail'>) {
   const detail = useStoreQuery(loadHiveDetail, route.params.id, useNow());
   const timeline = useStoreQuery(loadTimeline, route.params.id, t('sharing.formerMember'));
   if (!detail) return <FallbackScreen result={detail} />;
+  if (!timeline) return <FallbackScreen result={timeline} />;
 
   const { hive, apiary, access } = detail;
   const tabs = HIVE_TABS.filter((tab) => tab.isAvailable?.(detail) ?? true);
   const { name: tabName, Panel } = tabs.find((tab) => tab.name === route.params.tab) ?? TIMELINE_TAB;
-  const emptyTimeline = timeline && (
+  const emptyTimeline = (
     <EmptyState icon={NotebookPen} title={t('hives.emptyTimelineTitle')} message={t('hives.emptyTimelineMessage')} />
   );
   return (
@@ -88,7 +89,7 @@ export function HiveScreen({ route, navigation }: ScreenProps<'HiveDetail'>) {
           onChange={(tab) => navigation.setParams({ tab })}
         />
       }
-      items={Panel ? [] : (timeline ?? [])}
+      items={Panel ? [] : timeline}
       visibleItemCount={3}
       getKey={(entry) => entry.key}
       renderItem={(entry) => entry.renderCard()}

@@ -28,9 +28,9 @@ async function loadLocations(reader: Reader): Promise<Map<unknown, Location>> {
 
 /** Most visits have no note, so the database leaves out the untitled rows that have no text. */
 async function findSearchableRows(reader: Reader, { table, titleField, textFields }: SearchableTable): Promise<Row[]> {
-  if (titleField) return reader.findRows(table);
-  const rows = await Promise.all(textFields.map((name) => reader.findRows(table, { [name]: { not: '' } })));
-  return [...indexById(rows.flat()).values()];
+  if (titleField) return reader.findRawRows(table);
+  const rows = await Promise.all(textFields.map((name) => reader.findRawRows(table, { [name]: { not: '' } })));
+  return rows.length > 1 ? [...indexById(rows.flat()).values()] : rows.flat();
 }
 
 function buildDocument(row: Row, searchable: SearchableTable, location = buildLocation()): SearchDocument {
@@ -53,12 +53,14 @@ function buildDocument(row: Row, searchable: SearchableTable, location = buildLo
 /** Folds every searchable text once, so that a keystroke costs only a scan. */
 export async function loadSearchIndex(reader: Reader): Promise<SearchDocument[]> {
   const locations = await loadLocations(reader);
-  const documentsByTable = await Promise.all(
-    listSearchableTables().map(async (searchable) =>
-      (await findSearchableRows(reader, searchable))
-        .filter((row) => !row.deleted && (!row.hiveId || locations.has(row.hiveId)))
-        .map((row) => buildDocument(row, searchable, locations.get(row.hiveId ?? row.apiaryId))),
-    ),
-  );
+  const documentsByTable: SearchDocument[][] = [];
+  for (const searchable of listSearchableTables()) {
+    // Yields, so that the screen is painted and takes keystrokes in the meantime.
+    await new Promise<void>((resolve) => setTimeout(resolve, 0));
+    const documents = (await findSearchableRows(reader, searchable))
+      .filter((row) => !row.deleted && (!row.hiveId || locations.has(row.hiveId)))
+      .map((row) => buildDocument(row, searchable, locations.get(row.hiveId ?? row.apiaryId)));
+    documentsByTable.push(documents);
+  }
   return documentsByTable.flat();
 }
