@@ -195,6 +195,13 @@ test('a workbook with a column per hive gives the readings of each', async () =>
   });
 });
 
+test('among timed readings, one without a time is at midnight', async () => {
+  const { readings } = await planContent(
+    'Date,Hive,Weight\n2024-01-21 22:00,H1,30\n2024-01-21 23:00,H1,30\n2024-01-22,H1,31',
+  );
+  expect(readings.at(-1)).toEqual({ at: Date.parse('2024-01-21T23:00Z'), weightKg: 31 });
+});
+
 test('a workbook with a sheet per hive names the hives after the sheets', async () => {
   const rows = [
     ['Date', 'Brood'],

@@ -25,7 +25,7 @@ export function waitUntilFinished(user, importPath) {
     const { body } = await user.sendRequest('GET', importPath);
     return !isImportRunning(body) && body;
   };
-  return vi.waitUntil(findFinalState, { timeout: 600_000, interval: 100 });
+  return vi.waitUntil(findFinalState, { timeout: 120_000 });
 }
 
 export async function importFile(user, content, choices = {}) {

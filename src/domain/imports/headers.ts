@@ -110,6 +110,8 @@ export function guessScale(header: string): ScoreScale | undefined {
 
 const MEASURE_PHRASE =
   /(?:^|[\s_])((?:(?:inside|outside) )?(?:weight|poids|masse|temp(?:[eé]rature)?)(?: (?:in|out|int[eé]rieure|ext[eé]rieure))?)(?: (?:of|de la|de))?(?=$|[\s_:(])/i;
+const APIARY_PREFIX =
+  /^(?!inside|outside)([^«"“]+?)[\s:–-]+(?:(?:in|out)side )?(?:weight|poids|masse|temp[eé]rature)\b/i;
 const UNIT_PHRASE = /[([]\s*(?:kg|lbs?|g|°?[cf])\s*[)\]]|[\s_](?:kg|lbs?)\b/gi;
 
 export interface HiveHeader {
@@ -123,7 +125,7 @@ export function parseHiveHeader(fullHeader: string): HiveHeader {
   const header = fullHeader.slice(0, MAX_HEADER_LENGTH).normalize().replace(/\s+/g, ' ');
   const field = guessField(MEASURE_PHRASE.exec(header)?.[1] ?? '');
   const quotedName = /[«"“](.+?)[»"”]/.exec(header)?.[1];
-  if (quotedName) return { field, hiveName: quotedName.trim(), apiaryName: /^([^«"“]+) [-–] /.exec(header)?.[1] ?? '' };
+  if (quotedName) return { field, hiveName: quotedName.trim(), apiaryName: APIARY_PREFIX.exec(header)?.[1] ?? '' };
   const remainder = header.replace(MEASURE_PHRASE, ' ').replace(UNIT_PHRASE, '');
   return { field, hiveName: guessField(header) ? '' : remainder.replace(/^[\s_:–-]+|[\s_:–-]+$/g, ''), apiaryName: '' };
 }

@@ -11,7 +11,7 @@ export interface ResolvedHive {
 }
 
 function toNameKey(name: string): string {
-  return foldText(name).replace(/\s+/g, ' ');
+  return foldText(name.normalize('NFKC')).replace(/\s+/g, ' ');
 }
 
 /** Matches the names in a file with the keeper's own apiaries and hives, and plans those that do not exist. */

@@ -8,7 +8,7 @@ import {
   isTemperament,
   parseHiveHeader,
 } from './headers';
-import { inferDateOrder } from './parse-date';
+import { inferDateOrder, parseDate } from './parse-date';
 import { inferDecimalMark, parseNumber } from './parse-number';
 import {
   type Column,
@@ -31,6 +31,7 @@ export interface TableMapping {
   columns: Column[];
   dateOrder: DateOrder | null;
   decimalMark: DecimalMark | null;
+  hasTimes: boolean;
   questions: ImportQuestion[];
 }
 
@@ -132,5 +133,8 @@ export function resolveMapping(table: Table, fileName: string, request: ImportRe
   if (numbers.ambiguousCell && !choices.decimalMark)
     questions.push({ code: 'decimalMark', value: numbers.ambiguousCell });
   const dateOrder = choices.dateOrder ?? dates.order;
-  return { kind, columns, dateOrder, decimalMark: choices.decimalMark ?? numbers.mark, questions };
+  const hasTimes = [...new Set(listFieldValues('date'))].some(
+    (cell) => parseDate(cell, dateOrder ?? 'dmy')?.time?.timeOfDay,
+  );
+  return { kind, columns, dateOrder, decimalMark: choices.decimalMark ?? numbers.mark, hasTimes, questions };
 }

@@ -15,6 +15,8 @@ export class RowRejection {
 export interface CellFormats {
   dateOrder: DateOrder | null;
   decimalMark: DecimalMark | null;
+  /** Some dates have a time. A reading without one is then at midnight, which spreadsheets omit. */
+  hasTimes?: boolean;
 }
 
 type CellParser<Value> = (cell: Cell, column: SourceColumn) => Value | null;

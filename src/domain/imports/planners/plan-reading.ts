@@ -8,6 +8,7 @@ import type { SourceColumn } from '../source-rows';
 import { NOON } from './plan-visit';
 import { readHive } from './row-hives';
 
+const MIDNIGHT = { timeOfDay: 0, offsetMinutes: null };
 const WEIGHT_RANGE = { min: -MAX_READING_WEIGHT_KG, max: MAX_READING_WEIGHT_KG };
 /** It includes the error codes of probes, which `normalizeReading` removes. */
 const TEMPERATURE_RANGE = { min: -10_000, max: 10_000 };
@@ -32,7 +33,7 @@ export function planReading(row: RowReader, plan: PlanBuilder): void {
   const unreadField = (['weight', 'tempIn', 'tempOut'] as const).find((field) => row.findCell(field));
   if (unreadField || measurements.length === 0) row.rejectField(unreadField ?? 'weight');
 
-  const at = toInstant(date.dayStart, date.time ?? NOON, timeZone);
+  const at = toInstant(date.dayStart, date.time ?? (row.formats.hasTimes ? MIDNIGHT : NOON), timeZone);
   const reading = { at, ...Object.fromEntries(measurements), ...row.readValue('battery', parseBattery) };
   const hive = readHive(row, plan);
   const hiveReadings = plan.readings.get(hive.id) ?? new Map<number, ReadingInput>();

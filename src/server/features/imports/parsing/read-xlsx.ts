@@ -3,29 +3,20 @@ import readXlsxFile from 'read-excel-file/node';
 import yazl from 'yazl';
 import type { Cell, Sheet } from '../../../../domain/imports/cells';
 import { ImportRefusal } from '../../../../domain/imports/limits';
-import { DAY_MS, SECOND_MS } from '../../../../domain/time';
+import { SECOND_MS } from '../../../../domain/time';
 
 /** Excel stores a time without a date as a fraction of its day zero, in 1899 or in 1904. */
 const LAST_EPOCH_YEAR = 1904;
 
 /** A workbook's date has no time zone: the library puts its wall-clock value in the UTC fields. */
-function formatDateCell(date: Date, hasTime: boolean): string {
+function formatDateCell(date: Date): string {
   const text = new Date(Math.round(date.getTime() / SECOND_MS) * SECOND_MS).toISOString().replace('T', ' ');
-  return date.getUTCFullYear() <= LAST_EPOCH_YEAR ? text.slice(11, 19) : text.slice(0, hasTime ? 19 : 10);
+  return date.getUTCFullYear() <= LAST_EPOCH_YEAR ? text.slice(11, 19) : text.slice(0, 19).replace(' 00:00:00', '');
 }
 
-function convertRows(rows: unknown[][]): Cell[][] {
-  const timedColumnIndexes = new Set(
-    rows.flatMap((cells) =>
-      cells.flatMap((cell, index) => (cell instanceof Date && cell.getTime() % DAY_MS ? index : [])),
-    ),
-  );
-  return rows.map((cells) =>
-    cells.map((cell, index) => {
-      if (cell instanceof Date) return formatDateCell(cell, timedColumnIndexes.has(index));
-      return typeof cell === 'number' ? cell : String(cell ?? '').normalize();
-    }),
-  );
+function convertCell(cell: unknown): Cell {
+  if (cell instanceof Date) return formatDateCell(cell);
+  return typeof cell === 'number' ? cell : String(cell ?? '').normalize();
 }
 
 /**
@@ -39,7 +30,7 @@ export async function readXlsxSheets(entries: ReadonlyMap<string, Uint8Array>): 
       zipFile.addBuffer(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), name, { compress: false });
     zipFile.end();
     const sheets = await readXlsxFile(await buffer(zipFile.outputStream));
-    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: convertRows(data) }));
+    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((cells) => cells.map(convertCell)) }));
   } catch (error) {
     throw new ImportRefusal('damagedFile', `The workbook cannot be read: ${error}`);
   }
