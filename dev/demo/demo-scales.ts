@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time';
 import type { ServerContext } from '../../src/server/context';
 import { pairScale } from '../../src/server/features/sensors/pairings';
 import { storeImportedReadings } from '../../src/server/features/sensors/reading-storage';
-import { ReadingWriter } from '../../src/server/features/sensors/reading-writer';
+import { storeUploads } from '../../src/server/features/sensors/reading-writer';
 import { hashPairingCode, hashSecret } from '../../src/server/features/sensors/scale-registry';
 import { runWrite } from '../../src/server/features/sync/run-write';
 import { getVisibleRecord } from '../../src/server/features/sync/sharing-state';
@@ -70,7 +70,7 @@ async function sendDemoReadings({ db, pool }: ServerContext): Promise<void> {
             reading.weightKg - (serial === DEMO_SERIALS[0] && reading.at === getRoofLiftTime(pairedAt) ? ROOF_KG : 0),
         }),
     );
-    await new ReadingWriter(pool).storeUpload({ serial, secret: DEMO_SECRET, readings });
+    await storeUploads(pool, [{ serial, secret: DEMO_SECRET, readings }]);
   }
 }
 

@@ -106,6 +106,11 @@ export function getRowView(grants: Grants, table: TableName, row: Row): Row | nu
   return row.ownerId === grants.userId ? row : MEMBER_RULES[getDeclaration(table).scope].getView(row, grants);
 }
 
+/** Whether a member sees each record of `table` in full exactly when they see the hive of its `hiveId`. */
+export function followsHiveAccess(table: TableName): boolean {
+  return MEMBER_RULES[getDeclaration(table).scope].getView === getHiveChildView;
+}
+
 function changesEditableFieldsOnly(table: TableName, next: Row, current: Row | undefined): boolean {
   const { editableFields } = getDeclaration(table);
   if (!editableFields || !current) return false;

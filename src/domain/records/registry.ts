@@ -1,3 +1,4 @@
+import { mapValues } from '../collections';
 import { BASE_FIELDS } from './common-fields';
 import type { Field, FieldValues, RecordDeclaration } from './declaration';
 import { alerts } from './tables/alerts';
@@ -92,6 +93,23 @@ const FIELD_LISTS = Object.fromEntries(
 /** Lists the table's own fields followed by the base fields. */
 export function listFields(table: TableName): readonly [name: string, field: Field][] {
   return FIELD_LISTS[table];
+}
+
+interface ParentField {
+  name: string;
+  kind: Field['kind'];
+  parent: TableName;
+}
+
+const PARENT_FIELD_LISTS = mapValues(FIELD_LISTS, (fields) =>
+  fields.flatMap(([name, field]) =>
+    'parent' in field ? { name, kind: field.kind, parent: field.parent as TableName } : [],
+  ),
+);
+
+/** Lists the fields that are declared with `parent`. */
+export function listParentFields(table: TableName): readonly ParentField[] {
+  return PARENT_FIELD_LISTS[table];
 }
 
 export function formatRecordKey({ table, id }: { table: string; id: string }): string {

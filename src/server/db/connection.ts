@@ -20,6 +20,17 @@ export function createPool(databaseUrl: string, log: FastifyBaseLogger, config: 
   return pool;
 }
 
+/** Sends the queries that `startQueries` starts on the pipelined `client` in one write, and so in one round trip. */
+export function sendInOneWrite<Result>(client: pg.PoolClient, startQueries: () => Result): Result {
+  const { stream } = client.connection;
+  stream.cork();
+  try {
+    return startQueries();
+  } finally {
+    stream.uncork();
+  }
+}
+
 export function createDatabase(pool: PostgresPool): Database {
   return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
 }

@@ -3,7 +3,7 @@ import { groupByKey } from '../../../domain/collections';
 import type { RecordKey } from '../../../domain/records/registry';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/connection';
-import { storeChanges } from '../sync/record-queries';
+import { buildStoreQuery } from '../sync/record-queries';
 import { runWrite } from '../sync/run-write';
 import type { WriteTransaction } from '../sync/write-transaction';
 import { buildKeyRelation, iterateRecordBatches, listRecordKeys } from './record-batches';
@@ -46,7 +46,7 @@ async function revokeFeedEntries({ db, client, locks }: WriteTransaction, userId
     view: { id: key.id, revoked: true },
     sequence: locks.allocateSequence(userId),
   }));
-  if (entries.length > 0) await storeChanges(client, [], entries);
+  if (entries.length > 0) await client.query(buildStoreQuery([], entries));
 }
 
 /** Deletes the rows of `keys`, whose content a soft delete would keep, and revokes them in the feeds of `userIds`. */

@@ -5,10 +5,11 @@ import { normalizeSerial, type ScaleCredentials, SERIAL_PATTERN } from '../../..
 import { normalizeReading, type ReadingInput } from '../../../domain/sensors/reading';
 import { MINUTE_MS } from '../../../domain/time';
 import type { ServerContext } from '../../context';
+import { QueryBatcher } from '../../db/query-batcher';
 import { HttpError } from '../../http/http-error';
 import type { Router } from '../../http/router';
 import { beepBodySchema, mapVendorFields, nativeBodySchema, thingsStackBodySchema } from './ingest-formats';
-import { ReadingWriter } from './reading-writer';
+import { storeUploads, type Upload } from './reading-writer';
 
 const MAX_UPLOAD_BYTES = 4 * 1024 * 1024;
 const MAX_SECRET_LENGTH = 200;
@@ -39,7 +40,8 @@ function createUploadLimiter(maxPerMinute: number): (credentials: ScaleCredentia
 }
 
 export function registerIngestRoutes(router: Router, { pool, settings }: ServerContext): void {
-  const writer = new ReadingWriter(pool);
+  // Group commit: the uploads that arrive during one commit share the next.
+  const uploadBatcher = new QueryBatcher((uploads: Upload[]) => storeUploads(pool, uploads));
   const countUpload = createUploadLimiter(settings.rateLimits.uploadsPerMinutePerScale);
   const createNotPairedError = () => new HttpError(404, 'notFound', 'The serial is unknown or not paired with a hive.');
 
@@ -50,7 +52,7 @@ export function registerIngestRoutes(router: Router, { pool, settings }: ServerC
     }
     if (!SERIAL_PATTERN.test(serial)) throw createNotPairedError();
     countUpload({ serial, secret });
-    const outcome = await writer.storeUpload({ serial, secret, readings: inputs.map(normalizeReading) });
+    const outcome = await uploadBatcher.submitInput({ serial, secret, readings: inputs.map(normalizeReading) });
     if (outcome === 'notPaired') throw createNotPairedError();
     if (outcome === 'wrongSecret') throw new HttpError(401, 'unauthorized', `Wrong secret for scale ${serial}.`);
     return { accepted: inputs.length };

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import type pg from 'pg';
 import { COMPARISON_WINDOW_MS } from '../../../domain/sensors/finding';
 import type { ScaleCredentials } from '../../../domain/sensors/pairing';
@@ -8,8 +7,6 @@ import { claimPeriodsJob } from './detection-jobs';
 import { READING_RECORD_COLUMNS } from './reading-storage';
 import { hashSecret } from './scale-registry';
 
-const MAX_UPLOADS_PER_COMMIT = 64;
-const MAX_CONCURRENT_COMMITS = 3;
 const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
 
 export interface Upload extends ScaleCredentials {
@@ -17,12 +14,6 @@ export interface Upload extends ScaleCredentials {
 }
 
 export type UploadOutcome = 'stored' | 'notPaired' | 'wrongSecret';
-
-interface QueuedUpload {
-  upload: Upload;
-  resolve(outcome: UploadOutcome): void;
-  reject(error: unknown): void;
-}
 
 const STORE_UPLOADS_SQL = `
   with uploads as (
@@ -65,8 +56,8 @@ const STORE_UPLOADS_SQL = `
   -- PostgreSQL evaluates the jobs query only if it is read.
   select index, is_authentic as "isAuthentic", (select count(*) from jobs) from uploads`;
 
-/** Authenticates, stores and schedules detection in one statement. Uploads of unpaired scales are absent from the result. */
-async function storeUploads(pool: pg.Pool, uploads: Upload[]): Promise<Map<number, UploadOutcome>> {
+/** Authenticates, stores and schedules detection in one statement. Resolves after the commit, in the order of `uploads`. */
+export async function storeUploads(pool: pg.Pool, uploads: Upload[]): Promise<UploadOutcome[]> {
   const { rows } = await pool.query<{ index: number; isAuthentic: boolean }>({
     name: 'storeUploads',
     text: STORE_UPLOADS_SQL,
@@ -76,40 +67,7 @@ async function storeUploads(pool: pg.Pool, uploads: Upload[]): Promise<Map<numbe
       JSON.stringify(uploads.flatMap(({ readings }, index) => readings.map((reading) => ({ index, ...reading })))),
     ],
   });
-  return new Map(rows.map(({ index, isAuthentic }) => [index, isAuthentic ? 'stored' : 'wrongSecret']));
-}
-
-/** Group commit: the uploads that arrive during one commit share the next. */
-export class ReadingWriter {
-  private readonly queue: QueuedUpload[] = [];
-  private activeFlushCount = 0;
-
-  constructor(private readonly pool: pg.Pool) {}
-
-  /** Resolves after the commit. */
-  storeUpload(upload: Upload): Promise<UploadOutcome> {
-    return new Promise((resolve, reject) => {
-      this.queue.push({ upload, resolve, reject });
-      if (this.activeFlushCount < MAX_CONCURRENT_COMMITS) void this.flushQueue();
-    });
-  }
-
-  private async flushQueue(): Promise<void> {
-    this.activeFlushCount += 1;
-    // Lets the other requests of this turn of the event loop join the batch.
-    await setImmediate();
-    while (this.queue.length > 0) {
-      const batch = this.queue.splice(0, MAX_UPLOADS_PER_COMMIT);
-      try {
-        const outcomes = await storeUploads(
-          this.pool,
-          batch.map(({ upload }) => upload),
-        );
-        for (const [index, { resolve }] of batch.entries()) resolve(outcomes.get(index) ?? 'notPaired');
-      } catch (error) {
-        for (const { reject } of batch) reject(error);
-      }
-    }
-    this.activeFlushCount -= 1;
-  }
+  const outcomes = uploads.map((): UploadOutcome => 'notPaired');
+  for (const { index, isAuthentic } of rows) outcomes[index] = isAuthentic ? 'stored' : 'wrongSecret';
+  return outcomes;
 }

@@ -1,31 +1,40 @@
 import { isDeepStrictEqual } from 'node:util';
+import type pg from 'pg';
 import { type Grants, resolveGrants } from '../../../domain/access/grants';
-import { getRowView } from '../../../domain/access/permissions';
-import { formatRecordKey } from '../../../domain/records/registry';
+import { followsHiveAccess, getRowView } from '../../../domain/access/permissions';
+import { formatRecordKey, TABLE_NAMES } from '../../../domain/records/registry';
 import type { FeedEntry, Queryable, RowWrite, StoredRow } from './record-queries';
 import type { SharingState } from './sharing-state';
+
+const HIVE_CHILD_TABLES = TABLE_NAMES.filter(followsHiveAccess);
+const OTHER_TABLES = TABLE_NAMES.filter((table) => !followsHiveAccess(table));
+
+const AFFECTED_ROWS_SQL = `
+  select type as "table", body as "row" from records
+  where owner_id = $1 and type = any($2::text[]) and case type
+    when 'harvests' then exists (
+      select from jsonb_array_elements_text((body->>'hiveIds')::jsonb) where value = any($3::text[]))
+    else hive_id = any($3::text[]) or apiary_id = any($4::text[]) end
+  order by type not in ('apiaries', 'hives')`;
+
+// These records are most of an account, so their entries are made without loading them.
+const STORE_HIVE_CHILDREN_SQL = `
+  with stored_entries as (
+    insert into feed (user_id, type, id, sequence, view)
+    select $1::text, type, id, (select feed_sequence from users where id = $1::text) + row_number() over (),
+      case when hive_id = any($5::text[]) then jsonb_build_object('id', id, 'revoked', true) end
+    from records
+    where owner_id = $2 and type = any($3::text[]) and hive_id = any($4::text[])
+      and (type, id) not in (select * from unnest($6::text[], $7::text[]))
+    on conflict (user_id, id, type) do update set sequence = excluded.sequence, view = excluded.view
+    returning sequence
+  )
+  update users set feed_sequence = feed_sequence + (select count(*) from stored_entries) where id = $1::text`;
 
 type KeySet = Pick<ReadonlySet<string>, 'has'> & { keys(): Iterable<string> };
 
 function listDifferentKeys(left: KeySet, right: KeySet): string[] {
   return [...left.keys(), ...right.keys()].filter((key) => left.has(key) !== right.has(key));
-}
-
-/** Selects the records whose view may differ between the two grants. */
-async function selectAffectedRows(client: Queryable, ownerId: string, before: Grants, after: Grants) {
-  const hiveIds = listDifferentKeys(before.hiveRoles, after.hiveRoles);
-  const apiaryIds = [
-    ...listDifferentKeys(before.visibleApiaryIds, after.visibleApiaryIds),
-    ...listDifferentKeys(before.apiaryRoles, after.apiaryRoles),
-  ];
-  if (hiveIds.length === 0 && apiaryIds.length === 0) return [];
-  const { rows } = await client.query<StoredRow>(
-    `select type as "table", body as "row" from records
-     where owner_id = $1 and (hive_id = any($2::text[]) or apiary_id = any($3::text[]) or type = 'harvests')
-     order by type not in ('apiaries', 'hives')`,
-    [ownerId, hiveIds, apiaryIds],
-  );
-  return rows;
 }
 
 function buildFeedEntry({ table, row, previous }: RowWrite, before: Grants, after: Grants): FeedEntry | null {
@@ -45,22 +54,50 @@ interface OwnerChanges {
   stateAfter: SharingState;
 }
 
-/** Lists a feed entry for each member and record whose view changes, by a write or by a change of access. */
-export async function listMemberFeedEntries(
+export interface MemberFeedUpdate {
+  entries: FeedEntry[];
+  /** Adds or revokes the records of the hives that the member gains or loses. It must run after every `entries`. */
+  hiveChildrenQuery: pg.QueryConfig | null;
+}
+
+async function buildMemberFeedUpdate(
   client: Queryable,
+  memberId: string,
   { ownerId, writes, stateBefore, stateAfter }: OwnerChanges,
-): Promise<FeedEntry[]> {
-  const memberIds = new Set([...stateBefore.shares, ...stateAfter.shares].map((share) => share.userId));
+): Promise<MemberFeedUpdate> {
+  const before = resolveGrants(memberId, stateBefore.shares, stateBefore.hives);
+  const after = resolveGrants(memberId, stateAfter.shares, stateAfter.hives);
+  const buildEntries = (rowWrites: RowWrite[]) =>
+    rowWrites.flatMap((write) => buildFeedEntry(write, before, after) ?? []);
+
+  const hiveIds = listDifferentKeys(before.hiveRoles, after.hiveRoles);
+  const apiaryIds = [
+    ...listDifferentKeys(before.visibleApiaryIds, after.visibleApiaryIds),
+    ...listDifferentKeys(before.apiaryRoles, after.apiaryRoles),
+  ];
+  if (hiveIds.length === 0 && apiaryIds.length === 0) return { entries: buildEntries(writes), hiveChildrenQuery: null };
+
   const getKey = ({ table, row }: StoredRow) => formatRecordKey({ table, id: row.id });
   const writtenKeys = new Set(writes.map(getKey));
-  const entriesByMember: FeedEntry[][] = [];
-  for (const memberId of memberIds) {
-    const before = resolveGrants(memberId, stateBefore.shares, stateBefore.hives);
-    const after = resolveGrants(memberId, stateAfter.shares, stateAfter.hives);
-    const unchangedRows = (await selectAffectedRows(client, ownerId, before, after))
-      .filter((stored) => !writtenKeys.has(getKey(stored)))
-      .map((stored) => ({ ...stored, previous: stored.row }));
-    entriesByMember.push([...writes, ...unchangedRows].flatMap((write) => buildFeedEntry(write, before, after) ?? []));
-  }
-  return entriesByMember.flat();
+  const { rows } = await client.query<StoredRow>(AFFECTED_ROWS_SQL, [ownerId, OTHER_TABLES, hiveIds, apiaryIds]);
+  const unchangedRows = rows
+    .filter((stored) => !writtenKeys.has(getKey(stored)))
+    .map((stored) => ({ ...stored, previous: stored.row }));
+
+  const lostHiveIds = hiveIds.filter((hiveId) => !after.hiveRoles.has(hiveId));
+  const writtenTables = writes.map(({ table }) => table);
+  const writtenIds = writes.map(({ row }) => row.id);
+  return {
+    entries: buildEntries([...writes, ...unchangedRows]),
+    hiveChildrenQuery: {
+      text: STORE_HIVE_CHILDREN_SQL,
+      values: [memberId, ownerId, HIVE_CHILD_TABLES, hiveIds, lostHiveIds, writtenTables, writtenIds],
+    },
+  };
+}
+
+/** Lists, for each member, the records whose view changes, by a write or by a change of access. */
+export function listMemberFeedUpdates(client: Queryable, changes: OwnerChanges): Promise<MemberFeedUpdate[]> {
+  const memberIds = new Set([...changes.stateBefore.shares, ...changes.stateAfter.shares].map((share) => share.userId));
+  return Promise.all([...memberIds].map((memberId) => buildMemberFeedUpdate(client, memberId, changes)));
 }

@@ -1,7 +1,13 @@
 import type { Grants } from '../../../domain/access/grants';
 import { canWriteRow, getRowView } from '../../../domain/access/permissions';
 import { isId } from '../../../domain/id';
-import { getDeclaration, listFields, type RecordKey, type TableName } from '../../../domain/records/registry';
+import {
+  getDeclaration,
+  listFields,
+  listParentFields,
+  type RecordKey,
+  type TableName,
+} from '../../../domain/records/registry';
 import { listParentKeys, type Row } from '../../../domain/records/row';
 import { ValidationError } from '../../../domain/records/validation';
 import { mergeRows } from '../../../domain/sync/merge';
@@ -31,10 +37,8 @@ class ForbiddenError extends Error {
 }
 
 /** Lists the record's own key and those of its parents. `input` is not validated yet. */
-function listRelatedKeys({ table, input }: PushedRecord): RecordKey[] {
-  const parentKeys = listFields(table).flatMap(([name, field]) =>
-    'parent' in field ? { table: field.parent, id: input[name] } : [],
-  );
+export function listRelatedKeys({ table, input }: PushedRecord): RecordKey[] {
+  const parentKeys = listParentFields(table).map(({ name, parent }) => ({ table: parent, id: input[name] }));
   return [{ table, id: input.id }, ...parentKeys].filter((key): key is RecordKey => isId(key.id));
 }
 

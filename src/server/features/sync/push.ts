@@ -4,8 +4,9 @@ import type { PushResponse, Rejection } from '../../../domain/sync/protocol';
 import type { ServerContext } from '../../context';
 import { HttpError } from '../../http/http-error';
 import { isInRecoveryPeriod } from './epochs';
-import { PushProcessor } from './push-processor';
+import { listRelatedKeys, PushProcessor } from './push-processor';
 import { runWrite } from './run-write';
+import type { WriteTransaction } from './write-transaction';
 
 interface PushedTable {
   created?: unknown[];
@@ -43,14 +44,15 @@ export async function pushChanges(
   }
 
   const records = TABLE_NAMES.flatMap((table) => listInputs(changes[table]).map((input) => ({ table, input })));
-  const { rejected, deferred } = await runWrite(context, [userId], async (transaction) => {
+  async function mergeRecords(transaction: WriteTransaction): Promise<PushResponse> {
     const caller = transaction.locks.findAccount(userId);
     if (!caller) throw new HttpError(401, 'unauthorized', `Account ${userId} no longer exists.`);
     const keepsAuthors = isRecovery && (await isInRecoveryPeriod(transaction.db, transaction.now));
     return new PushProcessor(transaction, caller, context.writeHooks, { isRecovery, keepsAuthors }).processRecords(
       records,
     );
-  });
+  }
+  const { rejected, deferred } = await runWrite(context, [userId], mergeRecords, records.flatMap(listRelatedKeys));
 
   const unknownTableRejections = Object.keys(changes)
     .filter((table) => !isTableName(table))

@@ -1,5 +1,5 @@
 import type pg from 'pg';
-import type { RecordKey, TableName } from '../../../domain/records/registry';
+import { formatRecordKey, type RecordKey, type TableName } from '../../../domain/records/registry';
 import type { Row } from '../../../domain/records/row';
 
 export type Queryable = pg.Pool | pg.PoolClient;
@@ -29,6 +29,13 @@ export async function selectRows(client: Queryable, keys: RecordKey[]): Promise<
   return rows;
 }
 
+/** Maps the formatted key of each of `keys` to its row, or to undefined when it is not stored. */
+export async function selectRowsByKey(client: Queryable, keys: RecordKey[]): Promise<Map<string, Row | undefined>> {
+  const storedRows = keys.length > 0 ? await selectRows(client, keys) : [];
+  const rowsByKey = new Map(storedRows.map(({ table, row }) => [formatRecordKey({ table, id: row.id }), row]));
+  return new Map(keys.map(formatRecordKey).map((key) => [key, rowsByKey.get(key)]));
+}
+
 const STORE_CHANGES_SQL = `
   with stored_records as (
     insert into records (type, id, owner_id, body)
@@ -43,16 +50,12 @@ const STORE_CHANGES_SQL = `
   )
   update users set feed_sequence = ($4::bigint[])[array_position($3::text[], id::text)] where id = any($3::text[])`;
 
-/** Upserts records and feed entries, and advances the feed counters, in one statement. */
-export async function storeChanges(
-  client: pg.PoolClient,
-  rows: StoredRow[],
-  entries: (FeedEntry & { sequence: number })[],
-): Promise<void> {
+/** Builds the one statement that upserts records and feed entries, and advances the feed counters. */
+export function buildStoreQuery(rows: StoredRow[], entries: (FeedEntry & { sequence: number })[]): pg.QueryConfig {
   const lastSequences = new Map(entries.map((entry) => [entry.userId, entry.sequence]));
-  await client.query({
+  return {
     name: 'storeChanges',
     text: STORE_CHANGES_SQL,
     values: [JSON.stringify(rows), JSON.stringify(entries), [...lastSequences.keys()], [...lastSequences.values()]],
-  });
+  };
 }

@@ -1,36 +1,43 @@
 import type pg from 'pg';
+import type { RecordKey } from '../../../domain/records/registry';
 import type { ServerContext } from '../../context';
+import { sendInOneWrite } from '../../db/connection';
 import { AccountLocks, MissingLockError } from './account-locks';
+import { selectRowsByKey } from './record-queries';
 import { loadSharingState } from './sharing-state';
 import { WriteTransaction } from './write-transaction';
 
-async function beginWrite(client: pg.PoolClient, userIds: string[]): Promise<WriteTransaction> {
-  // The connection is pipelined: these statements run in order, in one round trip.
-  const [, locks, states] = await Promise.all([
-    client.query('begin'),
-    AccountLocks.acquireLocks(client, userIds),
-    Promise.all(userIds.map(async (userId) => [userId, await loadSharingState(client, userId)] as const)),
-  ]);
-  return new WriteTransaction(client, locks, new Map(states));
+async function beginWrite(client: pg.PoolClient, userIds: string[], preloadedKeys: RecordKey[]) {
+  // Separate statements, because the reads need a snapshot that is taken after the locks are granted.
+  const [, locks, states, preloadedRows] = await sendInOneWrite(client, () =>
+    Promise.all([
+      client.query('begin'),
+      AccountLocks.acquireLocks(client, userIds),
+      Promise.all(userIds.map(async (userId) => [userId, await loadSharingState(client, userId)] as const)),
+      selectRowsByKey(client, preloadedKeys),
+    ]),
+  );
+  return new WriteTransaction(client, locks, new Map(states), preloadedRows);
 }
 
 /**
  * Runs `work` in a transaction that holds the locks of `userIds` and of their members, then the write hooks, then
  * advances the feeds and commits. It restarts when another account turns out to be involved, so `work` must have no
  * effect outside the transaction.
+ * @param preloadedKeys records that `work` will read, which are fetched in the round trip that takes the locks
  */
 export async function runWrite<Result>(
   context: ServerContext,
   userIds: string[],
   work: (transaction: WriteTransaction) => Promise<Result>,
+  preloadedKeys: RecordKey[] = [],
 ): Promise<Result> {
   const client = await context.pool.connect();
   try {
-    const transaction = await beginWrite(client, userIds);
+    const transaction = await beginWrite(client, userIds, preloadedKeys);
     const result = await work(transaction);
     for (const hooks of context.writeHooks) await hooks.beforeCommit?.(transaction);
-    await transaction.publishChanges();
-    await client.query('commit');
+    await transaction.commitChanges();
     client.release();
     return result;
   } catch (error) {
@@ -39,7 +46,8 @@ export async function runWrite<Result>(
       () => client.release(),
       (rollbackError: Error) => client.release(rollbackError),
     );
-    if (error instanceof MissingLockError) return runWrite(context, [...userIds, ...error.userIds], work);
+    if (error instanceof MissingLockError)
+      return runWrite(context, [...userIds, ...error.userIds], work, preloadedKeys);
     throw error;
   }
 }

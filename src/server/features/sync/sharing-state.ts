@@ -11,7 +11,7 @@ export type HivePosition = Pick<Hive, 'id' | 'apiaryId' | 'deleted'>;
 export interface SharingState {
   /** Pending and accepted shares. */
   shares: ShareGrant[];
-  /** Empty when there is no share. */
+  /** The hives that those shares cover, directly or through their apiary. */
   hives: HivePosition[];
 }
 
@@ -27,8 +27,8 @@ export async function loadSharingState(client: Queryable, ownerId: string): Prom
   const { rows: hives } = await client.query<HivePosition>({
     name: 'selectHivePositions',
     text: `select id, apiary_id as "apiaryId", (body->'deleted')::boolean as deleted
-           from records where owner_id = $1 and type = 'hives'`,
-    values: [ownerId],
+           from records where type = 'hives' and (id = any($1::text[]) or apiary_id = any($2::text[]))`,
+    values: [shares.flatMap((share) => share.hiveId ?? []), shares.flatMap((share) => share.apiaryId ?? [])],
   });
   return { shares, hives };
 }

@@ -6,10 +6,10 @@ import { formatRecordKey, type RecordKey, type RecordOf, type TableName } from '
 import { type Columns, decodeRow, type Row } from '../../../domain/records/row';
 import { applyEdit } from '../../../domain/sync/apply-edit';
 import type { AnyEdit } from '../../../domain/sync/merge';
-import { createClientDatabase, type Database } from '../../db/connection';
+import { createClientDatabase, type Database, sendInOneWrite } from '../../db/connection';
 import type { AccountLocks } from './account-locks';
-import { listMemberFeedEntries } from './member-feeds';
-import { type FeedEntry, type RowWrite, type StoredRow, selectRows, storeChanges } from './record-queries';
+import { listMemberFeedUpdates, type MemberFeedUpdate } from './member-feeds';
+import { buildStoreQuery, type FeedEntry, type RowWrite, type StoredRow, selectRowsByKey } from './record-queries';
 import { loadGrants, loadSharingState, type SharingState } from './sharing-state';
 
 export interface WriteHooks {
@@ -25,7 +25,6 @@ export interface WriteHooks {
 /** The only way to change synced records. Get one from `runWrite`. */
 export class WriteTransaction {
   readonly now = Date.now();
-  private readonly rowCache = new Map<string, Row | undefined>();
   private readonly writes = new Map<string, RowWrite>();
   private readonly unflushedRows = new Map<string, StoredRow>();
   private queryBuilder: Database | undefined;
@@ -35,6 +34,7 @@ export class WriteTransaction {
     readonly locks: AccountLocks,
     /** By owner id: the state before this transaction changed anything. */
     private readonly initialStates: Map<string, SharingState>,
+    private readonly rowCache: Map<string, Row | undefined>,
   ) {}
 
   /** Runs inside this transaction. Use `findRecords` to read records, since staged rows may not be stored yet. */
@@ -56,9 +56,7 @@ export class WriteTransaction {
   async loadRows(keys: RecordKey[]): Promise<(Row | undefined)[]> {
     const missingKeys = keys.filter((key) => !this.rowCache.has(formatRecordKey(key)));
     if (missingKeys.length > 0) {
-      const storedRows = await selectRows(this.client, missingKeys);
-      const rowsByKey = new Map(storedRows.map(({ table, row }) => [formatRecordKey({ table, id: row.id }), row]));
-      for (const key of missingKeys.map(formatRecordKey)) this.rowCache.set(key, rowsByKey.get(key));
+      for (const [key, row] of await selectRowsByKey(this.client, missingKeys)) this.rowCache.set(key, row);
     }
     return keys.map((key) => this.rowCache.get(formatRecordKey(key)));
   }
@@ -119,31 +117,45 @@ export class WriteTransaction {
       }));
   }
 
-  /** Stores the staged rows, and advances the feed of every user whose view changed. `runWrite` calls it last. */
-  async publishChanges(): Promise<void> {
-    await this.flushRows();
+  /** Stores the staged rows, advances the feed of every user whose view changed, and commits. `runWrite` calls it. */
+  async commitChanges(): Promise<void> {
+    const memberUpdates = await this.listMemberUpdates();
+    // All are built before any is sent. If one then fails, PostgreSQL turns the commit into a rollback.
+    const queries = [
+      this.takeStoreQuery(memberUpdates.flatMap((update) => update.entries)),
+      ...memberUpdates.map((update) => update.hiveChildrenQuery),
+      { text: 'commit' },
+    ].filter((query) => query !== null);
+    await sendInOneWrite(this.client, () => Promise.all(queries.map((query) => this.client.query(query))));
+  }
+
+  private async listMemberUpdates(): Promise<MemberFeedUpdate[]> {
+    const updates: MemberFeedUpdate[] = [];
     const writesByOwner = groupByKey(this.writes.values(), (write) => write.row.ownerId);
     for (const [ownerId, stateBefore] of this.initialStates) {
       const writes = writesByOwner.get(ownerId) ?? [];
       const mayChangeAccess = writes.some(({ table }) => table === 'hives' || table === 'shares');
+      if (mayChangeAccess) await this.flushRows();
       const stateAfter = mayChangeAccess ? await loadSharingState(this.client, ownerId) : stateBefore;
-      await this.storeRows([], await listMemberFeedEntries(this.client, { ownerId, writes, stateBefore, stateAfter }));
+      updates.push(...(await listMemberFeedUpdates(this.client, { ownerId, writes, stateBefore, stateAfter })));
     }
+    return updates;
   }
 
   private async flushRows(): Promise<void> {
+    const query = this.takeStoreQuery([]);
+    if (query) await this.client.query(query);
+  }
+
+  /** Marks the staged rows as flushed, so the caller must run the query. Returns null when there is nothing to store. */
+  private takeStoreQuery(memberEntries: FeedEntry[]): pg.QueryConfig | null {
     const rows = [...this.unflushedRows.values()];
     this.unflushedRows.clear();
     const ownerEntries = rows.map(({ table, row }) => ({ userId: String(row.ownerId), table, id: row.id, view: null }));
-    await this.storeRows(rows, ownerEntries);
-  }
-
-  private async storeRows(rows: StoredRow[], entries: FeedEntry[]): Promise<void> {
-    if (entries.length === 0) return;
-    const sequencedEntries = entries.map((entry) => ({
+    const entries = [...ownerEntries, ...memberEntries].map((entry) => ({
       ...entry,
       sequence: this.locks.allocateSequence(entry.userId),
     }));
-    await storeChanges(this.client, rows, sequencedEntries);
+    return entries.length > 0 ? buildStoreQuery(rows, entries) : null;
   }
 }
