@@ -1,6 +1,7 @@
 import { MAX_PHOTO_EDGE_PIXELS } from './limits';
 import { MINUTE_MS } from './time';
 
+export const DELETED_PHOTO_RETENTION_DAYS = 30;
 export const PHOTO_JPEG_QUALITY = 0.82;
 export const PHOTO_TRANSFER_TIMEOUT_MS = 5 * MINUTE_MS;
 

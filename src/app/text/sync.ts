@@ -17,6 +17,10 @@ export const sync = defineText({
     },
     sessionEnded: 'You were signed out. Your records are still on this device.',
     signInAgain: 'Sign in again',
+    recordQuotaExceeded:
+      'Some changes are only on this device: the account they belong to is full. They will be sent once the server’s administrator adds space.',
+    photoQuotaExceeded:
+      'Your photo space is full, so your latest photos are only on this device. Ask the server’s administrator for more, or delete photos: their space is freed after {{dayCount}} days.',
     photosFailed_one: '{{count}} photo could not be uploaded.',
     photosFailed_other: '{{count}} photos could not be uploaded.',
     restoring: {
@@ -68,6 +72,10 @@ export const sync = defineText({
     },
     sessionEnded: 'Votre session a été fermée. Vos données sont toujours sur cet appareil.',
     signInAgain: 'Se reconnecter',
+    recordQuotaExceeded:
+      'Certaines modifications ne sont que sur cet appareil\u00a0: le compte concerné est plein. Elles partiront dès que l’administrateur du serveur aura ajouté de la place.',
+    photoQuotaExceeded:
+      'Votre espace photo est plein\u00a0: vos dernières photos ne sont que sur cet appareil. Demandez plus de place à l’administrateur du serveur, ou supprimez des photos. Leur place se libère après {{dayCount}} jours.',
     photosFailed_one: '{{count}} photo n’a pas pu être envoyée.',
     photosFailed_other: '{{count}} photos n’ont pas pu être envoyées.',
     restoring: {

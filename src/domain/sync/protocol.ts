@@ -33,9 +33,16 @@ export interface Rejection {
   current: Row | null;
 }
 
-/** `current` is as in `Rejection`. */
+/**
+ * `current` is as in `Rejection`. `quotaExceeded`: the owner's record storage is full. `responseFull`: the response
+ * has no room for the reason, which a later push gets.
+ */
 export type Deferral = RecordKey &
-  ({ code: 'missingParent'; parent: RecordKey; current: Row | null } | { code: 'futureStamp'; maxStamp: number });
+  (
+    | { code: 'missingParent'; parent: RecordKey; current: Row | null }
+    | { code: 'futureStamp'; maxStamp: number }
+    | { code: 'quotaExceeded' | 'responseFull' }
+  );
 
 export interface PushResponse {
   rejected: Rejection[];

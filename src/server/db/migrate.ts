@@ -7,6 +7,7 @@ import { NOTIFICATIONS_MIGRATION } from './migrations/006-notifications';
 import { IDENTITY_MIGRATION } from './migrations/007-identity';
 import { IMPORTS_MIGRATION } from './migrations/010-imports';
 import { RESTORE_MIGRATION } from './migrations/012-restore';
+import { STORAGE_MIGRATION } from './migrations/013-storage';
 
 /** Applied in name order. A released migration never changes. */
 const MIGRATIONS = {
@@ -17,6 +18,7 @@ const MIGRATIONS = {
   '007-identity': IDENTITY_MIGRATION,
   '012-restore': RESTORE_MIGRATION,
   '010-imports': IMPORTS_MIGRATION,
+  '013-storage': STORAGE_MIGRATION,
 };
 
 /** Safe when several processes start together: Kysely holds an advisory lock. */

@@ -14,6 +14,8 @@ export interface Tables extends ImportTables, SensorTables {
     locale: Language;
     /** The last sequence number given out in this user's feed. */
     feed_sequence: Generated<number>;
+    /** The size, as JSON text, of the records that this user owns. */
+    record_bytes: Generated<number>;
     created_at: Generated<Date>;
   };
   sessions: {
@@ -49,6 +51,15 @@ export interface Tables extends ImportTables, SensorTables {
     sequence: number;
     /** What the user receives in place of the record: a redacted copy or a `revoked` stub. */
     view: ColumnType<Row | null, string | null, string | null>;
+  };
+  photo_files: {
+    photo_id: string;
+    owner_id: string;
+    author_id: string;
+    hive_id: string;
+    visit_id: string;
+    byte_count: number;
+    deleted_at: Date | null;
   };
   push_devices: { session_id: string; platform: string; token: string; registered_at: Date };
   /** The reminders that a session's device shows by itself, as `getReminderVersion` formats them. */

@@ -18,6 +18,8 @@ export interface RejectedChange extends Omit<PendingChange, 'id'> {
 export interface PhotoUpload {
   attemptCount: number;
   nextAttemptAt: number;
+  /** The server refused the file because this user's photo storage is full. */
+  isQuotaExceeded?: true;
 }
 
 export const NEW_PHOTO_UPLOAD: PhotoUpload = { attemptCount: 0, nextAttemptAt: 0 };

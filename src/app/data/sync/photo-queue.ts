@@ -11,7 +11,15 @@ const MAX_UPLOAD_ATTEMPTS = 5;
 const FIRST_RETRY_DELAY_MS = 10 * SECOND_MS;
 
 export function getUploadState(upload: PhotoUpload): Photo['uploadState'] {
-  return upload.attemptCount >= MAX_UPLOAD_ATTEMPTS ? 'failed' : 'pending';
+  return upload.isQuotaExceeded || upload.attemptCount >= MAX_UPLOAD_ATTEMPTS ? 'failed' : 'pending';
+}
+
+function applyUploadFailure({ attemptCount }: PhotoUpload, error: unknown): PhotoUpload {
+  return {
+    attemptCount: attemptCount + 1,
+    nextAttemptAt: Date.now() + FIRST_RETRY_DELAY_MS * 2 ** attemptCount,
+    ...(hasErrorCode(error, 'quotaExceeded') && { isQuotaExceeded: true }),
+  };
 }
 
 /** A deleted photo is left out, and keeps its entry in case the deletion is undone. */
@@ -38,8 +46,7 @@ export class PhotoQueue {
         await this.uploadPhoto(upload.photoId);
       } catch (error) {
         if (await this.isConnectionFailure(error)) return;
-        const nextAttemptAt = Date.now() + FIRST_RETRY_DELAY_MS * 2 ** upload.attemptCount;
-        await this.saveUpload(upload.photoId, { attemptCount: upload.attemptCount + 1, nextAttemptAt });
+        await this.saveUpload(upload.photoId, applyUploadFailure(upload, error));
       }
     }
   });

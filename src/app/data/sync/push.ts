@@ -20,6 +20,11 @@ interface PendingRow extends PendingChange {
   row: Row;
 }
 
+interface PushOutcome {
+  retryCount: number;
+  isQuotaExceeded: boolean;
+}
+
 function splitBySize(pendingRows: PendingRow[]): PendingRow[][] {
   let totalCharacters = 0;
   const batches = groupByKey(pendingRows, ({ row }) => {
@@ -43,6 +48,7 @@ async function applyDeferral(transaction: SyncTransaction, pending: PendingRow, 
     putSyncedRow(transaction.batch, table, clampStamps(row, deferral.maxStamp));
     return true;
   }
+  if (deferral.code !== 'missingParent') return deferral.code === 'responseFull';
   const [parent] = await transaction.store.database.findRows(deferral.parent.table, { id: deferral.parent.id });
   if (!parent && !(await shouldWaitForParent(transaction, pending))) {
     await settleRefusedChange(
@@ -76,7 +82,7 @@ async function acknowledgePush(transaction: SyncTransaction, sentRows: PendingRo
   return retryCount;
 }
 
-async function pushBatch(context: SyncRun, pendingRows: PendingRow[]): Promise<number> {
+async function pushBatch(context: SyncRun, pendingRows: PendingRow[]): Promise<PushOutcome> {
   const { database } = context.store;
   const state = await loadSyncState(database);
   const changes: Changes = {};
@@ -87,16 +93,20 @@ async function pushBatch(context: SyncRun, pendingRows: PendingRow[]): Promise<n
   const response = await postSyncRequest<PushResponse>(context, '/sync/push', { changes, isRecovery });
   if (!response?.rejected || !response.deferred)
     throw new NetworkError('The push response lacks rejected or deferred.');
-  return database.runTransaction((batch) => acknowledgePush({ ...context, batch, state }, pendingRows, response));
+  const retryCount = await database.runTransaction((batch) =>
+    acknowledgePush({ ...context, batch, state }, pendingRows, response),
+  );
+  return { retryCount, isQuotaExceeded: response.deferred.some(({ code }) => code === 'quotaExceeded') };
 }
 
 /** Sends every pending record once, parents first. */
-export async function pushChanges(context: SyncRun): Promise<{ sentCount: number; retryCount: number }> {
+export async function pushChanges(context: SyncRun): Promise<PushOutcome & { sentCount: number }> {
   const { database } = context.store;
   const keys = [...(await pendingChanges.findValues(database)).values()].sort(
     (left, right) => TABLE_NAMES.indexOf(left.table) - TABLE_NAMES.indexOf(right.table),
   );
   let retryCount = 0;
+  let isQuotaExceeded = false;
   for (let offset = 0; offset < keys.length; offset += MAX_BATCH_RECORDS) {
     const batchKeys = keys.slice(offset, offset + MAX_BATCH_RECORDS);
     // In a transaction, so that a save which is about to be rolled back is not sent.
@@ -105,7 +115,11 @@ export async function pushChanges(context: SyncRun): Promise<{ sentCount: number
       const row = rows.get(formatRecordKey(key));
       return row ? { ...key, row } : [];
     });
-    for (const batchRows of splitBySize(pendingRows)) retryCount += await pushBatch(context, batchRows);
+    for (const batchRows of splitBySize(pendingRows)) {
+      const outcome = await pushBatch(context, batchRows);
+      retryCount += outcome.retryCount;
+      isQuotaExceeded ||= outcome.isQuotaExceeded;
+    }
   }
-  return { sentCount: keys.length, retryCount };
+  return { sentCount: keys.length, retryCount, isQuotaExceeded };
 }

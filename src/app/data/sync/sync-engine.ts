@@ -25,6 +25,8 @@ function classifyFailure(error: unknown): SyncFailure {
 
 export class SyncEngine {
   readonly status = new ObservableValue<SyncStatus>({ failure: null, pullProgress: 0 });
+  /** Whether the last push left changes queued because their owner's storage on the server is full. */
+  readonly isQuotaExceeded = new ObservableValue(false);
   private abortController = new AbortController();
 
   constructor(
@@ -84,6 +86,7 @@ export class SyncEngine {
       if (!hasErrorCode(error, 'conflict')) throw error;
       return null;
     });
+    if (result) this.isQuotaExceeded.setValue(result.isQuotaExceeded);
     if (result?.sentCount !== 0) await this.pullOrRecover(run);
     return result?.retryCount === 0 ? 'complete' : 'retry';
   }

@@ -7,6 +7,7 @@ export interface UnsentWork {
   changeCount: number;
   pendingPhotoCount: number;
   failedPhotoIds: string[];
+  isPhotoQuotaExceeded: boolean;
   rejectedCount: number;
   totalCount: number;
 }
@@ -24,6 +25,7 @@ export async function loadUnsentWork(reader: Reader): Promise<UnsentWork> {
     changeCount,
     pendingPhotoCount: uploads.length - failedPhotoIds.length,
     failedPhotoIds,
+    isPhotoQuotaExceeded: uploads.some((upload) => upload.isQuotaExceeded),
     rejectedCount,
     totalCount: changeCount + rejectedCount + uploads.length,
   };

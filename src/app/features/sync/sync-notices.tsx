@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { DELETED_PHOTO_RETENTION_DAYS } from '../../../domain/photos';
 import { useAccount, useObservableValue, useSessionStore } from '../../data/contexts';
 import { loadUnsentWork } from '../../data/sync/unsent-work';
 import { useStoreQuery } from '../../data/use-store-query';
@@ -10,9 +11,10 @@ import { useAppNavigation } from '../../ui/navigation';
 export function SyncNotices() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { photoQueue } = useAccount();
+  const { photoQueue, sync } = useAccount();
+  const isRecordQuotaExceeded = useObservableValue(sync.isQuotaExceeded);
   const session = useObservableValue(useSessionStore());
-  const { rejectedCount = 0, failedPhotoIds = [] } = useStoreQuery(loadUnsentWork) ?? {};
+  const { rejectedCount = 0, failedPhotoIds = [], isPhotoQuotaExceeded } = useStoreQuery(loadUnsentWork) ?? {};
   return (
     <>
       {session?.isEnded && (
@@ -33,10 +35,15 @@ export function SyncNotices() {
           }
         />
       )}
+      {isRecordQuotaExceeded && <Banner tone="amber" message={t('sync.recordQuotaExceeded')} />}
       {failedPhotoIds.length > 0 && (
         <Banner
           tone="amber"
-          message={t('sync.photosFailed', { count: failedPhotoIds.length })}
+          message={
+            isPhotoQuotaExceeded
+              ? t('sync.photoQuotaExceeded', { dayCount: DELETED_PHOTO_RETENTION_DAYS })
+              : t('sync.photosFailed', { count: failedPhotoIds.length })
+          }
           action={
             <Button variant="plain" label={t('photos.retry')} onPress={() => photoQueue.retryUploads(failedPhotoIds)} />
           }

@@ -46,7 +46,7 @@ async function revokeFeedEntries({ db, client, locks }: WriteTransaction, userId
     view: { id: key.id, revoked: true },
     sequence: locks.allocateSequence(userId),
   }));
-  if (entries.length > 0) await client.query(buildStoreQuery([], entries));
+  if (entries.length > 0) await client.query(buildStoreQuery(locks, [], entries));
 }
 
 /** Deletes the rows of `keys`, whose content a soft delete would keep, and revokes them in the feeds of `userIds`. */

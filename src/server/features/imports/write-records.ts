@@ -8,6 +8,7 @@ import type { AnyEdit } from '../../../domain/sync/merge';
 import { getNextStamp } from '../../../domain/sync/stamps';
 import type { ServerContext } from '../../context';
 import { hashToId } from '../../create-id';
+import { HttpError } from '../../http/http-error';
 import { PushProcessor } from '../sync/push-processor';
 import type { WriteTransaction } from '../sync/write-transaction';
 import type { BatchOutcome, ImportRow } from './import-rows';
@@ -88,12 +89,11 @@ export class RecordWriter {
       const values = { ...createValues(table, fields), createdAt: fields.createdAt, deleted: fields.deleted === true };
       return { table, input: { ...encodeColumns(values), id, updatedAt: getNextStamp(current, stamp) } };
     });
-    const { rejected, deferred } = await new PushProcessor(
-      transaction,
-      caller,
-      this.context.writeHooks,
-      PUSH_MODE,
-    ).processRecords(inputs);
+    const report = await new PushProcessor(transaction, caller, this.context, PUSH_MODE).processRecords(inputs);
+    const { rejected, deferred } = report.response;
+    if (deferred.some(({ code }) => code === 'quotaExceeded')) {
+      throw new HttpError(413, 'quotaExceeded', `Account ${caller.id} has reached its record storage limit.`);
+    }
     const failures = new Map([...rejected, ...deferred].map((failure) => [formatRecordKey(failure), failure]));
     for (const record of currentRows.keys()) {
       const failure = failures.get(formatRecordKey(record));

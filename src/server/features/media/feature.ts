@@ -11,6 +11,7 @@ import { signedUrlQuery, signUrl, verifySignedUrl } from '../../http/signed-url'
 import { selectRows } from '../sync/record-queries';
 import { getVisibleRecord, loadGrants } from '../sync/sharing-state';
 import { getThumbnailPath, storePhoto } from './photo-files';
+import { purgePhotosJob } from './purge-photos-job';
 
 const photoParams = Joi.object<{ photoId: string }>({ photoId: idSchema.required() });
 const fileParams = Joi.object<{ photoId: string; fileName: 'photo.jpg' | 'thumbnail.jpg' }>({
@@ -32,6 +33,7 @@ async function checkUploadAccess({ pool }: ServerContext, userId: string, photo:
 }
 
 export const mediaFeature: ServerFeature = {
+  jobs: [purgePhotosJob],
   registerRoutes({ publicRouter, userRouter }, context) {
     const { pool, settings, services } = context;
 

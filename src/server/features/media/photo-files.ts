@@ -4,6 +4,7 @@ import type { ServerContext } from '../../context';
 import { HttpError } from '../../http/http-error';
 import { isAccountDeleted } from '../accounts/deleted-accounts';
 import { runWrite } from '../sync/run-write';
+import { reservePhotoStorage } from './photo-quota';
 
 const THUMBNAIL_EDGE_PIXELS = 320;
 const MAX_PHOTO_PIXELS = 50_000_000;
@@ -18,6 +19,10 @@ export function getUserDirectory(userId: string): string {
 
 export function getVisitDirectory(authorId: string, visitId: string): string {
   return `${getUserDirectory(authorId)}/visits/${visitId}`;
+}
+
+export function getPhotoPath(authorId: string, visitId: string, photoId: string): string {
+  return `${getVisitDirectory(authorId, visitId)}/${photoId}.jpg`;
 }
 
 export function getThumbnailPath(storagePath: string): string {
@@ -60,8 +65,9 @@ async function discardOrphanedUpload({ db, services }: ServerContext, photo: Pho
 /** Stores the file and its thumbnail, and only then marks the record as uploaded. */
 export async function storePhoto(context: ServerContext, photo: Photo, jpeg: Buffer): Promise<void> {
   const { files } = context.services;
-  const storagePath = `${getVisitDirectory(String(photo.authorId), photo.visitId)}/${photo.id}.jpg`;
+  const storagePath = getPhotoPath(String(photo.authorId), photo.visitId, photo.id);
   const thumbnail = await createThumbnail(jpeg);
+  await reservePhotoStorage(context, photo, jpeg.length + thumbnail.length);
   await Promise.all([files.writeFile(storagePath, jpeg), files.writeFile(getThumbnailPath(storagePath), thumbnail)]);
   await discardOrphanedUpload(context, photo);
   await runWrite(context, [String(photo.ownerId)], (transaction) =>

@@ -4,6 +4,7 @@ export interface LockedAccount {
   id: string;
   displayName: string;
   feedSequence: number;
+  recordBytes: number;
 }
 
 /** Locks are taken once, in id order, to rule out deadlocks. `runWrite` catches this and restarts with more. */
@@ -15,7 +16,7 @@ export class MissingLockError extends Error {
 
 // Members are included in advance, which spares an owner who shares a restart.
 const LOCK_ACCOUNTS_SQL = `
-  select id, display_name as "displayName", feed_sequence as "feedSequence" from users
+  select id, display_name as "displayName", feed_sequence as "feedSequence", record_bytes as "recordBytes" from users
   where id = any($1::text[] || array(select user_id::text from shares where owner_id = any($1) and status <> 'revoked'))
   order by id for no key update`;
 
@@ -44,9 +45,14 @@ export class AccountLocks {
     return this.accounts.get(userId);
   }
 
-  allocateSequence(userId: string): number {
+  getAccount(userId: string): LockedAccount {
     const account = this.findAccount(userId);
-    if (!account) throw new Error(`Cannot advance the feed of user ${userId}: the account does not exist.`);
+    if (!account) throw new Error(`Cannot write to the account of user ${userId}: it does not exist.`);
+    return account;
+  }
+
+  allocateSequence(userId: string): number {
+    const account = this.getAccount(userId);
     account.feedSequence += 1;
     return account.feedSequence;
   }

@@ -11,12 +11,15 @@ import {
 import { listParentKeys, type Row } from '../../../domain/records/row';
 import { ValidationError } from '../../../domain/records/validation';
 import { mergeRows } from '../../../domain/sync/merge';
-import type { Deferral, PushResponse } from '../../../domain/sync/protocol';
+import type { Deferral } from '../../../domain/sync/protocol';
 import { getNextStamp } from '../../../domain/sync/stamps';
+import type { ServerContext } from '../../context';
 import { HttpError } from '../../http/http-error';
 import type { LockedAccount } from './account-locks';
+import { PushReport } from './push-report';
 import { buildRecoveredRow, isFutureStamp, parsePushedRow, validateRow } from './pushed-row';
-import type { WriteHooks, WriteTransaction } from './write-transaction';
+import { isLargerRow } from './record-quota';
+import type { WriteTransaction } from './write-transaction';
 
 export interface PushedRecord {
   table: TableName;
@@ -55,26 +58,26 @@ export class PushProcessor {
   constructor(
     private readonly transaction: WriteTransaction,
     private readonly caller: LockedAccount,
-    private readonly writeHooks: WriteHooks[],
+    private readonly context: Pick<ServerContext, 'settings' | 'writeHooks'>,
     private readonly mode: PushMode,
   ) {}
 
   /** @param records parents first @throws HttpError 409 when a record carries an outdated `rev` */
-  async processRecords(records: PushedRecord[]): Promise<PushResponse> {
+  async processRecords(records: PushedRecord[]): Promise<PushReport> {
     const relatedRows = await this.transaction.loadRows(records.flatMap(listRelatedKeys));
     await this.transaction.requireOwners([...new Set(relatedRows.flatMap((row) => (row ? String(row.ownerId) : [])))]);
 
-    const response: PushResponse = { rejected: [], deferred: [] };
+    const report = new PushReport();
     for (const record of records) {
       try {
         const deferral = await this.mergeRecord(record);
-        if (deferral) response.deferred.push(deferral);
+        if (deferral) report.addDeferral(deferral);
       } catch (error) {
         const isInvalid = error instanceof ValidationError;
         if (!isInvalid && !(error instanceof ForbiddenError)) throw error;
-        response.rejected.push({
+        report.addRejection({
           table: record.table,
-          id: typeof record.input.id === 'string' ? record.input.id : '',
+          id: record.input.id,
           code: isInvalid ? 'invalid' : 'forbidden',
           message: error.message,
           issues: isInvalid ? error.issues : [],
@@ -82,7 +85,7 @@ export class PushProcessor {
         });
       }
     }
-    return response;
+    return report;
   }
 
   private async mergeRecord({ table, input }: PushedRecord): Promise<Deferral | null> {
@@ -133,12 +136,19 @@ export class PushProcessor {
     if (current) checkImmutableFields(table, row, current);
 
     await this.applyDerivedColumns(table, row, current);
+    if (this.isOverQuota(row, current)) return { ...key, code: 'quotaExceeded' };
     transaction.stageRow(table, row);
     return null;
   }
 
+  /** A full account still takes deletions, and edits that make no record larger. */
+  private isOverQuota(row: Row, current: Row | undefined): boolean {
+    const { recordBytes } = this.transaction.locks.getAccount(String(row.ownerId));
+    return recordBytes >= this.context.settings.storageLimits.recordBytes && isLargerRow(row, current);
+  }
+
   private async applyDerivedColumns(table: TableName, row: Row, current: Row | undefined): Promise<void> {
-    for (const { beforePush } of this.writeHooks) {
+    for (const { beforePush } of this.context.writeHooks) {
       const deriveColumns = beforePush?.[table];
       if (!deriveColumns) continue;
       Object.assign(row, await deriveColumns(this.transaction, row, current));

@@ -1,6 +1,6 @@
 import { MAX_PUSH_RECORDS } from '../../../domain/limits';
 import { isTableName, TABLE_NAMES } from '../../../domain/records/registry';
-import type { PushResponse, Rejection } from '../../../domain/sync/protocol';
+import type { PushResponse } from '../../../domain/sync/protocol';
 import type { ServerContext } from '../../context';
 import { HttpError } from '../../http/http-error';
 import { isInRecoveryPeriod } from './epochs';
@@ -26,11 +26,6 @@ function listInputs({ created = [], updated = [], deleted = [] }: PushedTable = 
   return [...inputs, ...deleted.map((id) => ({ id, deleted: true }))];
 }
 
-function rejectUnknownTable(table: string, { id }: Record<string, unknown>): Rejection {
-  const message = `Unknown table "${table}".`;
-  return { table, id: typeof id === 'string' ? id : '', code: 'invalid', message, issues: [], current: null };
-}
-
 /** Merges `changes` on behalf of `userId`, with every access check. Resolves after the commit. */
 export async function pushChanges(
   context: ServerContext,
@@ -44,18 +39,25 @@ export async function pushChanges(
   }
 
   const records = TABLE_NAMES.flatMap((table) => listInputs(changes[table]).map((input) => ({ table, input })));
-  async function mergeRecords(transaction: WriteTransaction): Promise<PushResponse> {
+  async function mergeRecords(transaction: WriteTransaction) {
     const caller = transaction.locks.findAccount(userId);
     if (!caller) throw new HttpError(401, 'unauthorized', `Account ${userId} no longer exists.`);
     const keepsAuthors = isRecovery && (await isInRecoveryPeriod(transaction.db, transaction.now));
-    return new PushProcessor(transaction, caller, context.writeHooks, { isRecovery, keepsAuthors }).processRecords(
-      records,
-    );
+    return new PushProcessor(transaction, caller, context, { isRecovery, keepsAuthors }).processRecords(records);
   }
-  const { rejected, deferred } = await runWrite(context, [userId], mergeRecords, records.flatMap(listRelatedKeys));
+  const report = await runWrite(context, [userId], mergeRecords, records.flatMap(listRelatedKeys));
 
-  const unknownTableRejections = Object.keys(changes)
-    .filter((table) => !isTableName(table))
-    .flatMap((table) => listInputs(changes[table]).map((input) => rejectUnknownTable(table, input)));
-  return { rejected: [...rejected, ...unknownTableRejections], deferred };
+  for (const table of Object.keys(changes).filter((name) => !isTableName(name))) {
+    for (const { id } of listInputs(changes[table])) {
+      report.addRejection({
+        table,
+        id,
+        code: 'invalid',
+        message: `Unknown table "${table}".`,
+        issues: [],
+        current: null,
+      });
+    }
+  }
+  return report.response;
 }

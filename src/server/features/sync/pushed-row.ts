@@ -1,5 +1,6 @@
 import { isId } from '../../../domain/id';
 import { MAX_UNKNOWN_FIELDS } from '../../../domain/limits';
+import type { Field } from '../../../domain/records/declaration';
 import { listFields, type TableName } from '../../../domain/records/registry';
 import { encodeColumns, isJsonField, type Row } from '../../../domain/records/row';
 import { FIELD_NAME_PATTERN, ValidationError, validateFields } from '../../../domain/records/validation';
@@ -8,6 +9,8 @@ import { BASE_STAMP_KEY, encodeStamps, readStamps } from '../../../domain/sync/s
 import { MINUTE_MS } from '../../../domain/time';
 
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
+/** Above the number of columns that any valid record has. */
+const MAX_ENTRY_COUNT = 200;
 
 interface ServerClock {
   now: number;
@@ -25,6 +28,15 @@ function parseJsonColumn(table: TableName, name: string, text: string): unknown 
   } catch {
     return rejectField(table, name);
   }
+}
+
+/** Validation builds an error for each invalid entry, so a value that could hold thousands is refused before it. */
+function parseJsonField(table: TableName, name: string, field: Field, text: string): unknown {
+  const value = parseJsonColumn(table, name, text);
+  if (typeof value !== 'object' || value === null) return value;
+  const entries = Object.values(value);
+  const isPlausible = field.kind === 'idList' ? entries.every(isId) : entries.length <= MAX_ENTRY_COUNT;
+  return isPlausible ? value : rejectField(table, name);
 }
 
 function isStamp(value: unknown): value is number {
@@ -65,8 +77,10 @@ export function isFutureStamp(stamp: number, now: number): boolean {
  */
 export function parsePushedRow(table: TableName, input: Record<string, unknown>, clock: ServerClock): Row {
   if (!isId(input.id)) return rejectField(table, 'id');
+  const columns = Object.entries(input);
+  if (columns.length > MAX_ENTRY_COUNT) throw new ValidationError(table, [{ field: '', code: 'tooMany' }]);
   const row: Row = { id: input.id, ...parseStamps(table, input, clock) };
-  for (const [name, value] of Object.entries(input)) {
+  for (const [name, value] of columns) {
     if (!isFieldName(name)) continue;
     const isScalar = value === null || typeof value !== 'object';
     row[name] = isScalar && FIELD_NAME_PATTERN.test(name) ? (value as Row[string]) : rejectField(table, name);
@@ -95,7 +109,7 @@ export function validateRow(table: TableName, row: Row): Row {
   const fields: Record<string, unknown> = Object.fromEntries(Object.entries(row).filter(([name]) => isFieldName(name)));
   for (const [name, field] of listFields(table)) {
     const value = row[name];
-    if (isJsonField(field) && typeof value === 'string') fields[name] = parseJsonColumn(table, name, value);
+    if (isJsonField(field) && typeof value === 'string') fields[name] = parseJsonField(table, name, field, value);
   }
   return { ...row, ...encodeColumns(validateFields(table, fields)), id: row.id };
 }

@@ -1,6 +1,7 @@
 import type pg from 'pg';
 import { formatRecordKey, type RecordKey, type TableName } from '../../../domain/records/registry';
 import type { Row } from '../../../domain/records/row';
+import type { AccountLocks } from './account-locks';
 
 export type Queryable = pg.Pool | pg.PoolClient;
 
@@ -48,14 +49,27 @@ const STORE_CHANGES_SQL = `
     select * from jsonb_to_recordset($2) as item("userId" text, "table" text, id text, sequence bigint, view jsonb)
     on conflict (user_id, id, type) do update set sequence = excluded.sequence, view = excluded.view
   )
-  update users set feed_sequence = ($4::bigint[])[array_position($3::text[], id::text)] where id = any($3::text[])`;
+  update users set feed_sequence = ($4::bigint[])[array_position($3::text[], id::text)],
+    record_bytes = ($5::bigint[])[array_position($3::text[], id::text)]
+  where id = any($3::text[])`;
 
-/** Builds the one statement that upserts records and feed entries, and advances the feed counters. */
-export function buildStoreQuery(rows: StoredRow[], entries: (FeedEntry & { sequence: number })[]): pg.QueryConfig {
-  const lastSequences = new Map(entries.map((entry) => [entry.userId, entry.sequence]));
+/** Builds the one statement that upserts records and feed entries, and stores the accounts' counters. */
+export function buildStoreQuery(
+  locks: AccountLocks,
+  rows: StoredRow[],
+  entries: (FeedEntry & { sequence: number })[],
+): pg.QueryConfig {
+  const userIds = [...new Set(entries.map((entry) => entry.userId))];
+  const accounts = userIds.map((userId) => locks.getAccount(userId));
   return {
     name: 'storeChanges',
     text: STORE_CHANGES_SQL,
-    values: [JSON.stringify(rows), JSON.stringify(entries), [...lastSequences.keys()], [...lastSequences.values()]],
+    values: [
+      JSON.stringify(rows),
+      JSON.stringify(entries),
+      userIds,
+      accounts.map((account) => account.feedSequence),
+      accounts.map((account) => account.recordBytes),
+    ],
   };
 }

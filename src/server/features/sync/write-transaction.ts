@@ -10,6 +10,7 @@ import { createClientDatabase, type Database, sendInOneWrite } from '../../db/co
 import type { AccountLocks } from './account-locks';
 import { listMemberFeedUpdates, type MemberFeedUpdate } from './member-feeds';
 import { buildStoreQuery, type FeedEntry, type RowWrite, type StoredRow, selectRowsByKey } from './record-queries';
+import { countJsonBytes } from './record-quota';
 import { loadGrants, loadSharingState, type SharingState } from './sharing-state';
 
 export interface WriteHooks {
@@ -95,6 +96,8 @@ export class WriteTransaction {
     const key = formatRecordKey({ table, id: unversionedRow.id });
     const previous = this.writes.has(key) ? this.writes.get(key)?.previous : this.rowCache.get(key);
     const row = { ...unversionedRow, rev: Number(previous?.rev ?? 0) + 1 };
+    const owner = this.locks.getAccount(String(unversionedRow.ownerId));
+    owner.recordBytes += countJsonBytes(row) - countJsonBytes(this.rowCache.get(key));
     this.rowCache.set(key, row);
     this.writes.set(key, { table, row, previous });
     this.unflushedRows.set(key, { table, row });
@@ -156,6 +159,6 @@ export class WriteTransaction {
       ...entry,
       sequence: this.locks.allocateSequence(entry.userId),
     }));
-    return entries.length > 0 ? buildStoreQuery(rows, entries) : null;
+    return entries.length > 0 ? buildStoreQuery(this.locks, rows, entries) : null;
   }
 }
