@@ -8,7 +8,7 @@ import {
   proposeLotContent,
   proposeLotNumber,
 } from '../../src/domain/lots/proposals';
-import { computeLotStock, sumDeliveredGrams } from '../../src/domain/lots/stock';
+import { computeLotStock, countFillableJars, sumDeliveredGrams } from '../../src/domain/lots/stock';
 import { listLotOrigins, traceTreatments } from '../../src/domain/lots/trace';
 import { findRecordIssues } from '../../src/domain/records/validation';
 import { WEIGHT_UNITS } from '../../src/domain/units';
@@ -116,6 +116,16 @@ describe('stock', () => {
     const jarRun = buildJars(600, getJarUnit(WEIGHT_UNITS.lb).toMetric(16));
     const stock = computeLotStock({ ...lot, weightKg: WEIGHT_UNITS.lb.toMetric(600) }, [jarRun], []);
     expect(stock).toMatchObject({ bulkGrams: 0, excessGrams: 0 });
+  });
+
+  it('counts one fillable 16 oz jar per pound', () => {
+    const jarGrams = getJarUnit(WEIGHT_UNITS.lb).toMetric(16);
+    fc.assert(
+      fc.property(fc.integer({ min: 1, max: 5000 }), (pounds) => {
+        const stock = computeLotStock({ ...lot, weightKg: WEIGHT_UNITS.lb.toMetric(pounds) }, [], []);
+        expect(countFillableJars(stock, jarGrams)).toBe(pounds);
+      }),
+    );
   });
 
   it('accounts for every gram', () => {

@@ -1,4 +1,3 @@
-import { roundToDecimals } from '../numbers';
 import { type Unit, WEIGHT_UNITS } from '../units';
 
 const GRAMS_PER_OUNCE = 28.349523125;
@@ -18,7 +17,7 @@ const GRAMS: JarUnit = {
 const OUNCES: JarUnit = {
   symbol: 'oz',
   fromMetric: (grams) => grams / GRAMS_PER_OUNCE,
-  toMetric: (ounces) => roundToDecimals(ounces * GRAMS_PER_OUNCE, 4),
+  toMetric: (ounces) => ounces * GRAMS_PER_OUNCE,
   usualSizes: [16, 12, 8, 32],
 };
 

@@ -17,7 +17,7 @@ export const PDF_FONTS = {
   bold: resolveModule('@expo-google-fonts/bitter/700Bold/Bitter_700Bold.ttf'),
 };
 
-interface PdfOptions extends Pick<PDFKit.PDFDocumentOptions, 'layout' | 'margin' | 'margins' | 'bufferPages'> {
+interface PdfOptions extends Pick<PDFKit.PDFDocumentOptions, 'layout' | 'margin' | 'margins'> {
   title: string;
   language: Language;
 }

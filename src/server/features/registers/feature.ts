@@ -17,7 +17,7 @@ import { consumeQuota } from '../../db/rate-counters';
 import { HttpError } from '../../http/http-error';
 import { registerSignedDownload } from '../../http/signed-download';
 import { PDF_MIME_TYPE } from '../../pdf/create-pdf';
-import type { PdfTable } from '../../pdf/table-writer';
+import type { PdfTable } from '../../pdf/table-layout';
 import { loadHoneyHouseTables } from './honey-house-tables';
 import { loadLivestockTables } from './livestock-tables';
 import { createRegisterFormatter } from './register-formatter';

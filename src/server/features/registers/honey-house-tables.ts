@@ -4,7 +4,7 @@ import { getGrams, type Harvest, listHarvestApiaryIds } from '../../../domain/ha
 import { getDeliveredJars, sumDeliveredGrams, sumJarGrams } from '../../../domain/lots/stock';
 import type { Delivery, JarRun, Lot } from '../../../domain/records/registry';
 import { sortByName } from '../../../domain/strings';
-import type { PdfColumn, PdfRow, PdfTable } from '../../pdf/table-writer';
+import type { PdfColumn, PdfRow, PdfTable } from '../../pdf/table-layout';
 import type { RegisterFormatter } from './register-formatter';
 import type { RegisterRecords } from './register-records';
 

@@ -3,7 +3,7 @@ import { HiveHistory } from '../../../domain/hives/hive-history';
 import { sortActiveMoves } from '../../../domain/hives/hive-location';
 import type { Feeding, Hive, Move } from '../../../domain/records/registry';
 import { healthTerms } from '../../../domain/text/health-terms';
-import type { PdfTable } from '../../pdf/table-writer';
+import type { PdfTable } from '../../pdf/table-layout';
 import { locateRecords, mergeHiveRecords } from './hive-entries';
 import { buildPurchaseTable, buildTreatmentTable } from './medicine-tables';
 import type { RegisterFormatter } from './register-formatter';

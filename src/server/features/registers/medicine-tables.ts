@@ -2,7 +2,7 @@ import { indexById } from '../../../domain/collections';
 import { getWithdrawalEnd } from '../../../domain/health/harvest-conflicts';
 import type { Treatment, TreatmentPurchase } from '../../../domain/records/registry';
 import { healthTerms } from '../../../domain/text/health-terms';
-import type { PdfTable } from '../../pdf/table-writer';
+import type { PdfTable } from '../../pdf/table-layout';
 import { mergeHiveRecords } from './hive-entries';
 import type { RegisterFormatter } from './register-formatter';
 

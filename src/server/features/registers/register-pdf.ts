@@ -1,8 +1,9 @@
-import { setImmediate } from 'node:timers/promises';
+import { groupByKey } from '../../../domain/collections';
 import type { RecordValues } from '../../../domain/records/registry';
 import type { RegisterPeriod } from '../../../domain/registers/register-request';
-import { createPdf, PDF_FONTS, type PdfDocument } from '../../pdf/create-pdf';
-import { PDF_COLORS, type PdfTable, TableWriter } from '../../pdf/table-writer';
+import { addPdfPage, createPdf, PDF_FONTS, type PdfDocument } from '../../pdf/create-pdf';
+import { drawTableBlock } from '../../pdf/draw-table-block';
+import { layOutTables, PDF_COLORS, type PdfTable } from '../../pdf/table-layout';
 import { normalizePdfText } from '../../pdf/wrap-text';
 import type { RegisterFormatter } from './register-formatter';
 
@@ -40,31 +41,26 @@ function drawHeading(document: PdfDocument, register: Register): void {
 }
 
 /** Each page names its register and keeper, because a printed register is a binder of loose sheets. */
-async function drawFooters(document: PdfDocument, register: Register): Promise<void> {
-  const { title, keeper, formatter } = register;
-  const caption = normalizePdfText([title, keeper.displayName, formatPeriod(register)].join(' · '));
-  const pageCount = document.bufferedPageRange().count;
-  for (let index = 0; index < pageCount; index += 1) {
-    await setImmediate();
-    const page = document.switchToPage(index);
-    const pageLabel = formatter.text.formatPageNumber(index + 1, pageCount);
-    const y = page.maxY() + FOOTER_OFFSET;
-    document.font(PDF_FONTS.regular, 8).fillColor(PDF_COLORS.muted);
-    document.text(caption, MARGINS.left, y, { lineBreak: false });
-    document.text(pageLabel, page.width - MARGINS.right - document.widthOfString(pageLabel), y, { lineBreak: false });
-  }
+function drawFooter(document: PdfDocument, register: Register, pageLabel: string): void {
+  const caption = normalizePdfText([register.title, register.keeper.displayName, formatPeriod(register)].join(' · '));
+  const { page } = document;
+  const y = page.maxY() + FOOTER_OFFSET;
+  document.font(PDF_FONTS.regular, 8).fillColor(PDF_COLORS.muted);
+  document.text(caption, MARGINS.left, y, { lineBreak: false });
+  document.text(pageLabel, page.width - MARGINS.right - document.widthOfString(pageLabel), y, { lineBreak: false });
 }
 
 export function createRegisterPdf(register: Register): Promise<Buffer> {
   const { language, text } = register.formatter;
   const emptyRows = [{ cells: [], details: [text.noEntries] }];
-  return createPdf(
-    { title: register.title, language, layout: 'landscape', margins: MARGINS, bufferPages: true },
-    async (document) => {
-      drawHeading(document, register);
-      for (const table of register.tables)
-        await new TableWriter(document, { ...table, rows: table.rows.length > 0 ? table.rows : emptyRows }).drawTable();
-      await drawFooters(document, register);
-    },
-  );
+  const tables = register.tables.map((table) => (table.rows.length > 0 ? table : { ...table, rows: emptyRows }));
+  return createPdf({ title: register.title, language, layout: 'landscape', margins: MARGINS }, async (document) => {
+    drawHeading(document, register);
+    const blocksByPage = groupByKey(await layOutTables(document, tables), (block) => block.pageIndex);
+    for (const [pageIndex, blocks] of blocksByPage) {
+      if (pageIndex > 0) await addPdfPage(document);
+      for (const block of blocks) drawTableBlock(document, block);
+      drawFooter(document, register, text.formatPageNumber(pageIndex + 1, blocksByPage.size));
+    }
+  });
 }

@@ -13,7 +13,7 @@ interface LotRow {
   title: string;
   subtitle: string;
   notes?: string;
-  onPress(): void;
+  onPress?(): void;
 }
 
 interface LotSection {
@@ -46,7 +46,6 @@ export function useLotSections({
       key: id,
       title: product,
       subtitle: `${joinFacts(period, batch && t('treatments.batchNumber', { batch }))}\n${joinNames(hiveIds, names)}`,
-      onPress: () => navigation.navigate('TreatmentForm', { id }),
     };
   }
 
