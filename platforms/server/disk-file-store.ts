@@ -3,6 +3,13 @@ import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { FileStore } from '../../src/server/services';
 
+/** A rename survives a power cut only once its directory is flushed. Windows cannot flush a directory. */
+async function flushDirectory(directory: string): Promise<void> {
+  if (process.platform === 'win32') return;
+  const handle = await open(directory);
+  await handle.sync().finally(() => handle.close());
+}
+
 export function createDiskFileStore(rootDirectory: string): FileStore {
   return {
     async writeFile(relativePath, content) {
@@ -12,6 +19,7 @@ export function createDiskFileStore(rootDirectory: string): FileStore {
       try {
         await writeFile(temporaryPath, content, { flush: true });
         await rename(temporaryPath, targetPath);
+        await flushDirectory(path.dirname(targetPath));
       } finally {
         await rm(temporaryPath, { force: true });
       }

@@ -6,7 +6,7 @@ import { createDatabase, type Database } from '../../src/server/db/connection';
 import { migrateDatabase } from '../../src/server/db/migrate';
 import { resetMissingPhotos } from '../../src/server/features/media/missing-files';
 import { startNewEpoch } from '../../src/server/features/sync/epochs';
-import { createServices } from './create-services';
+import { createFileStore } from './create-file-store';
 import { parseEnvironment } from './environment';
 import { runMain } from './process-lifecycle';
 
@@ -36,7 +36,7 @@ async function loadDump(databaseUrl: string, dumpPath: string): Promise<void> {
 await runMain(async () => {
   const dumpPath = parseDumpPath();
   const environment = parseEnvironment(process.env);
-  const { files } = createServices(environment);
+  const files = createFileStore(environment);
   const db = createDatabase(new pg.Pool({ connectionString: environment.DATABASE_URL }));
 
   if (dumpPath) {

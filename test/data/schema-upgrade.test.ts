@@ -1,32 +1,14 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { beforeAll, describe, expect, inject, test } from 'vitest';
-import { SessionStore } from '../../src/app/data/api/session-store';
 import { findDraft } from '../../src/app/data/drafts';
+import { DEVICE_DUMPS } from '../support/device-dumps';
 import { TestDevice } from '../support/test-device';
 import { startTestServer } from '../support/test-server';
 
 const server = await startTestServer();
 const readFixture = (fileName) => readFile(path.join('test/fixtures/schema-1', fileName), 'utf8');
 const { userId, serverChanges, deviceRecords } = JSON.parse(await readFixture(`${inject('adapter')}-account.json`));
-
-async function restoreIndexedDb(databaseName) {
-  const { version, storeName, keyPath, entries } = JSON.parse(await readFixture('loki.json'));
-  const request = indexedDB.open(databaseName, version);
-  request.onupgradeneeded = () => {
-    const store = request.result.createObjectStore(storeName, { keyPath });
-    for (const entry of entries) store.put(entry);
-  };
-  await new Promise((resolve, reject) => Object.assign(request, { onsuccess: resolve, onerror: reject }));
-  request.result.close();
-}
-
-async function restoreSqliteFile(databaseName) {
-  const { default: SqliteDatabase } = await import('better-sqlite3');
-  new SqliteDatabase(path.join(server.dataDirectory, `${databaseName}.db`))
-    .exec(await readFixture('sqlite.sql'))
-    .close();
-}
 
 await server.context.db
   .insertInto('users')
@@ -37,12 +19,7 @@ await user.pushChangeSet({ changes: serverChanges });
 
 /** Opens today's app on the database that schema version 1 left on a device. */
 async function openUpgradedDevice() {
-  const device = new TestDevice(server);
-  const restoreDatabase = inject('adapter') === 'loki' ? restoreIndexedDb : restoreSqliteFile;
-  await restoreDatabase(`hivelog_${userId}_${device.id}`);
-  await (await SessionStore.loadSession(device.secrets)).startSession(user.session);
-  await device.restartApp();
-  return device;
+  return TestDevice.openDump(server, user, await readFixture(DEVICE_DUMPS[inject('adapter')].fileName));
 }
 
 describe('before any sync', () => {

@@ -2,12 +2,13 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createDevServer } from '../../dev/create-dev-server';
-import { createTemporaryDatabase } from '../../dev/databases';
+import { createTemporaryDatabase, runStatement } from '../../dev/databases';
 import { ApiUser, sendRequest } from './api-user';
 
 /** Starts the real server on its own database and port. `stopServer` also deletes its data. */
-export async function startTemporaryServer({ settings, services } = {}) {
+export async function startTemporaryServer({ settings, services, initialSql } = {}) {
   const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
+  if (initialSql) await runStatement(databaseUrl, initialSql);
   const dataDirectory = await mkdtemp(path.join(tmpdir(), 'hivelog-'));
   const devServer = await createDevServer({
     databaseUrl,

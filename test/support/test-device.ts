@@ -8,14 +8,16 @@ import { SessionStore } from '../../src/app/data/api/session-store';
 import { DATABASE_SCHEMA } from '../../src/app/data/local/schema';
 import { loadUnsentWork } from '../../src/app/data/sync/unsent-work';
 import { createId } from '../../src/server/create-id';
+import { DEVICE_DUMPS } from './device-dumps';
+import { createJpeg } from './jpeg';
 import { MemoryNotifications } from './memory-notifications';
 import { createMemoryPhotoFiles, createMemorySecrets } from './memory-stores';
 
-/** Opens WatermelonDB on the adapter of the current vitest project: LokiJS on IndexedDB, or SQLite on a file. */
-export async function openConnection(directory, databaseName, databaseSchema = DATABASE_SCHEMA) {
-  if (inject('adapter') === 'loki') return openLokiConnection(databaseName, databaseSchema);
+/** Opens WatermelonDB with LokiJS on IndexedDB, or with SQLite on a file. */
+async function openConnection(adapterName, directory, databaseName) {
+  if (adapterName === 'loki') return openLokiConnection(databaseName);
   const { default: SQLiteAdapter } = await import('@nozbe/watermelondb/adapters/sqlite');
-  const adapter = new SQLiteAdapter({ ...databaseSchema, dbName: path.join(directory, `${databaseName}.db`) });
+  const adapter = new SQLiteAdapter({ ...DATABASE_SCHEMA, dbName: path.join(directory, `${databaseName}.db`) });
   await adapter.initializingPromise;
   return { adapter, flushWrites: async () => undefined };
 }
@@ -29,24 +31,45 @@ export class TestDevice {
   notifications = new MemoryNotifications();
   sessions;
   account;
+  connection;
 
-  constructor(readonly server) {}
+  /** `adapterName` defaults to that of the current vitest project. */
+  constructor(
+    readonly server,
+    readonly adapterName = inject('adapter'),
+  ) {}
 
-  static async signIn(server, email?) {
+  static async signIn(server, email?, adapterName?) {
+    return new TestDevice(server, adapterName).startSession(await server.signIn(email));
+  }
+
+  /** Signs `user` in on a device that holds the database in `dump`. */
+  static async openDump(server, user, dump) {
     const device = new TestDevice(server);
-    const sessions = await SessionStore.loadSession(device.secrets);
-    await sessions.startSession((await server.signIn(email)).session);
-    await device.restartApp();
-    return device;
+    await DEVICE_DUMPS[device.adapterName].restoreDatabase(
+      server.dataDirectory,
+      `hivelog_${user.id}_${device.id}`,
+      dump,
+    );
+    return device.startSession(user);
+  }
+
+  async startSession({ session }) {
+    await (await SessionStore.loadSession(this.secrets)).startSession(session);
+    await this.restartApp();
+    return this;
   }
 
   /** Opens the account from what is stored, as after the process was killed. */
   async restartApp() {
-    const openStorage = async (storageName) => ({
-      database: await openConnection(this.server.dataDirectory, `${storageName}_${this.id}`),
-      photoFiles: this.photoFiles,
-      deleteStorage: async () => void this.deletedStorageNames.push(storageName),
-    });
+    const openStorage = async (storageName) => {
+      this.connection = await openConnection(this.adapterName, this.server.dataDirectory, `${storageName}_${this.id}`);
+      return {
+        database: this.connection,
+        photoFiles: this.photoFiles,
+        deleteStorage: async () => void this.deletedStorageNames.push(storageName),
+      };
+    };
     this.sessions = await SessionStore.loadSession(this.secrets);
     this.account = await openAccount(
       {
@@ -79,6 +102,16 @@ export class TestDevice {
   async createHive(name = 'H1') {
     const apiaryId = await this.saveRecord('apiaries', { name: 'Orchard' });
     return { apiaryId, hiveId: await this.saveRecord('hives', { apiaryId, name }) };
+  }
+
+  /** Saves a visit with one photo. Resolves to the photo's id. */
+  async savePhoto(hiveId) {
+    const photoId = await this.saveRecord('photos', {
+      hiveId,
+      visitId: await this.saveRecord('visits', { hiveId, at: 1 }),
+    });
+    this.photoFiles.files.set(`${photoId}.jpg`, await createJpeg(64, 48));
+    return photoId;
   }
 
   listRecords(table, filter?) {

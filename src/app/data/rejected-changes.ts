@@ -16,7 +16,8 @@ export type RejectedEntry = RejectedChange & { id: string };
 /** Moves a change from the sync queue to the "Not saved" list. An earlier rejection of the same record stays. */
 export function recordRejection(batch: Batch, change: RejectedChange): void {
   const recordKey = formatRecordKey({ table: change.table, id: change.row.id });
-  rejectedChanges.putValue(batch, `${recordKey}.${change.row.updatedAt}`, change);
+  // Two versions share `updatedAt` when someone else made the newest edit of both.
+  rejectedChanges.putValue(batch, `${recordKey}.${change.row.updatedAt}.${change.row.stamps}`, change);
   pendingChanges.deleteValue(batch, recordKey);
 }
 
