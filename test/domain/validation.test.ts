@@ -10,6 +10,8 @@ it.each([
   ['apiaries', { name: 'x'.repeat(61) }, 'name', 'tooLong'],
   ['apiaries', { name: 'A', lat: 45 }, 'lon', 'required'],
   ['apiaries', { name: 'A', lat: 91, lon: 0 }, 'lat', 'tooLarge'],
+  ['visits', { ...visit, at: null }, 'at', 'required'],
+  ['visits', { ...visit, weather: [] }, 'weather', 'invalid'],
   ['visits', { ...visit, brood: 0 }, 'brood', 'tooSmall'],
   ['visits', { ...visit, brood: 2.5 }, 'brood', 'notInteger'],
   ['visits', { ...visit, swarming: 'maybe' }, 'swarming', 'invalid'],
@@ -18,6 +20,12 @@ it.each([
   ['honey_flows', { ...flow, end: '2026-06-09' }, 'end', 'endBeforeStart'],
 ])('reports %s %j at field %s as %s', (table, fields, field, code) => {
   expect(findRecordIssues(table, fields)).toMatchObject([{ field, code }]);
+});
+
+it.each([null, ''])('gives a field that holds %j its default, in a nested object too', (blank) => {
+  const fields = { ...visit, brood: blank, notes: blank, deleted: blank, photoIds: blank, weather: { tempC: blank } };
+  const expected = { brood: null, notes: '', deleted: false, photoIds: [], weather: { tempC: null } };
+  expect(validateFields('visits', fields)).toMatchObject(expected);
 });
 
 it('repairs NUL and an unpaired surrogate, and keeps whole emoji', () => {

@@ -1,4 +1,4 @@
-import { JWT } from 'google-auth-library';
+import type { JWT } from 'google-auth-library';
 import { getChannelId, type NotificationMessage } from '../../../src/domain/notifications/message';
 import type { PushSender } from '../../../src/server/features/notifications/push-service';
 import { classifyResponse, REQUEST_TIMEOUT_MS } from './provider-response';
@@ -39,20 +39,24 @@ function isUnregistered({ error }: FcmErrorResponse): boolean {
 
 export function createFcmSender(account: ServiceAccount, fetchImplementation: typeof fetch): PushSender {
   const sendUrl = `https://fcm.googleapis.com/v1/projects/${account.project_id}/messages:send`;
-  const createAuthClient = () =>
-    new JWT({
+  async function createAuthClient(): Promise<JWT> {
+    // Loaded on first use, which keeps it out of an idle server's memory.
+    const library = await import('google-auth-library');
+    return new library.JWT({
       email: account.client_email,
       key: account.private_key,
       scopes: MESSAGING_SCOPE,
       transporterOptions: { fetchImplementation, timeout: REQUEST_TIMEOUT_MS },
     });
-  let authClient = createAuthClient();
+  }
+  let authClient: Promise<JWT> | undefined;
 
   return {
     isValidToken: (token) => /^[\w:.-]+$/.test(token),
     async sendPush(token, message, ttlSeconds) {
       const sentAt = Date.now();
-      const { token: accessToken } = await authClient.getAccessToken();
+      authClient ??= createAuthClient();
+      const { token: accessToken } = await (await authClient).getAccessToken();
       const response = await fetchImplementation(sendUrl, {
         method: 'POST',
         headers: { authorization: `Bearer ${accessToken}`, 'content-type': 'application/json' },
@@ -64,7 +68,7 @@ export function createFcmSender(account: ServiceAccount, fetchImplementation: ty
         return { status: 'unregistered', invalidSince: sentAt };
       if (response.status === 401) {
         // The client would reuse the refused access token until it expires.
-        authClient = createAuthClient();
+        authClient = undefined;
         throw new Error(`FCM answered 401: ${body}`);
       }
       return classifyResponse(response.status, body, response.headers.get('retry-after'));

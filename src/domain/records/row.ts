@@ -3,6 +3,7 @@ import { type Field, getDefaultValue } from './declaration';
 import {
   getDeclaration,
   listFields,
+  listParentFields,
   type RecordKey,
   type RecordOf,
   type RecordValues,
@@ -76,10 +77,10 @@ export function parseIdList(column: Scalar | undefined): string[] {
 
 /** Lists the records that a validated row refers to through fields declared with `parent`. */
 export function listParentKeys(table: TableName, row: Columns): RecordKey[] {
-  return listFields(table).flatMap(([name, field]) => {
+  return listParentFields(table).flatMap(({ name, kind, parent }) => {
     const value = row[name];
-    if (!('parent' in field) || typeof value !== 'string') return [];
-    const ids = field.kind === 'idList' ? parseIdList(value) : [value];
-    return ids.map((id) => ({ table: field.parent as TableName, id }));
+    if (typeof value !== 'string') return [];
+    const ids = kind === 'idList' ? parseIdList(value) : [value];
+    return ids.map((id) => ({ table: parent, id }));
   });
 }

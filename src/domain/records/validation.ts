@@ -34,18 +34,17 @@ export const timeZoneSchema = Joi.string().custom((value: string, helpers) =>
   isTimeZone(value) ? value : helpers.error('any.invalid'),
 );
 
-const blankSchema = Joi.valid(null, '');
 const unknownFieldSchema = Joi.alternatives(
   storableTextSchema.max(MAX_NOTES_LENGTH),
   Joi.number(),
   Joi.boolean(),
-  blankSchema,
+  Joi.valid(null, ''),
 );
 
 function buildValueSchema(field: Field): Joi.Schema {
   switch (field.kind) {
     case 'text':
-      return storableTextSchema.trim().max(field.max);
+      return storableTextSchema.trim().max(field.max).empty('');
     case 'integer':
       return Joi.number().integer().min(field.min).max(field.max);
     case 'decimal':
@@ -76,12 +75,28 @@ function buildValueSchema(field: Field): Joi.Schema {
 
 function buildObjectSchema(fields: Fields): Joi.ObjectSchema {
   const keys = Object.entries(fields).map(([name, field]) => {
-    const schema = buildValueSchema(field).empty(blankSchema);
+    const schema = buildValueSchema(field);
     return [name, field.required ? schema.required() : schema.default(getDefaultValue(field))];
   });
   return Joi.object(Object.fromEntries(keys))
     .pattern(FIELD_NAME_PATTERN, unknownFieldSchema)
     .max(keys.length + MAX_UNKNOWN_FIELDS);
+}
+
+/**
+ * Returns `values` with undefined in place of null and '', for the declared fields. Joi's `empty` would do this too,
+ * but it builds an error report for every other value, which doubles the time of a validation.
+ */
+function clearBlankFields(fields: readonly [string, Field][], values: object): object {
+  const result: Record<string, unknown> = { ...values };
+  for (const [name, field] of fields) {
+    const value = result[name];
+    if (value === null || value === '') result[name] = undefined;
+    else if (field.kind === 'object' && typeof value === 'object' && !Array.isArray(value)) {
+      result[name] = clearBlankFields(Object.entries(field.fields), value);
+    }
+  }
+  return result;
 }
 
 const recordSchemas = new Map<TableName, Joi.ObjectSchema>();
@@ -118,7 +133,7 @@ const MAX_REPORTED_ISSUES = 20;
  * @throws ValidationError
  */
 export function validateFields<Table extends TableName>(table: Table, fields: object): RecordFields<Table> {
-  const { value, error } = getRecordSchema(table).validate(fields);
+  const { value, error } = getRecordSchema(table).validate(clearBlankFields(listFields(table), fields));
   if (error) throw new ValidationError(table, error.details.slice(0, MAX_REPORTED_ISSUES).map(toValidationIssue));
   const issue = getDeclaration(table).findIssue?.(value);
   if (issue) throw new ValidationError(table, [issue]);
@@ -138,6 +153,8 @@ export function findRecordIssues(table: TableName, fields: object): ValidationIs
 /** Checks the form inputs that `fields` declares and that belong to no record. Other keys of `values` are ignored. */
 export function findFieldIssues(fields: Fields, values: object): ValidationIssue[] {
   const declaredValues = Object.fromEntries(Object.entries(values).filter(([name]) => name in fields));
-  const { error } = buildObjectSchema(fields).validate(declaredValues, { abortEarly: false });
+  const { error } = buildObjectSchema(fields).validate(clearBlankFields(Object.entries(fields), declaredValues), {
+    abortEarly: false,
+  });
   return error?.details.map(toValidationIssue) ?? [];
 }

@@ -76,7 +76,7 @@ export async function createRouter(settings: ServerSettings, logStream?: LogStre
     body === '' ? done(null, undefined) : parseJson(request, body, done),
   );
 
-  await registerSecurityHeaders(router, settings.mapTileUrl);
+  registerSecurityHeaders(router, settings.mapTileUrl);
   await router.register(rateLimit, { max: settings.rateLimits.requestsPerMinutePerAddress, timeWindow: MINUTE_MS });
   await router.register(compress, { encodings: ['gzip'], zlibOptions: { level: 1 }, globalDecompression: false });
   return router;

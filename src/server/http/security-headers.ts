@@ -1,5 +1,12 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** For a route that only scales call. */
+    skipsBrowserHeaders?: true;
+  }
+}
 
 /** The style elements that libraries inject. When an upgrade changes one, the browser tests fail with its new hash. */
 const INLINE_STYLE_HASHES = {
@@ -14,8 +21,9 @@ const DEFAULT_HEADERS = {
   'cache-control': 'no-store',
 };
 
-export async function registerSecurityHeaders(router: FastifyInstance, mapTileUrl: string): Promise<void> {
-  await router.register(helmet, {
+export function registerSecurityHeaders(router: FastifyInstance, mapTileUrl: string): void {
+  // Built once. @fastify/helmet would parse the policy again for every request.
+  const setHelmetHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -35,8 +43,9 @@ export async function registerSecurityHeaders(router: FastifyInstance, mapTileUr
     // OpenStreetMap's tile policy requires a Referer.
     referrerPolicy: { policy: 'strict-origin' },
   });
-  router.addHook('onRequest', (_request, reply, done) => {
+  router.addHook('onRequest', (request, reply, done) => {
+    if (request.routeOptions.config.skipsBrowserHeaders) return done();
     reply.headers(DEFAULT_HEADERS);
-    done();
+    setHelmetHeaders(request.raw, reply.raw, () => done());
   });
 }

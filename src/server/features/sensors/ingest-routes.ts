@@ -14,7 +14,7 @@ import { storeUploads, type Upload } from './reading-writer';
 const MAX_UPLOAD_BYTES = 4 * 1024 * 1024;
 const MAX_SECRET_LENGTH = 200;
 /** Logging a request would cost more than storing its reading, and a scale needs no browser headers. */
-const ROUTE_OPTIONS = { logLevel: 'warn', compress: false, helmet: false } as const;
+const ROUTE_OPTIONS = { logLevel: 'warn', compress: false, config: { skipsBrowserHeaders: true } } as const;
 
 const beepParams = Joi.object<{ serial: string }>({ serial: Joi.string().required() });
 const thingsStackParams = Joi.object<{ serial: string; deviceId: string }>({
