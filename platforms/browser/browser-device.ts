@@ -10,7 +10,6 @@ import { notificationService } from './notifications';
 import { showToast } from './toasts';
 import { keepScreenAwake } from './wake-lock';
 
-// In IndexedDB, so that sign-in fails where IndexedDB is blocked: WatermelonDB would fall back to memory silently.
 const secretStore = createStore('hivelog_secrets', 'secrets');
 
 function subscribeToNetwork(listener: () => void): () => void {

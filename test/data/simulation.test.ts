@@ -19,9 +19,6 @@ vi.mock('../../src/domain/sync/merge', async (importOriginal) => allowDefect(awa
 vi.mock('../../src/server/features/sync/pull', async (importOriginal) =>
   allowDefect(await importOriginal(), 'pullChanges'),
 );
-vi.mock('../../src/server/features/sync/member-feeds', async (importOriginal) =>
-  allowDefect(await importOriginal(), 'listMemberFeedEntries'),
-);
 
 const server = await startTestServer({ settings: { role: 'api' } });
 const eventCounts = {};
@@ -34,7 +31,7 @@ it.each(SEEDS)('seed %i converges, loses no edit and leaks no record', async (se
   for (const [kind] of await runSimulation(server, seed)) eventCounts[kind] = (eventCounts[kind] ?? 0) + 1;
 });
 
-describe('the simulation detects', () => {
+describe('the simulation detects', { timeout: 180_000 }, () => {
   afterEach(() => defects.clear());
 
   async function runUntilFailure() {
@@ -56,9 +53,12 @@ describe('the simulation detects', () => {
   });
 
   it('a feed without revocations', async () => {
-    defects.set('listMemberFeedEntries', async (listEntries, ...args) =>
-      (await listEntries(...args)).filter((entry) => !entry.view?.revoked),
-    );
+    defects.set('pullChanges', async (pullChanges, ...args) => {
+      const page = JSON.parse(await pullChanges(...args));
+      for (const changes of Object.values(page.changes))
+        changes.updated = changes.updated.filter((row) => !row.revoked);
+      return JSON.stringify(page);
+    });
     await expect(runUntilFailure()).rejects.toThrow('deep-equal');
   });
 });

@@ -4,8 +4,6 @@ import { ApiUser } from '../../support/api-user';
 const IGNORED_CONSOLE_PREFIXES = [
   // Chromium logs every failed request, and the tests go offline on purpose.
   'Failed to load resource',
-  // WatermelonDB resets a new, empty database while LokiJS's first read is ending. The reset then succeeds.
-  "Deleting database failed because it's blocked",
 ];
 
 function collectErrors(context, errors) {
