@@ -8,6 +8,7 @@ export interface RateLimits {
   invitationsPerHourPerAccount: number;
   pairingChangesPerHourPerAccount: number;
   uploadsPerMinutePerScale: number;
+  readingsPer30DaysPerAccount: number;
   importUploadsPerHourPerAccount: number;
   importPreviewsPerMinutePerAccount: number;
 }
@@ -20,6 +21,7 @@ export const DEFAULT_RATE_LIMITS: RateLimits = {
   invitationsPerHourPerAccount: 100,
   pairingChangesPerHourPerAccount: 600,
   uploadsPerMinutePerScale: 600,
+  readingsPer30DaysPerAccount: 10_000_000,
   importUploadsPerHourPerAccount: 120,
   importPreviewsPerMinutePerAccount: 60,
 };

@@ -8,6 +8,7 @@ import { IDENTITY_MIGRATION } from './migrations/007-identity';
 import { IMPORTS_MIGRATION } from './migrations/010-imports';
 import { RESTORE_MIGRATION } from './migrations/012-restore';
 import { STORAGE_MIGRATION } from './migrations/013-storage';
+import { READING_QUOTA_MIGRATION } from './migrations/014-reading-quota';
 
 /** Applied in name order. A released migration never changes. */
 const MIGRATIONS = {
@@ -16,9 +17,10 @@ const MIGRATIONS = {
   '005-sensors': SENSORS_MIGRATION,
   '006-notifications': NOTIFICATIONS_MIGRATION,
   '007-identity': IDENTITY_MIGRATION,
-  '012-restore': RESTORE_MIGRATION,
   '010-imports': IMPORTS_MIGRATION,
+  '012-restore': RESTORE_MIGRATION,
   '013-storage': STORAGE_MIGRATION,
+  '014-reading-quota': READING_QUOTA_MIGRATION,
 };
 
 /** Safe when several processes start together: Kysely holds an advisory lock. */

@@ -17,20 +17,25 @@ function getCounterKey({ settings }: ServerContext, { name, subject }: Quota): s
   return signMessage(settings.secret, ['rateCounter', name, subject]);
 }
 
-/** Counts one use atomically. @throws HttpError 429 past `quota.max` */
-export async function consumeQuota(context: ServerContext, quota: Quota): Promise<void> {
+/** Adds `useCount` atomically. Resolves to the current window's count and end. */
+export function countQuotaUses(context: ServerContext, quota: Quota, useCount: number) {
   const isExpired = sql`rate_counters.expires_at <= now()`;
-  const { count } = await context.db
+  return context.db
     .insertInto('rate_counters')
-    .values({ key: getCounterKey(context, quota), count: 1, expires_at: new Date(Date.now() + quota.windowMs) })
+    .values({ key: getCounterKey(context, quota), count: useCount, expires_at: new Date(Date.now() + quota.windowMs) })
     .onConflict((conflict) =>
       conflict.column('key').doUpdateSet({
-        count: sql`case when ${isExpired} then 1 else rate_counters.count + 1 end`,
+        count: sql`case when ${isExpired} then excluded.count else rate_counters.count + excluded.count end`,
         expires_at: sql`case when ${isExpired} then excluded.expires_at else rate_counters.expires_at end`,
       }),
     )
-    .returning('count')
+    .returning(['count', 'expires_at'])
     .executeTakeFirstOrThrow();
+}
+
+/** @throws HttpError 429 past `quota.max` */
+export async function consumeQuota(context: ServerContext, quota: Quota, useCount = 1): Promise<void> {
+  const { count } = await countQuotaUses(context, quota, useCount);
   if (count > quota.max) {
     throw new HttpError(429, 'rateLimited', `Limit reached: ${quota.max} ${quota.name} in ${quota.windowMs / 1000} s.`);
   }

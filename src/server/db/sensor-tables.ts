@@ -21,6 +21,8 @@ export interface SensorTables {
     ended_at: number | null;
     last_reading_at: number | null;
     next_detection_at: Generated<Date>;
+    /** Set when the owner has exceeded the reading quota. */
+    suspended_until: Date | null;
   };
   readings: MeasurementColumns & {
     source: string;

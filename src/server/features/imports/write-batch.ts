@@ -5,8 +5,10 @@ import { MAX_PHOTO_BYTES } from '../../../domain/limits';
 import { decodeRow } from '../../../domain/records/row';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/connection';
+import { consumeQuota } from '../../db/rate-counters';
 import { HttpError } from '../../http/http-error';
 import { storePhoto } from '../media/photo-files';
+import { getReadingQuota } from '../sensors/reading-quota';
 import { selectRows } from '../sync/record-queries';
 import { runWrite } from '../sync/run-write';
 import type { WriteTransaction } from '../sync/write-transaction';
@@ -51,8 +53,17 @@ async function applyBatch(
   const ownerId = importRow.user_id;
   // The hive's own rejection has been reported.
   if ((await transaction.findRecord('hives', hiveId))?.ownerId !== ownerId) return EMPTY_OUTCOME;
-  if (batch.type === 'readings') return writeReadings(transaction, hiveId, batch.readings);
-  return writeSummaries(transaction, { hiveId, ownerId }, batch.summaries);
+  const outcome =
+    batch.type === 'readings'
+      ? await writeReadings(transaction, hiveId, batch.readings)
+      : await writeSummaries(transaction, { hiveId, ownerId }, batch.summaries);
+  // In the transaction, so that a refused batch is neither stored nor counted.
+  await consumeQuota(
+    { ...context, db: transaction.db },
+    getReadingQuota(context.settings, ownerId),
+    outcome.addedCount,
+  );
+  return outcome;
 }
 
 async function saveOutcome(

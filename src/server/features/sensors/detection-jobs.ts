@@ -3,10 +3,12 @@ import { COMPARISON_WINDOW_MS } from '../../../domain/sensors/finding';
 import { SILENCE_TIMEOUT_MS } from '../../../domain/sensors/weight-events';
 import { DAY_MS } from '../../../domain/time';
 import type { Job } from '../../context';
+import type { Database } from '../../db/connection';
 import { enqueueJob } from '../../job-queue';
 import { runWrite } from '../sync/run-write';
 import { isLastReadingOutdated, publishLastReading } from './last-reading';
 import { raiseAlerts } from './raise-alerts';
+import { countIngestedReadings } from './reading-quota';
 import { findSensorSubject, listPeriodFindings, type Period } from './sensor-findings';
 
 interface Detection {
@@ -61,37 +63,43 @@ export const detectAlertsJob: Job<Detection> = {
   },
 };
 
+/** Turns the sensor's pending periods into a detection job. Resolves to null when there are none. */
+async function claimPeriods(transaction: Database, sensorId: string) {
+  // The pairing is locked first, as when it is deleted, which rules out a deadlock.
+  await transaction
+    .selectFrom('pairings')
+    .select('serial')
+    .where('sensor_id', '=', sensorId)
+    .forNoKeyUpdate()
+    .execute();
+  const { rows } = await sql<Period & { readingCount: number }>`
+        with claimed as (delete from pending_detections where sensor_id = ${sensorId} returning *)
+        select lower(period) as "from", upper(period) as "to", reading_count as "readingCount"
+        from claimed, unnest(periods) as period order by 1`.execute(transaction);
+  const lastPeriod = rows.at(-1);
+  if (!lastPeriod) return null;
+
+  const newestAt = Math.min(lastPeriod.to - COMPARISON_WINDOW_MS, Date.now());
+  const pairing = await transaction
+    .updateTable('pairings')
+    .set({
+      last_reading_at: sql`greatest(last_reading_at, ${newestAt})`,
+      next_detection_at: sql`now() + interval '1 second'`,
+    })
+    .where('sensor_id', '=', sensorId)
+    .returning(['owner_id', 'last_reading_at'])
+    .executeTakeFirstOrThrow();
+  const lastReadingAt = pairing.last_reading_at ?? newestAt;
+  const periods = joinClosePeriods(rows.map(({ from, to }) => ({ from, to })));
+  await enqueueJob(transaction, detectAlertsJob, { sensorId, periods, lastReadingAt });
+  return { ownerId: pairing.owner_id, readingCount: lastPeriod.readingCount };
+}
+
 /** Ingest queues it once per burst of readings. It only hands the periods on, so that ingest never waits for the rules. */
 export const claimPeriodsJob: Job<{ sensorId: string }> = {
   name: 'claimPeriods',
-  run: ({ db }, { sensorId }) =>
-    db.transaction().execute(async (transaction) => {
-      // The pairing is locked first, as when it is deleted, which rules out a deadlock.
-      await transaction
-        .selectFrom('pairings')
-        .select('serial')
-        .where('sensor_id', '=', sensorId)
-        .forNoKeyUpdate()
-        .execute();
-      const { rows: periods } = await sql<Period>`
-        with claimed as (delete from pending_detections where sensor_id = ${sensorId} returning periods)
-        select lower(period) as "from", upper(period) as "to" from claimed, unnest(periods) as period order by 1`.execute(
-        transaction,
-      );
-      const lastPeriod = periods.at(-1);
-      if (!lastPeriod) return;
-
-      const newestAt = Math.min(lastPeriod.to - COMPARISON_WINDOW_MS, Date.now());
-      const pairing = await transaction
-        .updateTable('pairings')
-        .set({
-          last_reading_at: sql`greatest(last_reading_at, ${newestAt})`,
-          next_detection_at: sql`now() + interval '1 second'`,
-        })
-        .where('sensor_id', '=', sensorId)
-        .returning('last_reading_at')
-        .executeTakeFirstOrThrow();
-      const lastReadingAt = pairing.last_reading_at ?? newestAt;
-      await enqueueJob(transaction, detectAlertsJob, { sensorId, periods: joinClosePeriods(periods), lastReadingAt });
-    }),
+  async run(context, { sensorId }) {
+    const claim = await context.db.transaction().execute((transaction) => claimPeriods(transaction, sensorId));
+    if (claim) await countIngestedReadings(context, claim.ownerId, claim.readingCount);
+  },
 };

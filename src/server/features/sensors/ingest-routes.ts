@@ -55,6 +55,10 @@ export function registerIngestRoutes(router: Router, { pool, settings }: ServerC
     const outcome = await uploadBatcher.submitInput({ serial, secret, readings: inputs.map(normalizeReading) });
     if (outcome === 'notPaired') throw createNotPairedError();
     if (outcome === 'wrongSecret') throw new HttpError(401, 'unauthorized', `Wrong secret for scale ${serial}.`);
+    if (outcome === 'suspended') {
+      const maxReadings = settings.rateLimits.readingsPer30DaysPerAccount;
+      throw new HttpError(429, 'rateLimited', `Limit reached: ${maxReadings} readings per account in 30 days.`);
+    }
     return { accepted: inputs.length };
   }
 

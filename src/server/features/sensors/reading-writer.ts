@@ -13,12 +13,13 @@ export interface Upload extends ScaleCredentials {
   readings: Reading[];
 }
 
-export type UploadOutcome = 'stored' | 'notPaired' | 'wrongSecret';
+export type UploadOutcome = 'stored' | 'notPaired' | 'wrongSecret' | 'suspended';
 
 const STORE_UPLOADS_SQL = `
   with uploads as (
     select upload.position - 1 as index, serial, sensor_id, owner_id, hive_id,
-      scales.secret_hash = upload.secret_hash as is_authentic
+      case when scales.secret_hash <> upload.secret_hash then 'wrongSecret'
+        when suspended_until > now() then 'suspended' else 'stored' end as outcome
     from unnest($1::text[], $2::text[]) with ordinality as upload(serial, secret_hash, position)
     join scales using (serial) join pairings using (serial)
     where ended_at is null
@@ -37,15 +38,17 @@ const STORE_UPLOADS_SQL = `
         and paired_at <= item.at and ended_at > item.at + ${CLOCK_TOLERANCE_MS}
       limit 1
     ) as earlier on true
-    where is_authentic
+    where outcome = 'stored'
     -- Both inserts are ordered, which rules out a deadlock between two server processes.
     order by serial, at
     on conflict do nothing
     returning sensor_id, at
   ), pending as (
     insert into pending_detections
-    select sensor_id, range_agg(int8range(at, at + ${COMPARISON_WINDOW_MS})) from stored group by sensor_id order by sensor_id
-    on conflict (sensor_id) do update set periods = pending_detections.periods + excluded.periods
+    select sensor_id, range_agg(int8range(at, at + ${COMPARISON_WINDOW_MS})), count(*)
+    from stored group by sensor_id order by sensor_id
+    on conflict (sensor_id) do update set periods = pending_detections.periods + excluded.periods,
+      reading_count = pending_detections.reading_count + excluded.reading_count
     -- xmax is 0 on an inserted row. An updated row already has its job.
     returning sensor_id, xmax = 0 as is_new
   ), jobs as (
@@ -54,11 +57,11 @@ const STORE_UPLOADS_SQL = `
     from pending join pairings using (sensor_id) where is_new
   )
   -- PostgreSQL evaluates the jobs query only if it is read.
-  select index, is_authentic as "isAuthentic", (select count(*) from jobs) from uploads`;
+  select index, outcome, (select count(*) from jobs) from uploads`;
 
 /** Authenticates, stores and schedules detection in one statement. Resolves after the commit, in the order of `uploads`. */
 export async function storeUploads(pool: pg.Pool, uploads: Upload[]): Promise<UploadOutcome[]> {
-  const { rows } = await pool.query<{ index: number; isAuthentic: boolean }>({
+  const { rows } = await pool.query<{ index: number; outcome: UploadOutcome }>({
     name: 'storeUploads',
     text: STORE_UPLOADS_SQL,
     values: [
@@ -68,6 +71,6 @@ export async function storeUploads(pool: pg.Pool, uploads: Upload[]): Promise<Up
     ],
   });
   const outcomes = uploads.map((): UploadOutcome => 'notPaired');
-  for (const { index, isAuthentic } of rows) outcomes[index] = isAuthentic ? 'stored' : 'wrongSecret';
+  for (const { index, outcome } of rows) outcomes[index] = outcome;
   return outcomes;
 }
