@@ -4,36 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, View } from 'react-native';
 import { Camera, type CameraApi, CameraType } from 'react-native-camera-kit';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useObservableValue } from '../../src/app/data/contexts';
-import { ObservableValue } from '../../src/app/data/observable-value';
+import type { SetOverlay } from '../../src/app/device';
 import { Banner } from '../../src/app/ui/banner';
 import { Button } from '../../src/app/ui/button';
 import { Row } from '../../src/app/ui/layout';
 import { Text } from '../../src/app/ui/text';
 import { createThemedStyles, SPACE } from '../../src/app/ui/theme';
 
-interface CameraRequest {
+interface CameraOverlayProps {
   maxCount: number;
   onClose(photoUris: string[]): void;
 }
 
-const cameraRequest = new ObservableValue<CameraRequest | null>(null);
-
-/** Shows `CameraOverlay` until the user closes it or has taken `maxCount` photos. Resolves to the photos' URIs. */
-export function openCamera(maxCount: number): Promise<string[]> {
-  Keyboard.dismiss();
-  return new Promise((resolve) => {
-    cameraRequest.setValue({
-      maxCount,
-      onClose(photoUris) {
-        cameraRequest.setValue(null);
-        resolve(photoUris);
-      },
-    });
-  });
-}
-
-function CameraModal({ maxCount, onClose }: CameraRequest) {
+function CameraOverlay({ maxCount, onClose }: CameraOverlayProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -96,10 +79,16 @@ function CameraModal({ maxCount, onClose }: CameraRequest) {
   );
 }
 
-/** A child of `App`. It renders nothing until `openCamera` is called. */
-export function CameraOverlay() {
-  const request = useObservableValue(cameraRequest);
-  return request && <CameraModal {...request} />;
+/** Shows the camera until the user closes it or has taken `maxCount` photos. Resolves to the photos' URIs. */
+export function openCamera(maxCount: number, setOverlay: SetOverlay): Promise<string[]> {
+  Keyboard.dismiss();
+  return new Promise((resolve) => {
+    function closeCamera(photoUris: string[]): void {
+      setOverlay(null);
+      resolve(photoUris);
+    }
+    setOverlay(<CameraOverlay maxCount={maxCount} onClose={closeCamera} />);
+  });
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -3,10 +3,10 @@ import type { ImagePicker } from '../../src/app/device';
 import { openCamera } from './camera-overlay';
 
 export const imagePicker: ImagePicker = {
-  async takePhotos(maxCount) {
+  async takePhotos(maxCount, setOverlay) {
     // react-native-camera-kit's own permission request is not implemented on Android.
     const { granted } = await requestCameraPermissionsAsync();
-    return granted ? openCamera(maxCount) : 'denied';
+    return granted ? openCamera(maxCount, setOverlay) : 'denied';
   },
 
   /** The system's photo picker needs no permission. */

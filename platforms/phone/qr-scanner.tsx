@@ -1,13 +1,15 @@
 import { requestCameraPermissionsAsync } from 'expo-image-picker';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Camera, CameraType } from 'react-native-camera-kit';
+import { Camera, type CameraApi, CameraType } from 'react-native-camera-kit';
 import type { QrScannerProps } from '../../src/app/device';
 
 const SCAN_INTERVAL_MS = 300;
 
 export function QrScanner({ onScan, onFailure }: QrScannerProps) {
   const [isPermitted, setIsPermitted] = useState(false);
+  // `Camera` assigns defaults to its props, which a debug build freezes. Given a ref, React passes it a mutable copy.
+  const camera = useRef<CameraApi>(null);
   const reportFailure = useEffectEvent(onFailure);
 
   useEffect(() => {
@@ -21,6 +23,7 @@ export function QrScanner({ onScan, onFailure }: QrScannerProps) {
   if (!isPermitted) return null;
   return (
     <Camera
+      ref={camera}
       style={StyleSheet.absoluteFill}
       cameraType={CameraType.Back}
       resizeMode="cover"

@@ -64,7 +64,7 @@ export function UiProvider({ languageTags, children }: PropsWithChildren<Pick<De
   );
 }
 
-/** `children` are the platform's overlays, such as its camera or its toasts. They share the app's text and theme. */
+/** `children` are the platform's overlays, such as its toasts. They share the app's text and theme. */
 export function App({ device, children }: PropsWithChildren<{ device: Device }>) {
   return (
     <UiProvider languageTags={device.languageTags}>

@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import type { Coordinates } from '../domain/coordinates';
 import type { ImageSize } from '../domain/photos';
 import type { DatabaseConnection } from './data/local/local-database';
@@ -51,9 +51,15 @@ export interface LocationService {
   getPosition(): Promise<Coordinates | 'denied'>;
 }
 
+/**
+ * Renders `overlay` inside the calling component, or removes it when null. iOS presents a second `Modal` only when it
+ * is a descendant of the first, so an overlay at the app's root would not open from a sheet.
+ */
+export type SetOverlay = (overlay: ReactElement | null) => void;
+
 /** Both functions resolve to temporary URIs for `importImage`, and to an empty list when the user cancels. */
 export interface ImagePicker {
-  takePhotos(maxCount: number): Promise<string[] | 'denied'>;
+  takePhotos(maxCount: number, setOverlay: SetOverlay): Promise<string[] | 'denied'>;
   pickFromLibrary(maxCount: number): Promise<string[]>;
 }
 

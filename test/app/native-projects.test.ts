@@ -16,3 +16,9 @@ test('Android lists every language of the app in its per-app language setting', 
     [...LANGUAGES].sort(),
   );
 });
+
+test('Info.plist names the scene delegate class that Expo exports', () => {
+  expect(listMatches('ios/Hivelog/Info.plist', /(?<=UISceneDelegateClassName<\/key>\s*<string>)\w+/g)).toEqual(
+    listMatches('node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift', /(?<=^@objc\()\w+/gm),
+  );
+});

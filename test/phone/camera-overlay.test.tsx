@@ -1,17 +1,15 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { CameraOverlay, openCamera } from '../../platforms/phone/camera-overlay';
+import { openCamera } from '../../platforms/phone/camera-overlay';
 import { UiProvider } from '../../src/app/app';
 import { capture } from './support/fake-camera-kit';
 import { pressButton } from './support/test-phone';
 
 /** Resolves to the photos' URIs once the camera closes. */
 function showCamera(maxCount) {
-  const photoUris = openCamera(maxCount);
-  render(
-    <UiProvider languageTags={['en']}>
-      <CameraOverlay />
-    </UiProvider>,
-  );
+  const setOverlay = jest.fn();
+  const photoUris = openCamera(maxCount, setOverlay);
+  const [[overlay]] = setOverlay.mock.calls;
+  render(<UiProvider languageTags={['en']}>{overlay}</UiProvider>);
   return photoUris;
 }
 

@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { Modal } from 'react-native';
 import { keepScreenAwake } from '../../platforms/phone/wake-lock';
 import { ApiUser } from '../support/api-user';
 import { listBrowserOnlyUsages } from './support/host-tree';
@@ -30,4 +31,14 @@ test('the screen stays awake until the round is left', async () => {
   const [[tag]] = activateKeepAwakeAsync.mock.calls;
   await pressButton('Back');
   await waitFor(() => expect(deactivateKeepAwake).toHaveBeenCalledWith(tag));
+});
+
+test('the camera is a descendant of the notes sheet, so that iOS can present it', async () => {
+  await launchRound();
+  await pressButton('Notes, photos and more');
+  await pressButton('Camera');
+  await screen.findByTestId('camera');
+  const [notesSheet] = screen.UNSAFE_getAllByType(Modal);
+  expect(within(notesSheet).getByLabelText('Notes')).toBeOnTheScreen();
+  expect(within(notesSheet).getByTestId('camera')).toBeOnTheScreen();
 });

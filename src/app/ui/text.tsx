@@ -12,6 +12,8 @@ export function Text({ variant = 'body', color = 'ink', isCentered, style, ...pr
   const colorStyles = useColorStyles();
   return (
     <NativeText
+      // The native `Text`, unlike `View`, does not read `aria-live`.
+      accessibilityLiveRegion={props['aria-live'] === 'off' ? 'none' : props['aria-live']}
       {...props}
       style={[styles.text, TYPOGRAPHY[variant], colorStyles[color], isCentered && styles.centered, style]}
     />

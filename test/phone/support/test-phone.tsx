@@ -3,7 +3,7 @@ import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
 import logger from '@nozbe/watermelondb/utils/common/logger';
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { Linking, View } from 'react-native';
-import { CameraOverlay, openCamera } from '../../../platforms/phone/camera-overlay';
+import { openCamera } from '../../../platforms/phone/camera-overlay';
 import { DateTimeInput } from '../../../platforms/phone/date-time-input';
 import { App } from '../../../src/app/app';
 import { SessionStore } from '../../../src/app/data/api/session-store';
@@ -54,11 +54,7 @@ export async function createSignedInPhone(user) {
 /** Starts the app as the link `hivelog://<path>` would. */
 export function launchApp(device, path = '') {
   Linking.getInitialURL.mockReturnValue(`hivelog://${path}`);
-  render(
-    <App device={device}>
-      <CameraOverlay />
-    </App>,
-  );
+  render(<App device={device} />);
 }
 
 export async function pressControl(role, name) {

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_PHOTOS_PER_VISIT } from '../../../domain/limits';
 import type { ImageSize } from '../../../domain/photos';
@@ -30,6 +31,7 @@ export function PhotoInput({ photos, onAdd, onRemove }: PhotoInputProps) {
   const { t } = useTranslation();
   const { imagePicker } = useDevice();
   const { store, photoFiles } = useAccount();
+  const [overlay, setOverlay] = useState<ReactElement | null>(null);
   const remainingCount = MAX_PHOTOS_PER_VISIT - photos.length;
 
   async function importPhoto(uri: string): Promise<void> {
@@ -48,7 +50,7 @@ export function PhotoInput({ photos, onAdd, onRemove }: PhotoInputProps) {
 
   const photoImport = useMutation({ mutationKey: PHOTO_IMPORT_KEY, mutationFn: importPhotos });
   const picker = useMutation({
-    mutationFn: (source: keyof ImagePicker) => imagePicker[source](remainingCount),
+    mutationFn: (source: keyof ImagePicker) => imagePicker[source](remainingCount, setOverlay),
     onSuccess: (uris) => photoImport.mutate(uris),
   });
   const notice = picker.isError ? 'importFailed' : photoImport.data;
@@ -68,6 +70,7 @@ export function PhotoInput({ photos, onAdd, onRemove }: PhotoInputProps) {
           />
         </Row>
       )}
+      {overlay}
     </FieldFrame>
   );
 }
