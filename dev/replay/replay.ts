@@ -1,8 +1,19 @@
 import { mergeFindings } from '../../src/domain/sensors/alert-merging';
 import { applyEvidence, listFindings } from '../../src/domain/sensors/detector';
-import { type Finding, isUrgentCause } from '../../src/domain/sensors/finding';
+import { type Alert, type AlertKind, type Finding, isUrgentCause } from '../../src/domain/sensors/finding';
 import { listThresholdHits, listWeighings } from '../../src/domain/sensors/weight-events';
 import type { Series } from './load-series';
+
+/** Merges `findings` one at a time, as the server does, because one alert can ring a second time. */
+function listReportedFindings(findings: Finding[]): Finding[] {
+  const latestAlerts = new Map<AlertKind, Pick<Alert, 'id' | 'kind' | 'at' | 'cause'>>();
+  return findings.filter((finding) => {
+    const { kind, cause } = finding;
+    const [change] = mergeFindings([...latestAlerts.values()], [finding]);
+    if (change) latestAlerts.set(kind, { id: kind, kind, cause, at: change.at });
+    return change !== undefined;
+  });
+}
 
 /** Runs the server's rules over recorded series, as if each reading had arrived at its own time. */
 export class Replay {
@@ -20,9 +31,7 @@ export class Replay {
       .filter(([other]) => other !== series && other.apiary === series.apiary)
       .map(([, otherFindings]) => otherFindings);
     const judged = findings.map((finding) => applyEvidence(finding, { neighborFindings, workTimes: [] }));
-    return mergeFindings([], judged)
-      .map(({ finding }) => finding)
-      .filter(({ cause }) => isUrgentCause(cause));
+    return listReportedFindings(judged).filter(({ cause }) => isUrgentCause(cause));
   }
 }
 

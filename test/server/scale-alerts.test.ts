@@ -157,3 +157,25 @@ it('syncs a small advance of lastReadingAt only once the scale is silent', async
   await publishSilentScalesJob.run(server.context);
   expect(await user.pullRows('sensors')).toMatchObject([{ lastReadingAt: NOON + 5 * MINUTE_MS }]);
 });
+
+it('rings again, as the same alert, when the hive disappears two hours after a swarm', async () => {
+  const { user, scale } = await createScaleOwner(server);
+  const readings = buildCurve(NOON, [...Array(8).fill(37), 0, 0]);
+  await postAndDetect(scale, readings.slice(0, -2));
+  // Dates the first ring at its event, as if the readings had arrived live and not as one backlog.
+  await server.context.pool.query(
+    "update records set body = jsonb_set(body, '{rungAt}', body->'at') where type = 'alerts' and owner_id = $1",
+    [user.id],
+  );
+  await postAndDetect(scale, readings.slice(-2));
+  expect(await user.pullRows('alerts')).toMatchObject([{ cause: 'hiveGone', value: 37, at: NOON }]);
+  expect(listPushUrgencies(user)).toEqual([true, true]);
+});
+
+it('stays quiet when the hive leaves its scale at the time of a logged move', async () => {
+  const { user, apiaryId, hiveId, scale } = await createScaleOwner(server);
+  const toApiaryId = await user.saveRecord('apiaries', { name: 'Plateau' });
+  await user.saveRecord('moves', { hiveId, fromApiaryId: apiaryId, toApiaryId, at: NOON });
+  await postAndDetect(scale, buildCurve(NOON, [0, 0]));
+  expect(await user.pullRows('alerts')).toMatchObject([{ cause: 'handling', urgent: false }]);
+});

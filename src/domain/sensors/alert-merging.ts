@@ -17,12 +17,13 @@ type AlertState = Pick<Alert, 'kind' | 'at' | 'cause'> & { id: string | null; fi
 function rankCause(cause: AlertCause): number {
   if (cause === 'unsettled') return 0;
   if (cause === 'alreadyReported') return 1;
+  if (cause === 'hiveGone') return 4;
   return isUrgentCause(cause) ? 3 : 2;
 }
 
 /**
  * A finding within 6 hours of an alert of its kind joins that alert, which can gain a cause or turn urgent but never
- * turns quiet again. Merging the same findings a second time therefore changes nothing.
+ * turns quiet again. Only `hiveGone` replaces an urgent cause. Merging the same findings a second time changes nothing.
  */
 export function mergeFindings(
   storedAlerts: readonly Pick<Alert, 'id' | 'kind' | 'at' | 'cause'>[],

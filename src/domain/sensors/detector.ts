@@ -15,7 +15,7 @@ export type DetectorReading = Pick<Reading, 'at' | 'weightKg' | 'tempInC' | 'tem
 export interface HandlingEvidence {
   /** The findings of each other scale in the apiary. */
   neighborFindings: Finding[][];
-  /** When visits and harvests of this hive were logged. */
+  /** When visits, moves and harvests of this hive were logged. */
   workTimes: number[];
 }
 

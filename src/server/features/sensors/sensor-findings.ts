@@ -77,7 +77,8 @@ async function selectExtremes(db: Database, hiveId: string, { from, to }: Period
 
 async function listWorkTimes(db: Database, hive: Hive, at: number): Promise<number[]> {
   const { rows } = await sql<{ at: number }>`
-    select (body->'at')::bigint as at from records where type = 'visits' and hive_id = ${hive.id} and body->'deleted' = 'false'
+    select (body->'at')::bigint as at from records
+    where type in ('visits', 'moves') and hive_id = ${hive.id} and body->'deleted' = 'false'
     union all
     select (body->'createdAt')::bigint from records
     where type = 'harvests' and owner_id = ${hive.ownerId} and body->'deleted' = 'false'
