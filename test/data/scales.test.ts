@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { fetchCurves, loadCachedCurves } from '../../src/app/data/reading-curves';
+import { loadHiveDetail } from '../../src/app/features/hives/queries';
 import { DAY_MS } from '../../src/domain/time';
 import { buildSwarm } from '../support/curves';
 import { createScaleOwner, waitForDetection } from '../support/scale-server';
@@ -10,12 +11,12 @@ import { startTestServer } from '../support/test-server';
 const server = await startTestServer();
 const LATEST_WEEK = { name: 'week', end: null };
 
-/** An editor's device, synced with a hive that swarmed a month ago. */
-async function createEditorDevice() {
+/** An editor's device, synced with a hive whose last reading is a swarm at `swarmAt`. */
+async function createEditorDevice(swarmAt = Date.now() - 30 * DAY_MS) {
   const { user: owner, hiveId, scale } = await createScaleOwner(server);
   const editor = await server.signIn();
   const shareId = await shareWith(owner, editor, { hiveId });
-  await scale.postReadings(buildSwarm(Date.now() - 30 * DAY_MS));
+  await scale.postReadings(buildSwarm(swarmAt));
   await waitForDetection(server);
   const device = await TestDevice.signIn(server, editor.email);
   await device.syncAll();
@@ -44,4 +45,13 @@ it('keeps the last curves across a restart, until the hive is revoked', async ()
   await endShare(owner, shareId);
   await device.syncAll();
   expect(await device.store.runQuery(loadCachedCurves, hiveId)).toEqual({});
+});
+
+it.each([
+  ['was reporting', 0, false],
+  ['was already silent', DAY_MS, true],
+])('two days after the last sync, a sensor that %s keeps that state', async (_state, silenceMs, hasOfflineSensor) => {
+  const { hiveId, device } = await createEditorDevice(Date.now() - silenceMs);
+  const detail = await device.store.runQuery(loadHiveDetail, hiveId, Date.now() + 2 * DAY_MS);
+  expect(detail).toMatchObject({ hasOfflineSensor });
 });

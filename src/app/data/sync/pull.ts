@@ -4,7 +4,7 @@ import { SECOND_MS } from '../../../domain/time';
 import { NetworkError } from '../api/http';
 import { applyPulledRows } from './pulled-rows';
 import { postSyncRequest, type SyncRun } from './sync-context';
-import { loadSyncState, putSyncState } from './sync-state';
+import { loadSyncState, PULL_TIME_RESOLUTION_MS, putSyncState } from './sync-state';
 
 const CLOCK_TOLERANCE_MS = SECOND_MS;
 
@@ -26,14 +26,16 @@ async function pullPage(context: SyncRun): Promise<PullResponse> {
   if (!page?.changes || !page.timestamp) throw new NetworkError('The pull response lacks changes or timestamp.');
 
   const clockOffset = estimateClockOffset(state.clockOffset, page.serverTime, sentAt);
-  if (page.timestamp === state.cursor && clockOffset === state.clockOffset) return page;
+  const isPullTimeCurrent = Math.abs(sentAt - state.pulledAt) < PULL_TIME_RESOLUTION_MS;
+  if (page.timestamp === state.cursor && clockOffset === state.clockOffset && isPullTimeCurrent) return page;
   await database.runTransaction(async (batch) => {
     for (const table of TABLE_NAMES) {
       const rows = page.changes[table]?.updated;
       if (rows) await applyPulledRows({ ...context, batch, state }, table, rows);
     }
     const hasCompletedFirstSync = state.hasCompletedFirstSync || !page.hasMore;
-    putSyncState(batch, { ...state, userId, cursor: page.timestamp, clockOffset, hasCompletedFirstSync });
+    const pulledAt = page.hasMore ? state.pulledAt : sentAt;
+    putSyncState(batch, { ...state, userId, cursor: page.timestamp, clockOffset, hasCompletedFirstSync, pulledAt });
   });
   return page;
 }

@@ -1,4 +1,5 @@
 import { rewindCursor } from '../../../domain/sync/cursor';
+import { HOUR_MS } from '../../../domain/time';
 import { JsonTable, type RowSource } from '../local/json-table';
 import type { Batch } from '../local/local-database';
 import { SCHEMA_VERSION } from '../local/schema';
@@ -11,9 +12,14 @@ export interface SyncState {
   /** Server clock minus device clock, in milliseconds. */
   clockOffset: number;
   hasCompletedFirstSync: boolean;
+  /** Device time of a complete pull, at most `PULL_TIME_RESOLUTION_MS` before the latest one. */
+  pulledAt: number;
   /** Device time at which a server restore was detected. Null again once the sync queue is empty. */
   recoveryStartedAt: number | null;
 }
+
+/** A pull without changes writes to the database at most this often. */
+export const PULL_TIME_RESOLUTION_MS = HOUR_MS;
 
 const STATE_KEY = 'syncState';
 const INITIAL_STATE: SyncState = {
@@ -21,6 +27,7 @@ const INITIAL_STATE: SyncState = {
   cursor: null,
   clockOffset: 0,
   hasCompletedFirstSync: false,
+  pulledAt: 0,
   recoveryStartedAt: null,
 };
 
@@ -36,4 +43,9 @@ export async function loadSyncState(source: RowSource): Promise<SyncState> {
 
 export function putSyncState(batch: Batch, state: SyncState): void {
   stateTable.putValue(batch, STATE_KEY, { ...state, schemaVersion: SCHEMA_VERSION });
+}
+
+/** Returns the latest instant that this device's records describe: `now` while it syncs, and earlier once it cannot. */
+export async function loadSyncHorizon(source: RowSource, now: number): Promise<number> {
+  return Math.min(now, (await loadSyncState(source)).pulledAt + PULL_TIME_RESOLUTION_MS);
 }

@@ -6,6 +6,7 @@ import { isTaskOverdue } from '../../../domain/tasks/overdue';
 import type { VisitSummary } from '../../../domain/visits/visit-summary';
 import { type Access, loadAccess } from '../../data/access';
 import type { Reader } from '../../data/reader';
+import { loadSyncHorizon } from '../../data/sync/sync-state';
 import { loadVisitSummaries } from '../../data/visit-summaries';
 import { listRunningTreatments } from '../treatments/queries';
 
@@ -35,6 +36,8 @@ export async function loadHiveOverviews(reader: Reader, hives: Hive[], now: numb
     reader.listRecords('sensors', { id: hives.flatMap((hive) => hive.sensorId ?? []) }),
     listRunningTreatments(reader),
   ]);
+  // Read only when it matters, because every draft and sync would then run this query again.
+  const syncHorizon = sensors.some((sensor) => isSensorOffline(sensor, now)) ? await loadSyncHorizon(reader, now) : now;
   const apiariesById = indexById(apiaries);
   const sensorsByHiveId = new Map(sensors.map((sensor) => [sensor.hiveId, sensor]));
   const treatmentsByHive = groupByKey(runningTreatments, (treatment) => treatment.hiveId);
@@ -57,7 +60,7 @@ export async function loadHiveOverviews(reader: Reader, hives: Hive[], now: numb
       summary,
       condition,
       sensor,
-      hasOfflineSensor: sensor !== null && isSensorOffline(sensor, now),
+      hasOfflineSensor: sensor !== null && isSensorOffline(sensor, syncHorizon),
       runningTreatments: treatmentsByHive.get(hive.id) ?? [],
     };
   });

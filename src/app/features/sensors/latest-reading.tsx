@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import type { RecordOf } from '../../../domain/records/registry';
 import { isSensorOffline, type Reading } from '../../../domain/sensors/reading';
+import { loadSyncHorizon } from '../../data/sync/sync-state';
 import { useNow } from '../../data/use-now';
+import { useStoreQuery } from '../../data/use-store-query';
 import { Banner } from '../../ui/banner';
 import { useFormatter } from '../../ui/formatter';
 import { Row, Stack } from '../../ui/layout';
@@ -17,7 +19,7 @@ export function LastReadingTime({
 }) {
   const { t } = useTranslation();
   const { formatRelativeDate, formatTime } = useFormatter();
-  const now = useNow();
+  const syncHorizon = useStoreQuery(loadSyncHorizon, useNow()) ?? 0;
   const lastReadingAt = Math.max(latest?.at ?? 0, sensor?.lastReadingAt ?? 0) || null;
   return (
     <>
@@ -29,7 +31,7 @@ export function LastReadingTime({
               value: `${formatRelativeDate(lastReadingAt)}, ${formatTime(lastReadingAt)}`,
             })}
       </Text>
-      {sensor && isSensorOffline({ ...sensor, lastReadingAt }, now) && (
+      {sensor && isSensorOffline({ ...sensor, lastReadingAt }, syncHorizon) && (
         <Banner tone="amber" message={t('sensors.offlineHint')} />
       )}
     </>
