@@ -125,8 +125,9 @@ test("a viewer sees the shared hive's part, with nothing to add or edit", async 
 test.describe('in French', () => {
   test.use({ locale: 'fr-FR' });
 
-  test('12,5 and a note that starts with = reach the CSV file offline', async ({ page, user }) => {
-    await user.createApiary('Verger', ['H1', 'H2']);
+  test('12,5, a note that starts with = and a warning reach the CSV file offline', async ({ page, user }) => {
+    const { hiveId } = await user.createApiary('Verger', ['H1', 'H2']);
+    await user.saveRecord('treatments', { hiveId, product: 'MAQS', startOn: '2025-07-10', endOn: '2025-07-17' });
     await signIn(page, user, '/harvests');
     await goOffline(page);
     await pressButton(page, 'Noter une récolte');
@@ -138,7 +139,7 @@ test.describe('in French', () => {
     const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, 'Exporter en CSV')]);
     expect((await readFile(await download.path(), 'utf8')).split('\r\n')).toEqual([
       expect.stringMatching(/^\ufeffSaison;Type de miel;Date;/),
-      `2025;Châtaignier;2025-07-15;Verger;;"H1, H2";2;12,5;6,25;8,8;;'=1+1`,
+      `2025;Châtaignier;2025-07-15;Verger;;"H1, H2";2;12,5;6,25;8,8;;'=1+1;Pendant un traitement\u00a0: MAQS`,
       '',
     ]);
   });

@@ -83,12 +83,14 @@ interface RegisterTableOptions {
   names: RecordNames;
   language: Language;
   weightUnit: Unit;
+  /** Returns the translated treatment warnings of a harvest. */
+  listWarnings(harvest: Harvest): string[];
 }
 
 /** Returns a header row, then one row per harvest, by season and honey type. */
 export function buildRegisterTable(
   harvests: readonly Harvest[],
-  { names, language, weightUnit }: RegisterTableOptions,
+  { names, language, weightUnit, listWarnings }: RegisterTableOptions,
 ): CsvCell[][] {
   const titles = harvestTerms[language].columns;
   // Storage in whole grams leaves noise in the third decimal of a weight in pounds.
@@ -110,6 +112,7 @@ export function buildRegisterTable(
     [titles.volume, (harvest) => roundToDecimals(estimateLitres(getGrams(harvest)), 1)],
     [titles.supers, ({ supers }) => supers],
     [titles.notes, ({ notes }) => notes],
+    [titles.warnings, (harvest) => listWarnings(harvest).join('\n')],
   ];
   const rows = groupBySeason(harvests)
     .flatMap((season) => groupByHoneyType(season.harvests))

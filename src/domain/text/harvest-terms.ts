@@ -38,6 +38,7 @@ export const harvestTerms = defineText({
       volume: 'Estimated volume (L)',
       supers: 'Supers',
       notes: 'Notes',
+      warnings: 'Warnings',
     },
   },
   fr: {
@@ -76,6 +77,7 @@ export const harvestTerms = defineText({
       volume: 'Volume estimé (L)',
       supers: 'Hausses',
       notes: 'Notes',
+      warnings: 'Avertissements',
     },
   },
 });
