@@ -53,6 +53,20 @@ async function pullRoundVisits(user, hiveIds) {
 test.use({ viewport: { width: 360, height: 640 } });
 
 test.describe('a round', { tag: '@round' }, () => {
+  test("shows the hive's due task only, and completes it", async ({ page, user }) => {
+    const { apiaryId, hiveIds } = await createVisitedApiary(user, 2);
+    const taskId = await user.saveRecord('tasks', { hiveId: hiveIds[0], title: 'Feed', dueAt: Date.now() - DAY_MS });
+    await user.saveRecord('tasks', { hiveId: hiveIds[0], title: 'Requeen', dueAt: Date.now() + 7 * DAY_MS });
+    await user.saveRecord('tasks', { hiveId: hiveIds[1], title: 'Add a super', dueAt: Date.now() - DAY_MS });
+    await signIn(page, user, `/apiaries/${apiaryId}/round`);
+    await expect(page.getByRole('checkbox')).toHaveText(['Feed']);
+    await page.getByRole('checkbox').click();
+    await expect(page.getByRole('checkbox')).toBeChecked();
+    await expect
+      .poll(() => user.pullRows('tasks'))
+      .toContainEqual(expect.objectContaining({ id: taskId, status: 'done' }));
+  });
+
   test('of 40 hives, offline, takes 7 taps a changed hive and 2 an unchanged one', async ({ page, user }) => {
     test.slow();
     const hiveIds = await startRound(page, user, 40);

@@ -1,4 +1,6 @@
+import type { Task } from '../../../domain/records/registry';
 import { findLastAnswers, type Round } from '../../../domain/rounds/round';
+import { isTaskDue } from '../../../domain/tasks/overdue';
 import type { VisitAnswers } from '../../../domain/visits/visit-summary';
 import type { Reader } from '../../data/reader';
 import { loadVisitForm, type VisitFormData } from '../visits/use-visit-form';
@@ -10,11 +12,20 @@ export interface RoundStep {
   /** From the latest earlier visit that has a note. */
   lastNote: { notes: string; at: number } | null;
   lastAnswers: VisitAnswers | null;
+  tasks: Task[];
   hiveIndex: number;
   hiveCount: number;
   previousHiveId: string | null;
   /** The first unvisited hive after this one. */
   nextHiveId: string | null;
+}
+
+/** A task completed during the round stays listed, so that the answers below it do not move. */
+export async function listRoundTasks(reader: Reader, hiveId: string, roundStartedAt: number): Promise<Task[]> {
+  const tasks = await reader.listRecords('tasks', { hiveId });
+  return tasks
+    .filter((task) => isTaskDue(task, Date.now()) || (task.status === 'done' && (task.doneAt ?? 0) >= roundStartedAt))
+    .sort((left, right) => left.dueAt - right.dueAt || left.id.localeCompare(right.id));
 }
 
 export async function loadRoundStep(reader: Reader, round: Round): Promise<RoundStep | null> {
@@ -25,9 +36,10 @@ export async function loadRoundStep(reader: Reader, round: Round): Promise<Round
   if (!entry) return null;
 
   const visitId = entry.visit?.id;
-  const [formData, visits] = await Promise.all([
+  const [formData, visits, tasks] = await Promise.all([
     loadVisitForm(reader, { id: visitId, hiveId: entry.hive.id }),
     reader.listRecords('visits', { hiveId: entry.hive.id }),
+    listRoundTasks(reader, entry.hive.id, round.startedAt),
   ]);
   if (!formData) return null;
 
@@ -40,6 +52,7 @@ export async function loadRoundStep(reader: Reader, round: Round): Promise<Round
     formData,
     lastNote,
     lastAnswers: findLastAnswers(earlierVisits),
+    tasks,
     hiveIndex,
     hiveCount: entries.length,
     previousHiveId: entries[hiveIndex - 1]?.hive.id ?? null,

@@ -28,6 +28,7 @@ import { useWeatherFill } from '../visits/use-weather-fill';
 import { AnswerGrid } from './answer-grid';
 import { NoteStrip, NoteText } from './note-strip';
 import { loadRoundStep, type RoundStep } from './round-step';
+import { RoundTasks } from './round-tasks';
 import { putRound } from './stored-rounds';
 
 interface RoundVisitProps {
@@ -151,6 +152,7 @@ function HiveStep({ step, round, onSaved, onSelectHive, onOpenSummary }: RoundVi
       <ScrollView contentContainerStyle={styles.content}>
         <RestoredDraftBanner form={form} />
         <NoteStrip note={values.notes && values.at ? values : lastNote} onPress={() => setIsSheetOpen(true)} />
+        <RoundTasks hiveId={hive.id} roundStartedAt={round.startedAt} initialTasks={step.tasks} />
         <AnswerGrid answers={values} previousAnswers={lastAnswers} onAnswer={setAnswer} />
       </ScrollView>
       {isSheetOpen && (

@@ -1,10 +1,9 @@
-import { toCalendarDay } from '../../../domain/calendar-day';
 import { indexById } from '../../../domain/collections';
 import type { Apiary, Hive, Task } from '../../../domain/records/registry';
 import { sortByName } from '../../../domain/strings';
 import { indexUserNames } from '../../../domain/tasks/assignees';
 import { mergeGroupedTasks } from '../../../domain/tasks/merge-grouped-tasks';
-import { isTaskOverdue } from '../../../domain/tasks/overdue';
+import { isTaskDue } from '../../../domain/tasks/overdue';
 import { getDueDay } from '../../../domain/tasks/schedule';
 import type { ListedTask, TaskFilter } from '../../../domain/tasks/task-groups';
 import { type Access, loadAccess } from '../../data/access';
@@ -68,11 +67,10 @@ export async function findTaskEntry(reader: Reader, taskId: string): Promise<Tas
 
 /** Lists the open tasks that are overdue or due today. */
 export async function listDueTaskEntries(reader: Reader, now: number): Promise<TaskEntry[]> {
-  const today = toCalendarDay(now);
   const openTasks = await reader.listRecords('tasks', { status: 'open' });
   return loadTaskEntries(
     reader,
-    openTasks.filter((task) => isTaskOverdue(task, now) || getDueDay(task) <= today),
+    openTasks.filter((task) => isTaskDue(task, now)),
   );
 }
 
