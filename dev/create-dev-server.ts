@@ -34,7 +34,7 @@ export interface DevServerOptions {
 }
 
 /** Returns the content of a key file in `dataDirectory`, generating it on first use. */
-export async function loadOrGenerateKey(
+async function loadOrGenerateKey(
   dataDirectory: string,
   fileName: string,
   generateKey: () => string | Promise<string>,

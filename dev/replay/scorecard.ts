@@ -1,3 +1,4 @@
+import { sumBy } from '../../src/domain/collections';
 import type { Finding } from '../../src/domain/sensors/finding';
 import { DAY_MS, HOUR_MS } from '../../src/domain/time';
 import type { Series } from './load-series';
@@ -15,13 +16,9 @@ const SCENARIOS: Scenario[] = [
 
 type ScoreRow = [label: string, formatScore: (group: Series[]) => string | number];
 
-function sumOver<Item>(items: Item[], getValue: (item: Item, index: number) => number): number {
-  return items.reduce((sum, item, index) => sum + getValue(item, index), 0);
-}
-
 function countMonths({ readings }: Series): number {
   const intervals = readings.map(({ at }, index) => at - (readings[index - 1]?.at ?? at));
-  return sumOver(intervals, (interval) => (interval <= MAX_COUNTED_GAP_MS ? interval / MONTH_MS : 0));
+  return sumBy(intervals, (interval) => (interval <= MAX_COUNTED_GAP_MS ? interval / MONTH_MS : 0));
 }
 
 function isRingForSwarm({ kind, judgedAt }: Finding, swarmAt: number): boolean {
@@ -36,10 +33,10 @@ function buildRingRows(ruleName: string, allSeries: Series[], listRings: (series
   const countCaught = (series: Series) =>
     series.swarmTimes.filter((swarmAt) => getRings(series).some((ring) => isRingForSwarm(ring, swarmAt))).length;
   return [
-    [`${ruleName}: needless rings`, (group) => sumOver(group, countNeedless)],
+    [`${ruleName}: needless rings`, (group) => sumBy(group, countNeedless)],
     [
       `${ruleName}: labelled swarms rung`,
-      (group) => `${sumOver(group, countCaught)} of ${sumOver(group, ({ swarmTimes }) => swarmTimes.length)}`,
+      (group) => `${sumBy(group, countCaught)} of ${sumBy(group, ({ swarmTimes }) => swarmTimes.length)}`,
     ],
   ];
 }
@@ -50,7 +47,7 @@ export function formatScorecard(replay: Replay, seed: number): string {
   const groups = [allSeries, ...[0, 1].map((parity) => allSeries.filter((_, index) => index % 2 === parity))];
   const rows: ScoreRow[] = [
     ['Hives', (group) => group.length],
-    ['Hive-months', (group) => Math.round(sumOver(group, countMonths))],
+    ['Hive-months', (group) => Math.round(sumBy(group, countMonths))],
     ...buildRingRows('Thresholds alone', allSeries, listThresholdRings),
     ...buildRingRows('Hivelog', allSeries, (series) => replay.listRings(series)),
     ...SCENARIOS.map((scenario): ScoreRow => {

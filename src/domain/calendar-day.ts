@@ -11,6 +11,12 @@ export function isCalendarDay(value: string): boolean {
   return /^\d{4}-\d{2}-\d{2}$/.test(value) && instant >= MIN_INSTANT && instant <= MAX_INSTANT;
 }
 
+/** Not `localeCompare`, which goes through the platform's collator on Hermes. */
+export function compareCalendarDays(left: CalendarDay, right: CalendarDay): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}
+
 /** Returns the day that contains `instant` in the local time zone. */
 export function toCalendarDay(instant: number | Date): CalendarDay {
   return formatISO(instant, { representation: 'date' });

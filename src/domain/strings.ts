@@ -20,3 +20,8 @@ export function foldText(text: string): string {
     .replace(/æ/g, 'ae')
     .replace(/’/g, "'");
 }
+
+/** Joins the parts of a caption with a middle dot, omitting falsy ones. */
+export function joinDetails(details: readonly unknown[]): string {
+  return details.filter(Boolean).join(' · ');
+}

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, type LinkingOptions, NavigationContainer, type ParamListBase } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, useEffect, useState } from 'react';
+import { joinDetails } from '../../domain/strings';
 import { SECOND_MS } from '../../domain/time';
 import { useAccount, useSessionStore } from '../data/contexts';
 import { ObservableValue } from '../data/observable-value';
@@ -90,7 +91,7 @@ export const Navigator = memo(function Navigator() {
           linking={linking}
           initialState={initialState}
           onReady={() => setIsReady(true)}
-          documentTitle={{ formatter: (options) => [options?.title, 'Hivelog'].filter(Boolean).join(' · ') }}
+          documentTitle={{ formatter: (options) => joinDetails([options?.title, 'Hivelog']) }}
         >
           <RootStack.Navigator screenOptions={{ headerShown: false }} layout={(props) => <SideRailLayout {...props} />}>
             <RootStack.Screen name="Tabs" component={TabNavigator} />

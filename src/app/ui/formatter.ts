@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { TFunction } from 'i18next';
 import { createContext } from 'react';
 import { type CalendarDay, getStartOfDay } from '../../domain/calendar-day';
+import { selectLanguage } from '../../domain/language';
 import type { Unit } from '../../domain/units';
 import { useRequiredContext } from '../data/contexts';
 
@@ -41,6 +42,7 @@ export function createFormatter({ locale, t, weightUnit, temperatureUnit }: Form
 
   return {
     locale,
+    language: selectLanguage([locale]),
     weightUnit,
     temperatureUnit,
     formatInstant,

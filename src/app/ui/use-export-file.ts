@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { ApiError, NetworkError } from '../data/api/http';
+import { isRequestError } from '../data/api/http';
 import { useDevice } from '../data/contexts';
 import type { ExportedFile } from '../device';
 import { describeRequestError } from './describe-request-error';
@@ -12,8 +12,7 @@ export function useExportFile<Input = void>(buildFile: (input: Input) => Promise
   return useMutation({
     mutationFn: async (input: Input) => exportFile(await buildFile(input)),
     onError(error) {
-      const isRequestError = error instanceof ApiError || error instanceof NetworkError;
-      showToast(isRequestError ? describeRequestError(t, error) : t('common.exportFailed'), 'error');
+      showToast(isRequestError(error) ? describeRequestError(t, error) : t('common.exportFailed'), 'error');
     },
   });
 }

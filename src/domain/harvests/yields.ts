@@ -1,4 +1,5 @@
 import type { CalendarDay } from '../calendar-day';
+import { sumBy } from '../collections';
 import type { RecordOf } from '../records/registry';
 
 export type Harvest = RecordOf<'harvests'>;
@@ -26,7 +27,7 @@ export function estimateLitres(grams: number): number {
 }
 
 export function sumGrams(harvests: readonly Weighing[]): number {
-  return harvests.reduce((total, harvest) => total + getGrams(harvest), 0);
+  return sumBy(harvests, getGrams);
 }
 
 /** The first parts take one more gram each, so that the `partCount` parts add up to `grams`. */

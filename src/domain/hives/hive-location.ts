@@ -3,7 +3,7 @@ import type { Move } from '../records/registry';
 export type HiveMove = Pick<Move, 'id' | 'hiveId' | 'fromApiaryId' | 'toApiaryId' | 'at' | 'createdAt' | 'deleted'>;
 
 /** Orders moves by `at`, then by creation, then by id, so that every device picks the same last move. */
-export function compareMoves(left: HiveMove, right: HiveMove): number {
+function compareMoves(left: HiveMove, right: HiveMove): number {
   return left.at - right.at || (left.createdAt ?? 0) - (right.createdAt ?? 0) || (left.id < right.id ? -1 : 1);
 }
 

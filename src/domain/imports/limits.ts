@@ -2,7 +2,7 @@ import { MEBIBYTE } from '../limits';
 import { HOUR_MS } from '../time';
 
 export const MAX_SPREADSHEET_BYTES = 50 * MEBIBYTE;
-export const MAX_ARCHIVE_BYTES = 4096 * MEBIBYTE;
+const MAX_ARCHIVE_BYTES = 4096 * MEBIBYTE;
 /** Applies to the entries of a ZIP or an XLSX that are read into memory together. */
 export const MAX_UNPACKED_BYTES = 150 * MEBIBYTE;
 export const MAX_ZIP_ENTRIES = 60_000;

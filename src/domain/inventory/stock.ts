@@ -1,4 +1,4 @@
-import { groupByKey } from '../collections';
+import { groupByKey, sumBy } from '../collections';
 import type { Hive, RecordOf } from '../records/registry';
 import { HIVE_TYPES } from '../records/tables/hives';
 import { INVENTORY_CATEGORIES } from '../records/tables/inventory-items';
@@ -34,9 +34,8 @@ export function groupEquipment(items: readonly InventoryItem[]) {
   return INVENTORY_CATEGORIES.flatMap((category) => {
     const categoryItems = itemsByCategory.get(category);
     if (!categoryItems) return [];
-    const usableCount = categoryItems
-      .filter((item) => item.condition !== 'broken')
-      .reduce((sum, item) => sum + item.quantity, 0);
+    const usableItems = categoryItems.filter((item) => item.condition !== 'broken');
+    const usableCount = sumBy(usableItems, (item) => item.quantity);
     return { category, items: categoryItems, usableCount };
   });
 }

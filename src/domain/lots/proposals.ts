@@ -1,5 +1,6 @@
 import { addYears } from 'date-fns/addYears';
 import { type CalendarDay, getStartOfDay, toCalendarDay } from '../calendar-day';
+import { sumBy } from '../collections';
 import { listDistinctHoneyTypes } from '../harvests/honey-types';
 import { getGrams, getSeason, type Harvest, toKilograms } from '../harvests/yields';
 import type { Lot } from '../records/registry';
@@ -68,7 +69,7 @@ export function proposeLotContent(harvests: readonly AvailableHarvest[]): Pick<L
   const [honeyType = BLENDED_HONEY_TYPE, secondType] = listDistinctHoneyTypes(
     harvests.map((harvest) => harvest.honeyType),
   );
-  const grams = harvests.reduce((total, harvest) => total + harvest.remainingGrams, 0);
+  const grams = sumBy(harvests, (harvest) => harvest.remainingGrams);
   return {
     honeyType: secondType ? BLENDED_HONEY_TYPE : honeyType,
     weightKg: toKilograms(grams),

@@ -1,4 +1,4 @@
-import { groupByKey } from '../collections';
+import { groupByKey, sumBy } from '../collections';
 import { getGrams } from '../harvests/yields';
 import type { Delivery, JarRun, Lot } from '../records/registry';
 
@@ -16,7 +16,7 @@ export interface LotStock {
 }
 
 export function sumJarGrams(quantities: readonly JarQuantity[]): number {
-  return Math.round(quantities.reduce((total, { jarCount, jarGrams }) => total + jarCount * jarGrams, 0));
+  return Math.round(sumBy(quantities, ({ jarCount, jarGrams }) => jarCount * jarGrams));
 }
 
 /** Returns null for a delivery in bulk. */
@@ -25,7 +25,7 @@ export function getDeliveredJars({ jarCount, jarGrams }: DeliveryQuantity): JarQ
 }
 
 function sumBulkGrams(deliveries: readonly DeliveryQuantity[]): number {
-  return deliveries.reduce((total, { bulkKg }) => total + getGrams({ weightKg: bulkKg ?? 0 }), 0);
+  return sumBy(deliveries, ({ bulkKg }) => getGrams({ weightKg: bulkKg ?? 0 }));
 }
 
 function listDeliveredJars(deliveries: readonly DeliveryQuantity[]): JarQuantity[] {
@@ -42,7 +42,7 @@ function listJarBalances(jarRuns: readonly JarQuantity[], deliveries: readonly D
   return [...groupByKey([...jarRuns, ...removals], ({ jarGrams }) => jarGrams)]
     .map(([jarGrams, changes]) => ({
       jarGrams,
-      jarCount: changes.reduce((total, { jarCount }) => total + jarCount, 0),
+      jarCount: sumBy(changes, ({ jarCount }) => jarCount),
     }))
     .sort((left, right) => left.jarGrams - right.jarGrams);
 }

@@ -1,4 +1,4 @@
-import { addCalendarDays } from '../calendar-day';
+import { addCalendarDays, compareCalendarDays } from '../calendar-day';
 import { groupByKey } from '../collections';
 import type { Harvest } from '../harvests/yields';
 import type { Treatment } from '../records/registry';
@@ -41,5 +41,5 @@ export function traceTreatments(harvests: readonly Harvest[], treatments: readon
   );
   return [...groups.values()]
     .map((group) => ({ treatment: group[0], hiveIds: group.map(({ hiveId }) => hiveId) }))
-    .sort((left, right) => right.treatment.startOn.localeCompare(left.treatment.startOn));
+    .sort((left, right) => compareCalendarDays(right.treatment.startOn, left.treatment.startOn));
 }

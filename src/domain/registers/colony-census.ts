@@ -1,5 +1,5 @@
 import type { CalendarDay } from '../calendar-day';
-import { groupByKey } from '../collections';
+import { groupByKey, sumBy } from '../collections';
 import { getLastInstant, type HiveHistory, isActiveOn } from '../hives/hive-history';
 import type { Apiary, Hive } from '../records/registry';
 import { compareNames, foldText, sortByName } from '../strings';
@@ -48,7 +48,7 @@ export function buildColonyCensus(history: HiveHistory, apiaries: readonly Apiar
     .filter(({ colonyCount }) => colonyCount > 0);
   const communes = [...groupByKey(occupiedApiaries, getCommuneKey).values()].map((group) => ({
     commune: group[0].apiary.commune,
-    colonyCount: group.reduce((total, { colonyCount }) => total + colonyCount, 0),
+    colonyCount: sumBy(group, ({ colonyCount }) => colonyCount),
     apiaries: group,
   }));
   const countedHives = apiaries.flatMap(listHives);

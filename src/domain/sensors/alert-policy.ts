@@ -5,7 +5,7 @@ import type { Alert, AlertKind, Finding } from './finding';
 const QUIET_ALERT_LIFETIME_MS = DAY_MS;
 
 /** The hive field that switches each kind of alert on or off. */
-export const ALERT_SWITCHES = {
+const ALERT_SWITCHES = {
   weightDrop: 'notifyWeightDrop',
   weightRise: 'notifyWeightRise',
   tempIn: 'notifyTempIn',

@@ -1,7 +1,7 @@
 import type { RecordOf } from '../records/registry';
 import { DAY_MS, HOUR_MS } from '../time';
 
-export const READING_RETENTION_MS = 365 * DAY_MS;
+const READING_RETENTION_MS = 365 * DAY_MS;
 export const MAX_READING_WEIGHT_KG = 2000;
 const OFFLINE_TIMEOUT_MS = 12 * HOUR_MS;
 const MIN_TEMPERATURE_C = -70;

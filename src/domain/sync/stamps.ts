@@ -16,7 +16,7 @@ export function getFieldStamp(stamps: Stamps, fieldName: string): number {
   return stamps.get(fieldName) ?? stamps.get(BASE_STAMP_KEY) ?? 0;
 }
 
-export function getNewestStamp(stamps: Stamps): number {
+function getNewestStamp(stamps: Stamps): number {
   return Math.max(...stamps.values());
 }
 

@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import { sumBy } from '../../domain/collections';
 import { PDF_FONTS, type PdfDocument } from './create-pdf';
 import { wrapText } from './wrap-text';
 
@@ -59,7 +60,7 @@ const MAX_UNSPLIT_LINES = 6;
 export const getRowHeight = (lineCount: number) => lineCount * LINE_HEIGHT + 2 * CELL_PADDING;
 
 function layOutColumns({ page }: PdfDocument, columns: readonly PdfColumn[]): ColumnBox[] {
-  const totalWidth = columns.reduce((total, column) => total + column.width, 0);
+  const totalWidth = sumBy(columns, (column) => column.width);
   const scale = (page.width - page.margins.left - page.margins.right) / totalWidth;
   const boxes: ColumnBox[] = [];
   let left = page.margins.left;

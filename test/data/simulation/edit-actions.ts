@@ -10,7 +10,7 @@ const EDITED_FIELDS = {
 };
 
 /** Deleted and read-only records are drawn too, as on a screen that was opened before the change arrived. */
-export async function drawRow({ random }, device, table, filter = {}) {
+async function drawRow({ random }, device, table, filter = {}) {
   const rows = await device.store.database.findRows(table, filter);
   return random.drawItem(rows.sort((left, right) => (left.id < right.id ? -1 : 1)));
 }

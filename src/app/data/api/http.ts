@@ -17,6 +17,10 @@ export class ApiError extends Error {
   }
 }
 
+export function isRequestError(error: unknown): error is ApiError | NetworkError {
+  return error instanceof ApiError || error instanceof NetworkError;
+}
+
 export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
 }

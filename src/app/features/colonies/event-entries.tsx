@@ -8,6 +8,7 @@ import Wind from 'lucide-react-native/icons/wind';
 import { useTranslation } from 'react-i18next';
 import { indexById } from '../../../domain/collections';
 import type { ColonyEvent, Hive } from '../../../domain/records/registry';
+import { joinDetails } from '../../../domain/strings';
 import { Badge } from '../../ui/banner';
 import { CardList } from '../../ui/card';
 import type { Glyph } from '../../ui/icon';
@@ -61,9 +62,7 @@ function EventCard(props: EventCardProps) {
   const { event, context } = props;
   const { kind, queenYear, queenMark, motherName, deathCause, buyer } = event;
   const isMotherHive = kind === 'requeening' && event.hiveId !== context.hive.id;
-  const detail = [motherName, deathCause && t(`healthTerms.deathCauses.${deathCause}`), buyer]
-    .filter(Boolean)
-    .join(' · ');
+  const detail = joinDetails([motherName, deathCause && t(`healthTerms.deathCauses.${deathCause}`), buyer]);
 
   return (
     <RecordCard

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ARCHIVE_MIME_TYPE, ARCHIVE_PATH, getArchiveFileName } from '../../../domain/archive/format';
 import { toCalendarDay } from '../../../domain/calendar-day';
 import { ARCHIVE_TRANSFER_TIMEOUT_MS } from '../../../domain/imports/limits';
-import { selectLanguage } from '../../../domain/language';
 import { getLocalTimeZone } from '../../../domain/time-zone';
 import { requestDownloadUrl } from '../../data/api/signed-download';
 import { useAccount } from '../../data/contexts';
@@ -17,7 +16,7 @@ import { useExportFile } from '../../ui/use-export-file';
 /** The server builds the archive, so this device's records and photos are sent first. */
 export function ExportEverythingButton() {
   const { t } = useTranslation();
-  const { locale } = useFormatter();
+  const { language } = useFormatter();
   const account = useAccount();
   const [unsentCount, setUnsentCount] = useState(0);
   const {
@@ -27,7 +26,7 @@ export function ExportEverythingButton() {
   } = useExportFile(async () => {
     await account.syncAll();
     const uri = await requestDownloadUrl(account, ARCHIVE_PATH, {
-      language: selectLanguage([locale]),
+      language,
       timeZone: getLocalTimeZone(),
     });
     setUnsentCount((await account.store.runQuery(loadUnsentWork)).totalCount);

@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getHoneyTypeName } from '../../../domain/harvests/honey-types';
 import { estimateLitres, toKilograms } from '../../../domain/harvests/yields';
-import { selectLanguage } from '../../../domain/language';
 import { useFormatter } from '../../ui/formatter';
 
 /** From this weight on, the last decimal is noise. */
@@ -10,9 +9,8 @@ const LARGE_WEIGHT_GRAMS = 100_000;
 
 export function useHoneyFormatter() {
   const { t } = useTranslation();
-  const { locale, formatWeight, formatNumber } = useFormatter();
+  const { language, formatWeight, formatNumber } = useFormatter();
   return useMemo(() => {
-    const language = selectLanguage([locale]);
     const formatGrams = (grams: number) => formatWeight(toKilograms(grams), grams < LARGE_WEIGHT_GRAMS ? 2 : 1);
     return {
       language,
@@ -22,7 +20,7 @@ export function useHoneyFormatter() {
         t('harvests.litres', { litres: formatNumber(estimateLitres(grams), grams < LARGE_WEIGHT_GRAMS ? 1 : 0) }),
       formatHoneyType: (honeyType: string) => getHoneyTypeName(honeyType, language),
     };
-  }, [t, locale, formatWeight, formatNumber]);
+  }, [t, language, formatWeight, formatNumber]);
 }
 
 export type HoneyFormatter = ReturnType<typeof useHoneyFormatter>;

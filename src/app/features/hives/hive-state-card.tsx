@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../../domain/strings';
 import { Card } from '../../ui/card';
 import { useFormatter } from '../../ui/formatter';
 import { Row, Stack } from '../../ui/layout';
@@ -29,7 +30,7 @@ export function HiveStateCard({ detail }: { detail: HiveDetail }) {
         )}
         <Row wraps gap="md" style={{ rowGap: 0 }}>
           <Text variant="caption" color="muted">
-            {[t(`hiveTerms.types.${hive.type}`), hive.origin].filter(Boolean).join(' · ')}
+            {joinDetails([t(`hiveTerms.types.${hive.type}`), hive.origin])}
           </Text>
           {hive.queenYear !== null && <QueenMark year={hive.queenYear} mark={hive.queenMark} />}
         </Row>

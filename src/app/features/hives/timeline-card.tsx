@@ -1,6 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { PropsWithChildren, ReactElement } from 'react';
 import type { Hive } from '../../../domain/records/registry';
+import { joinDetails } from '../../../domain/strings';
 import type { Access } from '../../data/access';
 import type { Reader } from '../../data/reader';
 import { IconButton } from '../../ui/button';
@@ -43,7 +44,7 @@ export function TimelineCard({ icon, title, details, editAction, children }: Pro
           <Stack gap="none" fills>
             <Text variant="strong">{title}</Text>
             <Text variant="caption" color="muted">
-              {details.filter(Boolean).join(' · ')}
+              {joinDetails(details)}
             </Text>
           </Stack>
           {editAction && <IconButton icon={Pencil} {...editAction} />}

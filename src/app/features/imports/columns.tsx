@@ -12,6 +12,7 @@ import {
   type TablePreview,
 } from '../../../domain/imports/protocol';
 import type { ScoreName } from '../../../domain/records/tables/visits';
+import { joinDetails } from '../../../domain/strings';
 import { Badge } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { CardList } from '../../ui/card';
@@ -49,7 +50,7 @@ export function ColumnRow({ column, onPress }: { column: PreviewColumn; onPress(
         <Badge
           tone={field === 'notes' || field === 'ignore' ? 'grey' : 'green'}
           icon={ArrowRight}
-          label={details.filter(Boolean).join(' · ')}
+          label={joinDetails(details)}
         />
       </ListRow>
     </CardList>

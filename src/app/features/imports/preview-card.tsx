@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { IMPORT_KINDS, type ImportPreview, type SampleRecord } from '../../../domain/imports/protocol';
 import { SCORE_NAMES, SCORE_VALUES } from '../../../domain/records/tables/visits';
+import { joinDetails } from '../../../domain/strings';
 import { Badge, Banner } from '../../ui/banner';
 import { Card, CardList } from '../../ui/card';
 import { useFormatter } from '../../ui/formatter';
@@ -39,10 +40,7 @@ function SampleRow({ sample: { hiveNames, day, fields } }: { sample: SampleRecor
     fields.product,
   ];
   return (
-    <ListRow
-      title={[hiveNames.join(', '), day && formatDay(day)].filter(Boolean).join(' · ')}
-      subtitle={details.filter(Boolean).join(' · ')}
-    >
+    <ListRow title={joinDetails([hiveNames.join(', '), day && formatDay(day)])} subtitle={joinDetails(details)}>
       {fields.notes ? (
         <Text variant="caption" numberOfLines={2}>
           {String(fields.notes).replace(/\n/g, ' · ')}

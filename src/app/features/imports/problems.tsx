@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import type { ImportDetail, ImportProblem } from '../../../domain/imports/protocol';
+import { joinDetails } from '../../../domain/strings';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { ListRow } from '../../ui/list-row';
@@ -12,7 +13,7 @@ function ProblemRow({ problem: { sheet, row, code, field, value = '', issue } }:
   const cause = issue
     ? t(`validation.${issue.code}`, { limit: issue.limit })
     : t(`imports.problems.${code}`, { field: field ? t(`importTerms.fields.${field}`) : '', value });
-  return <ListRow title={[t('imports.row', { row }), sheet].filter(Boolean).join(' · ')} subtitle={cause} />;
+  return <ListRow title={joinDetails([t('imports.row', { row }), sheet])} subtitle={cause} />;
 }
 
 /** Counts the rows that are left out, and opens their list. */

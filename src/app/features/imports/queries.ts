@@ -7,7 +7,6 @@ import {
   type ImportSummary,
   isImportRunning,
 } from '../../../domain/imports/protocol';
-import { selectLanguage } from '../../../domain/language';
 import { MINUTE_MS } from '../../../domain/time';
 import { getLocalTimeZone } from '../../../domain/time-zone';
 import { TEMPERATURE_UNITS, WEIGHT_UNITS } from '../../../domain/units';
@@ -38,10 +37,10 @@ export function useImportDetail(importId: string) {
 }
 
 export function useImportRequest(choices: ImportChoices): ImportRequest {
-  const { locale, weightUnit, temperatureUnit } = useFormatter();
+  const { language, weightUnit, temperatureUnit } = useFormatter();
   return {
     timeZone: getLocalTimeZone(),
-    language: selectLanguage([locale]),
+    language,
     weightUnit: weightUnit === WEIGHT_UNITS.lb ? 'lb' : 'kg',
     temperatureUnit: temperatureUnit === TEMPERATURE_UNITS.fahrenheit ? 'fahrenheit' : 'celsius',
     choices,

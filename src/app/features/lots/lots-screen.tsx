@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
 import { useTranslation } from 'react-i18next';
+import { compareCalendarDays } from '../../../domain/calendar-day';
 import { groupByKey } from '../../../domain/collections';
 import { getGrams } from '../../../domain/harvests/yields';
 import { computeLotStock } from '../../../domain/lots/stock';
@@ -32,7 +33,9 @@ async function listLots(reader: Reader): Promise<ListedLot[]> {
       const stock = computeLotStock(lot, jarRunsByLot.get(lot.id) ?? [], deliveriesByLot.get(lot.id) ?? []);
       return { ...lot, remainingGrams: stock.totalGrams };
     })
-    .sort((left, right) => right.extractedOn.localeCompare(left.extractedOn) || compareNames(right.name, left.name));
+    .sort(
+      (left, right) => compareCalendarDays(right.extractedOn, left.extractedOn) || compareNames(right.name, left.name),
+    );
 }
 
 function LotRow({ lot, onPress }: { lot: ListedLot; onPress(): void }) {

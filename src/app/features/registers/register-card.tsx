@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import Printer from 'lucide-react-native/icons/printer';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { selectLanguage } from '../../../domain/language';
 import {
   getRegisterFileName,
   REGISTER_PATHS,
@@ -17,6 +16,7 @@ import { loadUnsentWork } from '../../data/sync/unsent-work';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { useFormatter } from '../../ui/formatter';
 import { Stack } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
 import { Heading, Text } from '../../ui/text';
@@ -35,13 +35,14 @@ interface RegisterCardProps {
 
 /** Asks for confirmation before it downloads a register that lacks changes made on this device. */
 export function RegisterCard({ registerName, periodForm }: RegisterCardProps) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const { language } = useFormatter();
   const account = useAccount();
   const isOnline = useIsOnline();
   const pdfExport = useExportFile(async () => {
     const request = {
       ...periodForm.getValues(),
-      language: selectLanguage([i18n.language]),
+      language,
       timeZone: getLocalTimeZone(),
     };
     const uri = await requestDownloadUrl(account, REGISTER_PATHS[registerName], request);

@@ -2,6 +2,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { buildYearPeriod, findPeriodIssues } from '../../../domain/registers/register-request';
+import { joinDetails } from '../../../domain/strings';
 import { useIsOnline } from '../../data/contexts';
 import { loadProfile } from '../../data/profile';
 import { useStoreQuery } from '../../data/use-store-query';
@@ -22,7 +23,7 @@ export function RegistersScreen({ navigation }: ScreenProps<'Registers'>) {
   const profile = useStoreQuery(loadProfile);
   const currentYear = new Date().getFullYear();
   const periodForm = useValidatedForm(buildYearPeriod(currentYear), findPeriodIssues);
-  const keeperSummary = [profile?.displayName, profile?.napi].filter(Boolean).join(' · ');
+  const keeperSummary = joinDetails([profile?.displayName, profile?.napi]);
   return (
     <Screen title={t('registers.title')} subtitle={<SyncLine />}>
       {!isOnline && <Banner message={t('errors.offline')} />}

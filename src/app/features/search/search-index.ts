@@ -3,7 +3,7 @@ import { indexById } from '../../../domain/collections';
 import { parseIdList, type Row } from '../../../domain/records/row';
 import type { SearchDocument } from '../../../domain/search/matching';
 import { listSearchableTables, type SearchableTable } from '../../../domain/search/searchable-tables';
-import { foldText } from '../../../domain/strings';
+import { foldText, joinDetails } from '../../../domain/strings';
 import type { Reader } from '../../data/reader';
 
 interface Location {
@@ -12,7 +12,7 @@ interface Location {
 }
 
 function buildLocation(...names: (string | undefined)[]): Location {
-  const label = names.filter(Boolean).join(' · ');
+  const label = joinDetails(names);
   return { label, foldedLabel: foldText(label) };
 }
 

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { selectLanguage } from '../../../domain/language';
 import { describeAlert } from '../../../domain/sensors/alert-text';
 import { Button } from '../../ui/button';
 import { useFormatter } from '../../ui/formatter';
@@ -30,10 +29,7 @@ export function AlertRow({ item, isOnHiveScreen }: { item: AlertItem; isOnHiveSc
   const navigation = useAppNavigation();
   const acknowledgeAlerts = useAcknowledgeAlerts();
   const { alert, hive, apiaryName, isActive, canAcknowledge } = item;
-  const { fact, explanation } = describeAlert(alert, hive.name, {
-    ...formatter,
-    language: selectLanguage([formatter.locale]),
-  });
+  const { fact, explanation } = describeAlert(alert, hive.name, formatter);
   const date = formatter.formatRelativeDate(alert.eventAt ?? alert.at);
   const needsAttention = isActive && alert.urgent;
   return (

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ProviderSignInResponse } from '../../../domain/identity';
-import { ApiError, NetworkError } from '../../data/api/http';
+import { isRequestError } from '../../data/api/http';
 import { useDevice } from '../../data/contexts';
 import { useServerConfig } from '../../data/use-server-config';
 import type { SignInProvider } from '../../sign-in-provider';
@@ -33,7 +33,6 @@ export function ProviderButtons({ onResponse }: { onResponse(response: ProviderS
   }
 
   if (providers.length === 0) return null;
-  const isRequestError = error instanceof ApiError || error instanceof NetworkError;
   return (
     <Stack>
       <Row gap="md">
@@ -44,7 +43,10 @@ export function ProviderButtons({ onResponse }: { onResponse(response: ProviderS
         <View style={styles.divider} />
       </Row>
       {error && (
-        <Banner tone="red" message={isRequestError ? describeSignInError(t, error) : t('errors.invalidCredential')} />
+        <Banner
+          tone="red"
+          message={isRequestError(error) ? describeSignInError(t, error) : t('errors.invalidCredential')}
+        />
       )}
       {providers.map((provider) => (
         <provider.Button key={provider.name} onPress={() => startSignIn(provider)} />

@@ -4,6 +4,7 @@ import Download from 'lucide-react-native/icons/download';
 import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { decodeRow } from '../../../domain/records/row';
+import { joinDetails } from '../../../domain/strings';
 import { useAccount, useDevice } from '../../data/contexts';
 import { getPhotoFileName } from '../../data/photo-file-names';
 import {
@@ -52,9 +53,9 @@ function RejectedContent({ group: { entry, photoEntries, hiveName } }: { group: 
   return (
     <>
       <Stack gap="none">
-        <Text variant="strong">{title.filter(Boolean).join(' · ')}</Text>
+        <Text variant="strong">{joinDetails(title)}</Text>
         <Text variant="caption" color="muted">
-          {details.filter(Boolean).join(' · ')}
+          {joinDetails(details)}
         </Text>
       </Stack>
       {row.notes ? <Text selectable>{row.notes}</Text> : null}

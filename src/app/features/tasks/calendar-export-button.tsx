@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { joinNames } from '../../../domain/harvests/register';
 import { ICALENDAR_MIME_TYPE } from '../../../domain/icalendar';
 import type { Task } from '../../../domain/records/registry';
+import { joinDetails } from '../../../domain/strings';
 import { formatTaskCalendar } from '../../../domain/tasks/task-calendar';
 import { useAccount } from '../../data/contexts';
 import type { Reader } from '../../data/reader';
@@ -28,7 +29,7 @@ async function buildCalendarText(reader: Reader, tasks: Task[]): Promise<string>
     describeLocation(group) {
       const apiaryIds = group.flatMap((task) => apiaryIdsByHive.get(task.hiveId) ?? task.apiaryId ?? []);
       const hiveIds = group.flatMap((task) => task.hiveId ?? []);
-      return [joinNames(apiaryIds, names), joinNames(hiveIds, names)].filter(Boolean).join(' · ');
+      return joinDetails([joinNames(apiaryIds, names), joinNames(hiveIds, names)]);
     },
   });
 }

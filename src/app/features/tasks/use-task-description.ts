@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { getStartOfDay } from '../../../domain/calendar-day';
+import { joinDetails } from '../../../domain/strings';
 import { isTaskOverdue } from '../../../domain/tasks/overdue';
 import { useFormatter } from '../../ui/formatter';
 import type { TaskEntry } from './queries';
@@ -32,7 +33,7 @@ export function useTaskDescription(
   return {
     state,
     due: task.dueOn ? relativeDay : `${relativeDay}, ${formatTime(task.dueAt)}`,
-    location: locationNames.filter(Boolean).join(' · '),
+    location: joinDetails(locationNames),
     repeat: task.repeat ? t(`tasks.repeatSummary.${task.repeat}`, { count: task.repeatDays ?? 1 }) : '',
     assignee: task.assigneeId ? describeAssignee() : '',
   };

@@ -4,6 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { toCalendarDay } from '../../../domain/calendar-day';
 import type { TreatmentPurchase } from '../../../domain/records/registry';
+import { joinDetails } from '../../../domain/strings';
 import { useStoreQuery } from '../../data/use-store-query';
 import { Badge } from '../../ui/banner';
 import { Button } from '../../ui/button';
@@ -35,7 +36,7 @@ function PurchaseRow({ purchase }: { purchase: TreatmentPurchase }) {
     <CardList>
       <ListRow
         title={product}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(details)}
         onPress={() => navigation.navigate('PurchaseForm', { id })}
       >
         {disposedOn !== null && <Badge label={t('purchases.disposed')} />}

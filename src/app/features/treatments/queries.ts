@@ -1,3 +1,4 @@
+import { compareCalendarDays } from '../../../domain/calendar-day';
 import type { Treatment, TreatmentPurchase } from '../../../domain/records/registry';
 import type { Reader } from '../../data/reader';
 
@@ -8,5 +9,5 @@ export function listRunningTreatments(reader: Reader): Promise<Treatment[]> {
 /** Latest first. */
 export async function listPurchases(reader: Reader): Promise<TreatmentPurchase[]> {
   const purchases = await reader.listRecords('treatment_purchases');
-  return purchases.sort((left, right) => right.purchasedOn.localeCompare(left.purchasedOn));
+  return purchases.sort((left, right) => compareCalendarDays(right.purchasedOn, left.purchasedOn));
 }

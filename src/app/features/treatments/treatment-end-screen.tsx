@@ -7,6 +7,7 @@ import { groupByKey } from '../../../domain/collections';
 import type { Fields } from '../../../domain/records/declaration';
 import type { Treatment } from '../../../domain/records/registry';
 import { findFieldIssues } from '../../../domain/records/validation';
+import { joinDetails } from '../../../domain/strings';
 import { useAccount } from '../../data/contexts';
 import type { Reader } from '../../data/reader';
 import { useStoreSnapshot } from '../../data/use-store-query';
@@ -94,7 +95,7 @@ function EndEditor({ target, treatments }: EndFormData) {
     <FormScreen
       form={form}
       title={t('treatments.end')}
-      subtitle={[products.length === 1 && products[0], describeHiveTarget(t, target)].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([products.length === 1 && products[0], describeHiveTarget(t, target)])}
       saveLabel={target.isFixed ? undefined : t('treatments.endOnHives', { count: countHives({ hiveIds, product }) })}
     >
       {products.length > 1 && (

@@ -1,6 +1,7 @@
 import Pill from 'lucide-react-native/icons/pill';
 import { useTranslation } from 'react-i18next';
 import type { Treatment } from '../../../domain/records/registry';
+import { joinDetails } from '../../../domain/strings';
 import { Badge } from '../../ui/banner';
 import { useFormatter } from '../../ui/formatter';
 import { Text } from '../../ui/text';
@@ -36,7 +37,7 @@ function TreatmentCard({ treatment, context }: { treatment: Treatment; context: 
       </Text>
       <Badge tone={endOn ? 'grey' : 'amber'} label={describeState()} />
       <Text variant="caption" color="muted" selectable>
-        {details.filter(Boolean).join(' · ')}
+        {joinDetails(details)}
       </Text>
     </RecordCard>
   );

@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { joinDetails } from '../../../domain/strings';
 import { WEATHER_CONDITIONS, type Weather } from '../../../domain/weather';
 import type { Formatter } from '../../ui/formatter';
 
@@ -17,5 +18,5 @@ export function describeWeather(
     windKph !== null && t('visits.weather.windValue', { value: formatNumber(windKph, 0) }),
     humidity !== null && t('visits.weather.humidityValue', { value: formatNumber(humidity, 0) }),
   ];
-  return parts.filter(Boolean).join(' · ');
+  return joinDetails(parts);
 }

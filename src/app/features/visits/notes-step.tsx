@@ -13,7 +13,7 @@ import { ExtraFields, SuggestionFields } from './observation-fields';
 import { listFormPhotos, type VisitForm, type VisitFormData } from './use-visit-form';
 import { WeatherFields } from './weather-fields';
 
-export function VisitPhotoField({ form, storedPhotos }: { form: VisitForm; storedPhotos: Photo[] }) {
+function VisitPhotoField({ form, storedPhotos }: { form: VisitForm; storedPhotos: Photo[] }) {
   const { photoFiles } = useAccount();
   const [newPhotos, removedPhotoIds] = useWatch({ control: form.control, name: ['newPhotos', 'removedPhotoIds'] });
 

@@ -3,7 +3,7 @@ import type { ResolvedHive } from '../hive-directory';
 import type { PlanBuilder } from '../plan-builder';
 import type { RowReader } from '../row-reader';
 
-export function readApiaryName(row: RowReader, { context }: PlanBuilder): string | undefined {
+function readApiaryName(row: RowReader, { context }: PlanBuilder): string | undefined {
   if (!row.findCell('apiary')) return context.choices.apiaryName;
   return row.readText('apiary', MAX_NAME_LENGTH) ?? row.rejectField('apiary');
 }

@@ -1,7 +1,7 @@
 import { PARENT_HIVE_FIELD } from '../common-fields';
 import { declareRecord } from '../declaration';
 
-export const ALERT_KINDS = ['weightDrop', 'weightRise', 'tempIn'] as const;
+const ALERT_KINDS = ['weightDrop', 'weightRise', 'tempIn'] as const;
 const ALERT_CAUSES = [
   'swarm',
   'hiveGone',

@@ -2,7 +2,7 @@ import { MAX_HIVES_PER_ACTION } from '../../limits';
 import { NAME_FIELD, NOTES_FIELD } from '../common-fields';
 import { declareRecord } from '../declaration';
 
-export const HARVEST_SCOPES = ['hive', 'apiary', 'flow'] as const;
+const HARVEST_SCOPES = ['hive', 'apiary', 'flow'] as const;
 
 export const harvests = declareRecord({
   scope: 'harvest',

@@ -2,7 +2,7 @@ import { LINE_FIELD } from '../common-fields';
 import { declareRecord } from '../declaration';
 
 export const SHARE_ROLES = ['editor', 'viewer'] as const;
-export const SHARE_STATUSES = ['pending', 'accepted', 'revoked'] as const;
+const SHARE_STATUSES = ['pending', 'accepted', 'revoked'] as const;
 
 const EMAIL_FIELD = { kind: 'text', max: 254 } as const;
 

@@ -2,7 +2,7 @@ import { GROUP_FIELD, LINE_FIELD, NOTES_FIELD } from '../common-fields';
 import { declareRecord } from '../declaration';
 
 export const TASK_TYPES = ['visit', 'treatment', 'declaration', 'transhumance', 'other'] as const;
-export const TASK_STATUSES = ['open', 'done', 'cancelled'] as const;
+const TASK_STATUSES = ['open', 'done', 'cancelled'] as const;
 export const TASK_REPEATS = ['days', 'yearly'] as const;
 
 export const tasks = declareRecord({

@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import yauzl from 'yauzl';
+import { sumBy } from '../../../domain/collections';
 import { ImportRefusal, MAX_ZIP_ENTRIES } from '../../../domain/imports/limits';
 
 /** A file that is read in ranges, so that it never has to fit in memory. */
@@ -59,7 +60,7 @@ export class ZipArchive {
 
   /** @throws ImportRefusal */
   checkUnpackedSize(names: string[], maxByteCount: number): void {
-    const byteCount = names.reduce((sum, name) => sum + (this.entries.get(name)?.uncompressedSize ?? 0), 0);
+    const byteCount = sumBy(names, (name) => this.entries.get(name)?.uncompressedSize ?? 0);
     if (byteCount > maxByteCount)
       throw new ImportRefusal(
         'unpackedTooLarge',

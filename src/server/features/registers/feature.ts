@@ -1,7 +1,8 @@
 import Joi from 'joi';
+import { sumBy } from '../../../domain/collections';
 import { LANGUAGES } from '../../../domain/language';
 import { createValues } from '../../../domain/records/row';
-import { calendarDaySchema } from '../../../domain/records/validation';
+import { calendarDaySchema, timeZoneSchema } from '../../../domain/records/validation';
 import {
   findPeriodIssues,
   getRegisterFileName,
@@ -10,7 +11,6 @@ import {
   type RegisterRequest,
 } from '../../../domain/registers/register-request';
 import { HOUR_MS } from '../../../domain/time';
-import { isTimeZone } from '../../../domain/time-zone';
 import { WEIGHT_UNITS } from '../../../domain/units';
 import type { ServerContext, ServerFeature } from '../../context';
 import { consumeQuota } from '../../db/rate-counters';
@@ -35,17 +35,15 @@ const requestSchema = Joi.object<RegisterRequest>({
   from: calendarDaySchema.required(),
   to: calendarDaySchema.required(),
   language: Joi.valid(...LANGUAGES).required(),
-  timeZone: Joi.string()
-    .custom((value: string, helpers) => (isTimeZone(value) ? value : helpers.error('any.invalid')))
-    .required(),
+  timeZone: timeZoneSchema.required(),
 });
 
 function estimateLineCount(tables: PdfTable[]): number {
-  return tables
+  const paragraphs = tables
     .flatMap((table) => table.rows)
     .flatMap(({ cells, details = [] }) => [cells.join(' '), ...details])
-    .flatMap((text) => text.split(/[\r\n]+/))
-    .reduce((total, paragraph) => total + Math.ceil(paragraph.length / CHARACTERS_PER_LINE), 0);
+    .flatMap((text) => text.split(/[\r\n]+/));
+  return sumBy(paragraphs, (paragraph) => Math.ceil(paragraph.length / CHARACTERS_PER_LINE));
 }
 
 /** @throws HttpError 400, 413 or 429 */

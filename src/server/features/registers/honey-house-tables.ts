@@ -1,4 +1,5 @@
-import { groupByKey, indexById } from '../../../domain/collections';
+import { compareCalendarDays } from '../../../domain/calendar-day';
+import { groupByKey, indexById, sumBy } from '../../../domain/collections';
 import { sortNewestFirst } from '../../../domain/harvests/register';
 import { getGrams, type Harvest, listHarvestApiaryIds } from '../../../domain/harvests/yields';
 import { getDeliveredJars, sumDeliveredGrams, sumJarGrams } from '../../../domain/lots/stock';
@@ -17,7 +18,7 @@ function buildWeightTable(
 ): PdfTable {
   const totalRow = {
     cells: columns.map((_, index) => (index === 0 ? text.total : '')),
-    grams: rows.reduce((total, row) => total + row.grams, 0),
+    grams: sumBy(rows, (row) => row.grams),
     isBold: true,
   };
   return {
@@ -156,7 +157,7 @@ export async function loadHoneyHouseTables(
 ): Promise<PdfTable[]> {
   const harvests = sortNewestFirst(await records.listRecords('harvests')).reverse();
   const lots = sortByName(await records.listRecords('lots')).sort((left, right) =>
-    left.extractedOn.localeCompare(right.extractedOn),
+    compareCalendarDays(left.extractedOn, right.extractedOn),
   );
   const lotsById = indexById(lots);
 

@@ -1,3 +1,4 @@
+import { compareCalendarDays } from '../../../domain/calendar-day';
 import { groupByKey } from '../../../domain/collections';
 import { HiveHistory } from '../../../domain/hives/hive-history';
 import { sortActiveMoves } from '../../../domain/hives/hive-location';
@@ -81,7 +82,7 @@ export async function loadLivestockTables(
       ({ id, purchasedOn, disposedOn }) =>
         usedPurchaseIds.has(id) || records.isInPeriod(purchasedOn) || records.isInPeriod(disposedOn),
     )
-    .sort((left, right) => left.purchasedOn.localeCompare(right.purchasedOn));
+    .sort((left, right) => compareCalendarDays(left.purchasedOn, right.purchasedOn));
   // Hives move together, and converting an instant to a time zone is slow.
   const listedMoves = [...groupByKey(moves, (move) => move.at)].flatMap(([instant, group]) => {
     const day = formatter.getLocalDay(instant);

@@ -1,3 +1,4 @@
+import { sumBy } from '../../../domain/collections';
 import { MAX_PUSH_RECORDS } from '../../../domain/limits';
 import { isTableName, TABLE_NAMES } from '../../../domain/records/registry';
 import type { PushResponse } from '../../../domain/sync/protocol';
@@ -33,7 +34,7 @@ export async function pushChanges(
   changes: PushedChanges,
   { isRecovery = false } = {},
 ): Promise<PushResponse> {
-  const recordCount = Object.values(changes).reduce((sum, table) => sum + countRecords(table), 0);
+  const recordCount = sumBy(Object.values(changes), countRecords);
   if (recordCount > MAX_PUSH_RECORDS) {
     throw new HttpError(413, 'tooLarge', `changes holds ${recordCount} records; the limit is ${MAX_PUSH_RECORDS}.`);
   }

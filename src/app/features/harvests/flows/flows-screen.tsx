@@ -1,6 +1,7 @@
 import Flower from 'lucide-react-native/icons/flower-2';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
+import { compareCalendarDays } from '../../../../domain/calendar-day';
 import type { HoneyFlow } from '../../../../domain/harvests/honey-flows';
 import { sumGramsByFlow } from '../../../../domain/harvests/yields';
 import type { Reader } from '../../../data/reader';
@@ -22,7 +23,7 @@ async function listFlowTotals(reader: Reader): Promise<FlowTotal[]> {
   const gramsByFlow = sumGramsByFlow(await reader.listRecords('harvests', { flowId: flows.map((flow) => flow.id) }));
   return flows
     .map((flow) => ({ ...flow, grams: gramsByFlow.get(flow.id) ?? 0 }))
-    .sort((left, right) => right.start.localeCompare(left.start));
+    .sort((left, right) => compareCalendarDays(right.start, left.start));
 }
 
 function FlowRow({ flow, onPress }: { flow: FlowTotal; onPress(): void }) {

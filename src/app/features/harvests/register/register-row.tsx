@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { joinNames } from '../../../../domain/harvests/register';
 import { getGrams, type Harvest, listHarvestApiaryIds } from '../../../../domain/harvests/yields';
+import { joinDetails } from '../../../../domain/strings';
 import { Card } from '../../../ui/card';
 import { BarRow } from '../../../ui/chart/bar-row';
 import { useFormatter } from '../../../ui/formatter';
@@ -62,7 +63,7 @@ function HarvestRow({
     supers !== null && t('harvests.supers', { count: supers }),
     harvest.isPartialView && t('harvests.partialView'),
   ];
-  const lines = [origin, quantities].map((details) => details.filter(Boolean).join(' · '));
+  const lines = [origin, quantities].map((details) => joinDetails(details));
   return (
     <Card onPress={access.canEdit('harvests', harvest) ? () => navigation.navigate('HarvestForm', { id }) : undefined}>
       <Stack gap="xs">

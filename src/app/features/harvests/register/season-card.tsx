@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getMeanHiveGrams, groupByHoneyType, type SeasonGroup } from '../../../../domain/harvests/register';
 import { sumGrams } from '../../../../domain/harvests/yields';
+import { joinDetails } from '../../../../domain/strings';
 import { Badge } from '../../../ui/banner';
 import { Card } from '../../../ui/card';
 import { BarRow } from '../../../ui/chart/bar-row';
@@ -61,9 +62,7 @@ export const SeasonCard = memo(function SeasonCard({
           {formatGrams(grams)}
         </Text>
         <Text color="muted">
-          {[meanGrams !== null && t(meanKey, { weight: formatGrams(meanGrams) }), formatLitres(grams)]
-            .filter(Boolean)
-            .join(' · ')}
+          {joinDetails([meanGrams !== null && t(meanKey, { weight: formatGrams(meanGrams) }), formatLitres(grams)])}
         </Text>
       </Stack>
       {previous && <ComparisonBadge grams={grams} previous={previous} />}

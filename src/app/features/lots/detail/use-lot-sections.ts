@@ -4,6 +4,7 @@ import { getGrams, listHarvestApiaryIds, sumGrams } from '../../../../domain/har
 import { getDeliveredJars, sumDeliveredGrams, sumJarGrams } from '../../../../domain/lots/stock';
 import type { TracedTreatment } from '../../../../domain/lots/trace';
 import type { Delivery, JarRun } from '../../../../domain/records/registry';
+import { joinDetails } from '../../../../domain/strings';
 import { useAppNavigation } from '../../../ui/navigation';
 import { useLotFormatter } from '../use-lot-formatter';
 import type { LotDetail } from './lot-detail';
@@ -24,8 +25,6 @@ interface LotSection {
   emptyMessage?: string;
 }
 
-const joinFacts = (...facts: (string | null)[]) => facts.filter(Boolean).join(' · ');
-
 /** Returns where the lot came from, then where it went. */
 export function useLotSections({
   lot,
@@ -45,7 +44,7 @@ export function useLotSections({
     return {
       key: id,
       title: product,
-      subtitle: `${joinFacts(period, batch && t('treatments.batchNumber', { batch }))}\n${joinNames(hiveIds, names)}`,
+      subtitle: `${joinDetails([period, batch && t('treatments.batchNumber', { batch })])}\n${joinNames(hiveIds, names)}`,
     };
   }
 
@@ -54,10 +53,10 @@ export function useLotSections({
     return {
       key: jarRun.id,
       title: formatJars(jarRun),
-      subtitle: joinFacts(
+      subtitle: joinDetails([
         formatDay(jarRun.date),
         bestBeforeOn && t('lots.bestBefore', { date: formatDay(bestBeforeOn) }),
-      ),
+      ]),
       notes: jarRun.notes,
       onPress: () => navigation.navigate('JarRunForm', { id: jarRun.id }),
     };
@@ -68,10 +67,10 @@ export function useLotSections({
     return {
       key: delivery.id,
       title: delivery.destination,
-      subtitle: joinFacts(
+      subtitle: joinDetails([
         formatDay(delivery.date),
         jars ? formatJars(jars) : formatBulk(sumDeliveredGrams([delivery])),
-      ),
+      ]),
       notes: delivery.notes,
       onPress: () => navigation.navigate('DeliveryForm', { id: delivery.id }),
     };
@@ -100,7 +99,7 @@ export function useLotSections({
       rows: harvests.map((harvest) => ({
         key: harvest.id,
         title: formatHarvest(harvest),
-        subtitle: joinFacts(joinNames(listHarvestApiaryIds(harvest), names), formatGrams(getGrams(harvest))),
+        subtitle: joinDetails([joinNames(listHarvestApiaryIds(harvest), names), formatGrams(getGrams(harvest))]),
         onPress: () => navigation.navigate('HarvestForm', { id: harvest.id }),
       })),
     },

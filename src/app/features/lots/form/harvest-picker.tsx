@@ -6,6 +6,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { joinNames } from '../../../../domain/harvests/register';
 import { getGrams, listHarvestApiaryIds } from '../../../../domain/harvests/yields';
 import type { AvailableHarvest } from '../../../../domain/lots/proposals';
+import { joinDetails } from '../../../../domain/strings';
 import { Button } from '../../../ui/button';
 import { Checkbox } from '../../../ui/checkbox';
 import { FieldFrame } from '../../../ui/form/field-frame';
@@ -40,7 +41,7 @@ export function HarvestPickerField<Values extends FieldValues>({
       formatGrams(getGrams(harvest)),
       remainingGrams < getGrams(harvest) && remainder,
     ];
-    return facts.filter(Boolean).join(' · ');
+    return joinDetails(facts);
   }
 
   function setSelected(harvestId: string, isSelected: boolean): void {

@@ -1,4 +1,5 @@
 import { ensureString } from 'ensure-string';
+import { sumBy } from '../../../../domain/collections';
 import type { Sheet } from '../../../../domain/imports/cells';
 import { ImportRefusal, MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS } from '../../../../domain/imports/limits';
 import { planSpreadsheet, planVendorExport } from '../../../../domain/imports/plan-import';
@@ -22,7 +23,7 @@ export interface PlanInput {
 }
 
 function checkTableSize(sheets: Sheet[]): void {
-  const rowCount = sheets.reduce((sum, { rows }) => sum + rows.length, 0);
+  const rowCount = sumBy(sheets, ({ rows }) => rows.length);
   if (rowCount > MAX_IMPORT_ROWS || sheets.some(({ rows }) => rows.some((cells) => cells.length > MAX_IMPORT_COLUMNS)))
     throw new ImportRefusal(
       'tableTooLarge',
