@@ -1,7 +1,6 @@
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
-import PDFDocument from 'pdfkit';
 import type { Language } from '../../domain/language';
 
 export type PdfDocument = PDFKit.PDFDocument;
@@ -27,6 +26,8 @@ export async function createPdf(
   { title, language, ...pageOptions }: PdfOptions,
   drawContent: (document: PdfDocument) => Promise<void> | void,
 ): Promise<Buffer> {
+  // Loaded on first use, which keeps it out of an idle server's memory.
+  const { default: PDFDocument } = await import('pdfkit');
   const document = new PDFDocument({
     size: 'A4',
     font: PDF_FONTS.regular,

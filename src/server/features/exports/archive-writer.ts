@@ -107,7 +107,7 @@ export class ArchiveWriter {
   }
 
   private async *iterateRecordPages(table: TableName, ids: string[]): AsyncIterable<Item[]> {
-    for await (const rows of iterateRowPages(this.context.db, table, ids)) {
+    for await (const rows of iterateRowPages(this.context.pool, table, ids)) {
       this.indexRows(table, rows);
       yield rows.map((row) => decodeRow(table, row));
     }

@@ -6,6 +6,7 @@ import { decodeRow, type Row } from '../../../domain/records/row';
 import { describeTable } from '../../../domain/search/searchable-tables';
 import { MIN_INSTANT } from '../../../domain/time';
 import type { Database } from '../../db/connection';
+import { type Queryable, selectRowsByKey } from '../sync/record-queries';
 
 const RECORD_PAGE_SIZE = 500;
 
@@ -45,16 +46,10 @@ export async function listExportedIds(
 }
 
 /** Holds no connection between pages, because a download may be slow. */
-export async function* iterateRowPages(db: Database, table: TableName, ids: string[]): AsyncIterable<Row[]> {
+export async function* iterateRowPages(pool: Queryable, table: TableName, ids: string[]): AsyncIterable<Row[]> {
   for (const pageIds of splitIntoChunks(ids, RECORD_PAGE_SIZE)) {
-    const rows = await db
-      .selectFrom('records')
-      .select('body')
-      .where('id', 'in', pageIds)
-      .where('type', '=', table)
-      .execute();
-    const rowsById = new Map(rows.map(({ body }) => [body.id, body]));
-    yield pageIds.flatMap((id) => rowsById.get(id) ?? []);
+    const keys = pageIds.map((id) => ({ table, id }));
+    yield [...(await selectRowsByKey(pool, keys)).values()].filter((row) => row !== undefined);
   }
 }
 

@@ -1,4 +1,3 @@
-import sharp from 'sharp';
 import type { Photo } from '../../../domain/records/registry';
 import type { ServerContext } from '../../context';
 import { HttpError } from '../../http/http-error';
@@ -9,9 +8,6 @@ import { reservePhotoStorage } from './photo-quota';
 const THUMBNAIL_EDGE_PIXELS = 320;
 const MAX_PHOTO_PIXELS = 50_000_000;
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
-
-// Each photo is decoded once, so libvips's operation cache would only hold memory.
-sharp.cache(false);
 
 export function getUserDirectory(userId: string): string {
   return `users/${userId}`;
@@ -34,6 +30,10 @@ async function createThumbnail(jpeg: Buffer): Promise<Buffer> {
   if (!jpeg.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) {
     throw new HttpError(415, 'invalidJpeg', 'The body does not start with the JPEG signature.');
   }
+  // Loaded on first use, which keeps it out of an idle server's memory.
+  const { default: sharp } = await import('sharp');
+  // Each photo is decoded once, so libvips's operation cache would only hold memory.
+  sharp.cache(false);
   try {
     return await sharp(jpeg, { limitInputPixels: MAX_PHOTO_PIXELS, failOn: 'error', autoOrient: true })
       .resize(THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS, { withoutEnlargement: true })

@@ -7,12 +7,14 @@ const MAX_PAGE_ROWS = 5000;
 const MAX_PAGE_BYTES = 4 * 1024 * 1024;
 
 // One statement, so the counter and the page come from one snapshot. PostgreSQL builds the JSON.
+// The row limit is a subquery to hide its value. Otherwise the planner, which expects a feed of average length, reads
+// and sorts all that remains of a long feed for every page.
 const PULL_PAGE_SQL = `
   with entries as materialized (
     select sequence, type,
-      coalesce(view, (select body from records where (records.id, records.type) = (feed.id, feed.type)))::text as json
+      coalesce(view, (select body from records where (records.id, records.type) = (feed.id, feed.type) limit 1))::text as json
     from feed where user_id = $1 and sequence > $2
-    order by sequence limit ${MAX_PAGE_ROWS}
+    order by sequence limit (select ${MAX_PAGE_ROWS})
   ), measured as (
     select *, sum(octet_length(json)) over (order by sequence rows unbounded preceding) as total_bytes from entries
   ), tables as (
