@@ -1,3 +1,4 @@
+import { enableScreens } from 'react-native-screens';
 import './page.css';
 import AppWindow from 'lucide-react-native/icons/app-window';
 import { useEffect } from 'react';
@@ -36,6 +37,8 @@ function OtherTabPage({ onUseHere }: { onUseHere(): void }) {
 }
 
 export function startApp(device: Device): void {
+  // Off by default on the web, where hidden tabs would stay displayed behind the current one and take keyboard focus.
+  enableScreens();
   const root = createRoot(document.getElementById('root') as HTMLElement);
 
   function renderApp(): Promise<never> {

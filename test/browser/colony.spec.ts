@@ -51,6 +51,18 @@ test.describe('a colony', { tag: '@colony' }, () => {
     );
   });
 
+  test("setting the status to Dead in the hive's form ends its treatments and tasks", async ({ page, user }) => {
+    const { hiveId } = await user.createApiary();
+    await user.saveRecord('treatments', { hiveId, product: 'Apivar', startOn: '2024-08-15' });
+    await user.saveRecord('tasks', { hiveId, title: 'Feed', dueAt: Date.now() });
+    await signIn(page, user, `/hives/edit?id=${hiveId}`);
+    await chooseOption(page, 'Dead');
+    await page.getByLabel('Ended on').fill('2024-09-20');
+    await pressButton(page, 'Save');
+    await expect.poll(() => user.pullRows('treatments')).toMatchObject([{ endOn: '2024-09-20' }]);
+    expect(await user.pullRows('tasks')).toMatchObject([{ status: 'cancelled' }]);
+  });
+
   test('deleting a merge brings the colony back', async ({ page, user }) => {
     const { hiveId } = await user.createApiary('Orchard', ['H1', 'H2']);
     await signIn(page, user, `/hives/${hiveId}`);

@@ -31,6 +31,7 @@ test('a first scan, offline, opens the hive and releases the camera', async ({ p
   const labelImage = await page.getByRole('img', { name: 'Preview of the label of H2' }).screenshot();
   await goOffline(page);
   await page.goto('/');
+  await pressButton(page, 'Search');
   await pressButton(page, 'Scan a label');
   await setCameraImage(page, labelImage, 'image/png');
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('H2');

@@ -132,6 +132,35 @@ test('two taps on Save, 50 ms apart, make one visit', async ({ page, user }) => 
   await expect(page.getByRole('article')).toHaveCount(1);
 });
 
+test('a double tap on "Start a visit" finds Save disabled', async ({ page, user }) => {
+  await signInAtHive(page, user);
+  const isSaveDisabled = await page.getByRole('button', { name: 'Start a visit' }).evaluate(
+    (startButton) =>
+      new Promise((resolve) => {
+        new MutationObserver(() => {
+          const saveButton = Array.from(document.querySelectorAll('button')).find(
+            ({ textContent }) => textContent === 'Save',
+          );
+          if (saveButton) resolve(saveButton.disabled);
+        }).observe(document.body, { childList: true, subtree: true });
+        startButton.click();
+      }),
+  );
+  expect(isSaveDisabled).toBe(true);
+});
+
+test('a draft restored weeks later shows its date on the first screen', async ({ page, user }) => {
+  await page.clock.install({ time: new Date('2024-04-01T12:00Z') });
+  await signInAtHive(page, user);
+  await pressButton(page, 'Start a visit');
+  await chooseOption(page, '4 Strong');
+  await expect(getScreen(page)).toContainText('How much brood?');
+  await pressButton(page, 'Back');
+  await page.clock.setSystemTime(new Date('2024-04-22T12:00Z'));
+  await pressButton(page, 'Start a visit');
+  await expect(getScreen(page)).toContainText('21 days ago · Orchard');
+});
+
 test.describe('a stored visit', () => {
   test.beforeEach(async ({ page, user }) => {
     const { hiveId } = await user.createApiary();

@@ -173,7 +173,7 @@ describe('winter losses', () => {
   const buildDeadHive = (endedOn, fields = {}) => buildHive({ status: 'dead', endedOn, ...fields });
   const listLosses = (hives, { events = [], moves = [] } = {}) =>
     listWinterLosses(
-      { history: new HiveHistory(hives, moves), events, apiaries: [{ id: 'south', lat: -37 }], ownerId: 'owner' },
+      { history: new HiveHistory(hives, moves, events), apiaries: [{ id: 'south', lat: -37 }], ownerId: 'owner' },
       '2025-06-01',
     );
 
@@ -219,6 +219,18 @@ describe('winter losses', () => {
     expect(listLosses([hive], { events })).toMatchObject([
       { lossCount: 1, causes: [{ cause: 'starvation', lossCount: 1 }] },
     ]);
+  });
+
+  it.each([
+    ['2024-09-20', 2],
+    ['2025-05-10', 1],
+  ])('with a hive lost in August and restocked on %s, count %i colonies', (restockDay, colonyCount) => {
+    const hive = buildHive();
+    const events = [
+      { hiveId: hive.id, kind: 'death', date: '2024-08-10' },
+      { hiveId: hive.id, kind: 'swarm', date: restockDay },
+    ];
+    expect(listLosses([hive, buildHive()], { events })).toMatchObject([{ colonyCount, lossCount: 0 }]);
   });
 
   it('use the southern winter south of the equator', () => {

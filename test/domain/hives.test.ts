@@ -40,9 +40,14 @@ describe('summarizeVisits', () => {
     expect(summarizeVisits([createVisit({ reserves: 1 }), createVisit({ at: JUNE + DAY_MS })]).reserves).toBe(1);
   });
 
+  it('keeps the answers after a much later note', () => {
+    const note = createVisit({ at: JANUARY, notes: 'Roof strapped down' });
+    expect(summarizeVisits([createVisit({ reserves: 1 }), note])).toMatchObject({ reserves: 1, lastVisitAt: JANUARY });
+  });
+
   it('drops an answer given over 30 days before the last visit', () => {
     expect(
-      summarizeVisits([createVisit({ reserves: 1 }), createVisit({ at: JUNE + 31 * DAY_MS })]).reserves,
+      summarizeVisits([createVisit({ reserves: 1 }), createVisit({ at: JUNE + 31 * DAY_MS, brood: 3 })]).reserves,
     ).toBeNull();
   });
 });

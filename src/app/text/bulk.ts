@@ -20,7 +20,8 @@ export const bulk = defineText({
   },
   fr: {
     title: 'Plusieurs ruches à la fois',
-    chooseFirst: 'Choisissez les ruches à traiter, nourrir, déplacer ou planifier.',
+    chooseFirst:
+      'Choisissez les ruches à traiter, à nourrir ou à déplacer, ou celles pour lesquelles prévoir une tâche.',
     actions_one: 'Pour {{count}} ruche',
     actions_other: 'Pour {{count}} ruches',
     treat: 'Traiter',

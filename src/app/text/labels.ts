@@ -9,7 +9,8 @@ export const labels = defineText({
     labelCount_other: '{{count}} labels',
     pageCount_one: '{{count}} page (A4)',
     pageCount_other: '{{count}} pages (A4)',
-    purpose: 'Scan a label from Home to open its hive, even with no signal. It still works after a move or a new name.',
+    purpose:
+      'Scan a label from Home or Search to open its hive, even with no signal. It still works after a move or a new name.',
     printHint:
       'Print at 100%, on weatherproof 99.1 × 67.7 mm labels (8 a sheet), or on plain paper to cut and laminate.',
     download: 'Get the PDF',
@@ -40,7 +41,7 @@ export const labels = defineText({
     pageCount_one: '{{count}} page A4',
     pageCount_other: '{{count}} pages A4',
     purpose:
-      'Scannez une étiquette depuis l’accueil pour ouvrir sa ruche, même sans réseau. Elle reste valable si la ruche change de rucher ou de nom.',
+      'Scannez une étiquette depuis l’accueil ou la recherche pour ouvrir sa ruche, même sans réseau. Elle reste valable si la ruche change de rucher ou de nom.',
     printHint:
       'Imprimez à 100\u00a0%, sur des étiquettes d’extérieur de 99,1 × 67,7 mm (8 par planche), ou sur du papier à découper et à plastifier.',
     download: 'Obtenir le PDF',

@@ -15,9 +15,8 @@ export const notifications = defineText({
   fr: {
     off: 'Les notifications sont désactivées sur cet appareil. Les rappels et les alertes ne s’affichent que sur l’accueil.',
     turnOn: 'Activer les notifications',
-    denied:
-      'Les notifications sont bloquées. Les rappels et les alertes ne sonneront pas\u00a0: ils ne s’affichent que sur l’accueil.',
-    allowSite: 'Vous pouvez les autoriser dans les réglages du navigateur pour ce site.',
+    denied: 'Notifications bloquées\u00a0: rappels et alertes s’affichent sur l’accueil, sans sonner.',
+    allowSite: 'Autorisez-les dans le navigateur.',
     openSettings: 'Ouvrir les réglages',
     dueReminders: 'Rappels',
     dismiss: 'Masquer le rappel\u00a0: {{title}}',

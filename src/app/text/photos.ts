@@ -16,7 +16,7 @@ export const photos = defineText({
     unavailable: 'This photo is not on this device yet.',
     cameraDenied: 'The camera is turned off for this app. You can choose photos from your library instead.',
     importFailed: 'A photo could not be added. Check that it is a picture, and that the device has free space.',
-    tooMany: 'A visit holds {{max}} photos. The others were left out.',
+    tooMany: 'A visit holds {{max}} photos at most. The others were left out.',
   },
   fr: {
     label: 'Photos ({{current}} sur {{max}})',
@@ -35,6 +35,6 @@ export const photos = defineText({
       'L’appareil photo est désactivé pour cette application. Vous pouvez choisir des photos dans votre galerie.',
     importFailed:
       'Une photo n’a pas pu être ajoutée. Vérifiez que c’est une image et qu’il reste de la place sur l’appareil.',
-    tooMany: 'Une visite contient {{max}} photos. Les autres n’ont pas été ajoutées.',
+    tooMany: 'Une visite contient {{max}} photos au plus. Les autres n’ont pas été ajoutées.',
   },
 });

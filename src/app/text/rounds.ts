@@ -57,7 +57,7 @@ export const rounds = defineText({
       honeySuper: 'Hausse',
       spareHive: 'Ruche ou ruchette vide',
       queen: 'Cadre d’œufs, ou une reine',
-      varroaTreatment: 'Traitement contre varroa',
+      varroaTreatment: 'Traitement contre le varroa',
       varroaTest: 'Matériel de comptage varroa',
       foulbroodTest: 'Test de loque',
       hornetProtection: 'Muselière ou piège à frelons',

@@ -23,13 +23,13 @@ export const suggestions = defineText({
     dismissed: 'Suggestion dismissed',
   },
   fr: {
-    title: 'Suites conseillées',
+    title: 'Suivi conseillé',
     titles: {
       queenCells: 'Contrôler la ponte',
       swarmed: 'Contrôler la ponte',
       noQueen: 'Vérifier qu’une reine pond',
       lowReserves: 'Nourrir',
-      varroa: 'Traiter contre varroa',
+      varroa: 'Traiter contre le varroa',
     },
     reasons: {
       queenCells: 'Cellules royales le {{date}}\u00a0: ponte attendue 20 jours après.',

@@ -58,8 +58,8 @@ export const sync = defineText({
   },
   fr: {
     allSaved: 'Tout est enregistré',
-    changesWaiting_one: '{{count}} modification en attente',
-    changesWaiting_other: '{{count}} modifications en attente',
+    changesWaiting_one: '{{count}} saisie en attente',
+    changesWaiting_other: '{{count}} saisies en attente',
     photosWaiting_one: '{{count}} photo en attente',
     photosWaiting_other: '{{count}} photos en attente',
     notSavedCount_one: '{{count}} modification non enregistrée',

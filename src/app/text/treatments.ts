@@ -89,7 +89,7 @@ export const treatments = defineText({
     stillRunning: 'Toujours en place',
     asPlanned: 'Comme prévu',
     withdrawalDays: 'Temps d’attente (jours)',
-    withdrawalHint: 'Saisissez 0 si la notice indique zéro. Vide signifie non renseigné.',
+    withdrawalHint: 'Saisissez 0 si la notice indique zéro. Laissez vide si vous l’ignorez.',
     withdrawal_one: 'Temps d’attente\u00a0: {{count}} jour',
     withdrawal_other: 'Temps d’attente\u00a0: {{count}} jours',
     withdrawalUnknown: 'Temps d’attente non renseigné',
@@ -120,7 +120,7 @@ export const treatments = defineText({
     ended_one: 'Traitement terminé',
     ended_other: 'Traitement terminé sur {{count}} ruches',
     noneRunning: 'Aucun traitement en cours',
-    noneRunningMessage: 'Pour corriger un traitement passé, ouvrez-le dans l’historique de la ruche.',
+    noneRunningMessage: 'Pour corriger un traitement passé, ouvrez-le dans le journal de la ruche.',
     record: 'Saisir le traitement',
     flags: {
       amitraz: 'Ne pas vendre\u00a0: amitraze ({{product}})',

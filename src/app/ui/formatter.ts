@@ -32,8 +32,13 @@ export function createFormatter({ locale, t, weightUnit, temperatureUnit }: Form
   );
   const getNumberFormat = cacheByOptions((options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options));
 
-  const formatInstant = (instant: number, options: Intl.DateTimeFormatOptions) =>
-    getDateFormat(options).format(instant);
+  function formatInstant(instant: number, options: Intl.DateTimeFormatOptions): string {
+    const text = getDateFormat(options).format(instant);
+    const hasMonthName = options.month === 'short' || options.month === 'long';
+    // French writes the first day of a month as an ordinal, which Intl does not.
+    return hasMonthName && locale.startsWith('fr') ? text.replace(/^(\D*1)(?=\s)/, '$1er') : text;
+  }
+
   const formatDate = (instant: number) => formatInstant(instant, { day: 'numeric', month: 'short', year: 'numeric' });
   const formatNumber = (value: number, maximumFractionDigits = 1) =>
     getNumberFormat({ maximumFractionDigits }).format(value);

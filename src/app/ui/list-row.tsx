@@ -47,7 +47,7 @@ export function ListRow({
     </>
   );
   return (
-    <Row gap="none" style={styles.row}>
+    <Row wraps gap="none" style={styles.row}>
       {leadingControl}
       {onPress ? (
         <Touchable role="button" onPress={onPress} style={styles.content}>
@@ -56,15 +56,19 @@ export function ListRow({
       ) : (
         <View style={styles.content}>{content}</View>
       )}
-      {trailingControl}
+      {trailingControl ? <View style={styles.trailingControl}>{trailingControl}</View> : null}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACE.sm },
+  row: { justifyContent: 'flex-end', paddingHorizontal: SPACE.sm },
+  trailingControl: { paddingVertical: SPACE.xs },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    // With large text, a trailing button wraps to its own line instead of narrowing the text further.
+    flexBasis: 160,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,

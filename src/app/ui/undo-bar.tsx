@@ -24,7 +24,7 @@ export interface UndoOffer {
 
 export const UndoOfferContext = createContext(new ObservableValue<UndoOffer | null>(null));
 
-/** Part of every screen's frame, so that it follows the user back from a form and never covers a control. */
+/** Part of the screen's frame, so that it follows the user back from a form and never covers a control. */
 export function UndoBar() {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -43,8 +43,10 @@ export function UndoBar() {
   return (
     <Row style={styles.bar}>
       <Stack gap="sm" role="status" aria-live="polite" fills style={styles.content}>
-        <Row style={styles.messageRow}>
-          <Text color="paper">{offer.message}</Text>
+        <Row>
+          <Text color="paper" maxFontSizeMultiplier={1.3} style={styles.message}>
+            {offer.message}
+          </Text>
           <Button label={t('common.undo')} onPress={offer.undoAction} />
         </Row>
         {nextStep && <Button variant="tinted" label={nextStep.label} onPress={openNextStep} />}
@@ -55,7 +57,7 @@ export function UndoBar() {
 
 const useStyles = createThemedStyles((colors) => ({
   bar: { justifyContent: 'center', backgroundColor: colors.ink },
-  messageRow: { justifyContent: 'space-between' },
+  message: { flex: 1, minWidth: 0 },
   content: {
     maxWidth: CONTENT_MAX_WIDTH.narrow,
     paddingHorizontal: SPACE.lg,

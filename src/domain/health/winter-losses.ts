@@ -2,7 +2,7 @@ import type { CalendarDay } from '../calendar-day';
 import { getStartOfDay, toCalendarDay } from '../calendar-day';
 import { groupByKey } from '../collections';
 import { getSeason } from '../harvests/yields';
-import { type HiveHistory, hasEndedBy } from '../hives/hive-history';
+import type { HiveHistory } from '../hives/hive-history';
 import type { Apiary, ColonyEvent, Hive } from '../records/registry';
 
 export interface LossCount {
@@ -34,9 +34,9 @@ function getWinterPeriod(startYear: number, isSouthern: boolean) {
 }
 
 /** A death is an event, which stays when the hive is stocked again, or else the status set in the hive's form. */
-function listDeaths({ status, isMerged, endedOn }: Hive, deathEvents: readonly Death[] = []): Death[] {
+function listDeaths({ status, isMerged, endedOn }: Hive, events: readonly ColonyEvent[]): Death[] {
   const statusDeaths = status === 'dead' && !isMerged && endedOn ? [{ date: endedOn, deathCause: null }] : [];
-  return [...deathEvents, ...statusDeaths];
+  return [...events.filter(({ kind }) => kind === 'death'), ...statusDeaths];
 }
 
 function countLosses(colonies: readonly WinteredColony[]): LossCount {
@@ -63,7 +63,6 @@ function summarizeWinter(startYear: number, colonies: readonly WinteredColony[])
 
 interface LossSources {
   history: HiveHistory;
-  events: readonly ColonyEvent[];
   apiaries: readonly Pick<Apiary, 'id' | 'lat'>[];
   ownerId: string;
 }
@@ -72,18 +71,11 @@ interface LossSources {
  * Lists the winters since the owner's first record, latest first. A colony counts in the apiary where it stood on the
  * winter's first day. A sale or a merge is not a loss.
  */
-export function listWinterLosses(
-  { history, events, apiaries, ownerId }: LossSources,
-  today: CalendarDay,
-): WinterLosses[] {
-  const deathsByHive = groupByKey(
-    events.filter(({ kind }) => kind === 'death'),
-    ({ hiveId }) => hiveId,
-  );
+export function listWinterLosses({ history, apiaries, ownerId }: LossSources, today: CalendarDay): WinterLosses[] {
   const southernApiaryIds = new Set(apiaries.filter(({ lat }) => lat !== null && lat < 0).map(({ id }) => id));
   const colonies = history.hives
     .filter((hive) => !hive.deleted && hive.ownerId === ownerId)
-    .map((hive) => ({ hive, deaths: listDeaths(hive, deathsByHive.get(hive.id)) }));
+    .map((hive) => ({ hive, deaths: listDeaths(hive, history.listEvents(hive.id)) }));
   const [firstRecordDay = today] = colonies
     .flatMap(({ hive, deaths }) => [
       hive.createdAt === null ? today : toCalendarDay(hive.createdAt),
@@ -97,7 +89,7 @@ export function listWinterLosses(
     return colonies.flatMap(({ hive, deaths }) => {
       const { start, end, startInstant } = southernApiaryIds.has(hive.apiaryId) ? southernPeriod : northernPeriod;
       const death = deaths.find(({ date }) => date >= start && date <= end);
-      const wasAlive = (hive.startedOn ?? start) <= start && (death !== undefined || !hasEndedBy(hive, start));
+      const wasAlive = (hive.startedOn ?? start) <= start && (death !== undefined || history.isActiveOn(hive, start));
       const isRecorded = start <= today && end >= firstRecordDay;
       return wasAlive && isRecorded ? { apiaryId: history.getApiaryIdAt(hive, startInstant), death } : [];
     });

@@ -1,6 +1,6 @@
 import type { CalendarDay } from '../calendar-day';
 import { groupByKey, sumBy } from '../collections';
-import { getLastInstant, type HiveHistory, isActiveOn } from '../hives/hive-history';
+import { getLastInstant, type HiveHistory } from '../hives/hive-history';
 import type { Apiary, Hive } from '../records/registry';
 import { compareNames, foldText, sortByName } from '../strings';
 
@@ -39,7 +39,7 @@ function getCommuneKey({ apiary }: ApiaryCensus): string {
 export function buildColonyCensus(history: HiveHistory, apiaries: readonly Apiary[], day: CalendarDay): ColonyCensus {
   const instant = getLastInstant(day);
   const hivesByApiary = groupByKey(
-    history.hives.filter((hive) => isActiveOn(hive, day)),
+    history.hives.filter((hive) => history.isActiveOn(hive, day)),
     (hive) => history.getApiaryIdAt(hive, instant),
   );
   const listHives = (apiary: Apiary) => hivesByApiary.get(apiary.id) ?? [];

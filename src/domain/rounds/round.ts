@@ -1,7 +1,7 @@
-import type { RecordValues, Visit } from '../records/registry';
+import type { RecordValues } from '../records/registry';
 import { createValues } from '../records/row';
 import { DAY_MS } from '../time';
-import { ANSWER_NAMES, summarizeVisits, type VisitAnswers } from '../visits/visit-summary';
+import { ANSWER_NAMES, type VisitAnswers } from '../visits/visit-summary';
 
 /** A pass through the hives of one apiary. It stays on the device: only its visits sync. */
 export interface Round {
@@ -19,11 +19,6 @@ const ROUND_LIFETIME_MS = 3 * DAY_MS;
 
 export function isRoundExpired(round: Pick<Round, 'startedAt'>, now: number): boolean {
   return now - round.startedAt > ROUND_LIFETIME_MS;
-}
-
-/** Ignores visits that hold only a note, so that a winter note does not hide the autumn's answers. */
-export function findLastAnswers(visits: readonly Visit[]): VisitAnswers | null {
-  return summarizeVisits(visits.filter((visit) => ANSWER_NAMES.some((name) => visit[name] !== null)));
 }
 
 /** "Same as last time": returns the previous answers to the unanswered questions. A swarm is an event, never copied. */

@@ -10,6 +10,12 @@ export const hiveTerms = defineText({
   fr: {
     types: { Dadant: 'Dadant', Langstroth: 'Langstroth', Warré: 'Warré', nucleus: 'Ruchette', other: 'Autre' },
     statuses: { active: 'Active', dead: 'Morte', sold: 'Vendue', merged: 'Réunie' },
-    queenColors: { white: 'blanc', yellow: 'jaune', red: 'rouge', green: 'vert', blue: 'bleu' },
+    queenColors: {
+      white: 'point blanc',
+      yellow: 'point jaune',
+      red: 'point rouge',
+      green: 'point vert',
+      blue: 'point bleu',
+    },
   },
 });

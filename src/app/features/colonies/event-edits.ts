@@ -107,7 +107,10 @@ export async function loadRestockEdits(reader: Reader, hiveId: string, deathEven
 }
 
 /** An ended colony rings no reminder: its treatments end, and its other open tasks are cancelled. */
-async function loadColonyEndEdits(reader: Reader, { hiveId, date }: ColonyEventValues): Promise<AnyEdit[]> {
+export async function loadColonyEndEdits(
+  reader: Reader,
+  { hiveId, date }: Pick<ColonyEventValues, 'hiveId' | 'date'>,
+): Promise<AnyEdit[]> {
   const [treatments, tasks] = await Promise.all([
     reader.listRecords('treatments', { hiveId, endOn: null }),
     reader.listRecords('tasks', { status: 'open', hiveId, treatmentId: null }),

@@ -105,8 +105,8 @@ function EventEditor({ data }: { data: EventFormData }) {
           onEdit={() => setFormValues(form, { relatedHiveId: null, destinationHiveId: null, takesQueen: false })}
         />
       )}
-      <EventFields form={form} data={data} />
       {!record && isEndEvent(kind) && <Banner message={t('colonies.endNotice', { name: subject?.name })} />}
+      <EventFields form={form} data={data} />
       <DayField control={control} name="date" label={t('common.date')} />
       <TextField control={control} name="notes" label={t('common.notes')} multiline />
       {record && <DeleteEventButton event={record} />}

@@ -21,13 +21,9 @@ import { FallbackScreen, ListScreen } from '../../ui/screen';
 import { Heading, Text } from '../../ui/text';
 
 async function loadWinterLosses(reader: Reader, today: CalendarDay) {
-  const [history, events, apiaries] = await Promise.all([
-    loadHiveHistory(reader),
-    reader.listRecords('colony_events'),
-    reader.listWithDeleted('apiaries'),
-  ]);
+  const [history, apiaries] = await Promise.all([loadHiveHistory(reader), reader.listWithDeleted('apiaries')]);
   return {
-    winters: listWinterLosses({ history, events, apiaries, ownerId: reader.userId }, today),
+    winters: listWinterLosses({ history, apiaries, ownerId: reader.userId }, today),
     apiariesById: indexById(apiaries),
   };
 }

@@ -10,7 +10,7 @@ export function canHarvestApiary({ id, ownerId }: Apiary, access: Access): boole
 }
 
 export const HARVEST_HIVE_ACTION: ScreenAction<HiveDetail> = {
-  labelKey: 'harvests.add',
+  labelKey: 'recordTypes.harvests',
   icon: Droplet,
   isAvailable: ({ hive, access }) => access.canRecordOnHive(hive),
   openScreen: (navigation, { hive }) => navigation.navigate('HarvestForm', { hiveId: hive.id }),

@@ -2,8 +2,11 @@ import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { toCalendarDay } from '../../../domain/calendar-day';
+import type { Hive } from '../../../domain/records/registry';
 import { HIVE_STATUSES } from '../../../domain/records/tables/hives';
+import { useAccount } from '../../data/contexts';
 import { useStoreSnapshot } from '../../data/use-store-query';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { ChipGroup } from '../../ui/chip';
 import { ChoiceField } from '../../ui/form/choice-field';
@@ -15,38 +18,40 @@ import { useRecordForm } from '../../ui/form/use-record-form';
 import { Stack } from '../../ui/layout';
 import { type ScreenProps, useAppNavigation } from '../../ui/navigation';
 import { FallbackScreen } from '../../ui/screen';
+import { loadColonyEndEdits } from '../colonies/event-edits';
 import { listHiveTypeChoices, listQueenYearChoices } from './hive-choices';
 import { type HiveFormData, loadHiveForm } from './hive-form-data';
 
 function HiveForm({ source, takenNames, canDelete }: HiveFormData) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { store } = useAccount();
+  const { record, baseline } = source;
+  const today = toCalendarDay(Date.now());
+  const endsColony = (nextStatus: Hive['status']) => record?.status === 'active' && nextStatus !== 'active';
   const form = useRecordForm(source, {
     deriveValues: ({ queenYear, queenMark, status, isMerged }) => ({
       queenMark: queenYear === source.baseline.queenYear ? queenMark : null,
       isMerged: isMerged && status === 'dead',
     }),
     findIssues: ({ name }) => (takenNames.hasName(name) ? [{ field: 'name', code: 'nameTaken' }] : []),
+    buildRelatedEdits: ({ status, endedOn }, hiveId) =>
+      endsColony(status) ? store.runQuery(loadColonyEndEdits, { hiveId, date: endedOn ?? today }) : [],
+    getFeedback: ({ status }) => ({ message: t('common.saved'), offersUndo: endsColony(status) }),
   });
   const { control } = form;
   const [status, origin, endedOn] = useWatch({ control, name: ['status', 'origin', 'endedOn'] });
-  const { record, baseline } = source;
-  const today = toCalendarDay(Date.now());
   const usualOrigins = (['swarm', 'split', 'purchase'] as const).map((key) => t(`hives.origins.${key}`));
+
+  /** Also closes the deleted hive's own screen, when the form was opened from it. */
+  function closeHiveScreens(): void {
+    const { routes, index } = navigation.getState();
+    navigation.pop(routes[index - 1]?.name === 'HiveDetail' ? 2 : 1);
+  }
 
   return (
     <FormScreen form={form} title={t(record ? 'hives.edit' : 'hives.newTitle')}>
-      <Stack gap="xs">
-        <TextField control={control} name="name" label={t('hives.name')} autoCorrect={false} selectTextOnFocus />
-        {!record && (
-          <Button
-            variant="plain"
-            icon={CopyPlus}
-            label={t('hives.series.add')}
-            onPress={() => navigation.replace('HiveSeriesForm', { apiaryId: baseline.apiaryId })}
-          />
-        )}
-      </Stack>
+      <TextField control={control} name="name" label={t('hives.name')} autoCorrect={false} selectTextOnFocus />
       <ChoiceField control={control} name="type" label={t('hives.type')} choices={listHiveTypeChoices(t)} />
       <ChoiceField
         control={control}
@@ -73,6 +78,7 @@ function HiveForm({ source, takenNames, canDelete }: HiveFormData) {
             form.setValue('endedOn', value === 'active' ? null : (endedOn ?? today), { shouldValidate: true })
           }
         />
+        {endsColony(status) && <Banner message={t('colonies.endNotice', { name: baseline.name })} />}
         {status !== 'active' && <DayField control={control} name="endedOn" label={t('hives.endedOn')} />}
         <DayField
           control={control}
@@ -85,13 +91,19 @@ function HiveForm({ source, takenNames, canDelete }: HiveFormData) {
         />
         <TextField control={control} name="notes" label={t('common.notes')} multiline />
       </MoreFields>
+      {!record && (
+        <Button
+          icon={CopyPlus}
+          label={t('hives.series.add')}
+          onPress={() => navigation.replace('HiveSeriesForm', { apiaryId: baseline.apiaryId })}
+        />
+      )}
       {record && canDelete && (
         <DeleteButton
           label={t('hives.delete')}
           message={t('hives.deleted')}
           records={[{ table: 'hives', id: record.id }]}
-          // Also leaves the deleted hive's own screen.
-          onDeleted={() => navigation.pop(2)}
+          onDeleted={closeHiveScreens}
         />
       )}
     </FormScreen>

@@ -1,8 +1,8 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
-import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
+import { MIN_COLONIES_FOR_SHORTCUTS } from '../../../domain/limits';
 import { useNow } from '../../data/use-now';
 import { useStoreQuery } from '../../data/use-store-query';
 import { Button, IconButton } from '../../ui/button';
@@ -11,7 +11,9 @@ import { EmptyState } from '../../ui/empty-state';
 import { useAppNavigation } from '../../ui/navigation';
 import { FallbackScreen, ListScreen } from '../../ui/screen';
 import { ApiaryCard } from '../apiaries/apiary-card';
+import { countColonies } from '../apiaries/condition-strip';
 import { listApiaryOverviews } from '../apiaries/queries';
+import { ScanButton } from '../labels/scan-button';
 import { SyncLine } from '../sync/sync-line';
 import { SyncNotices } from '../sync/sync-notices';
 import { HOME_SECTIONS } from './home-sections';
@@ -24,6 +26,7 @@ export function HomeScreen() {
 
   const addApiary = () => navigation.navigate('ApiaryForm');
   const hasApiaries = overviews.length > 0;
+  const colonyCount = overviews.reduce((total, { hives }) => total + countColonies(hives), 0);
   const sections = (
     <>
       <SyncNotices />
@@ -38,7 +41,7 @@ export function HomeScreen() {
       subtitle={<SyncLine />}
       actions={
         <>
-          <IconButton label={t('labels.scan.title')} icon={ScanQrCode} onPress={() => navigation.navigate('Scan')} />
+          {colonyCount >= MIN_COLONIES_FOR_SHORTCUTS && <ScanButton />}
           <IconButton label={t('search.title')} icon={Search} onPress={() => navigation.navigate('Search')} />
         </>
       }

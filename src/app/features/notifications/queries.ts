@@ -1,4 +1,6 @@
-import { getReminderKey, REMINDER_TTL_MS, type Reminder } from '../../../domain/notifications/reminders';
+import { toCalendarDay } from '../../../domain/calendar-day';
+import { getReminderKey, type Reminder } from '../../../domain/notifications/reminders';
+import { getDueDay } from '../../../domain/tasks/schedule';
 import { JsonTable } from '../../data/local/json-table';
 import { listReminders } from '../../data/notifications/reminder-queries';
 import type { Reader } from '../../data/reader';
@@ -13,9 +15,9 @@ export async function listUndismissedReminders(reader: Reader): Promise<Reminder
   return (await listReminders(reader)).filter(({ task }) => !dismissedKeys.has(getReminderKey(task))).reverse();
 }
 
-/** A reminder stays due until its task is, and for at least `REMINDER_TTL_MS`. Home then lists the task as overdue. */
+/** A reminder stays due until its task's day, from which Home lists the task itself. */
 export function isReminderDue({ task }: Reminder, now: number): boolean {
-  return task.remindAt <= now && now < Math.max(task.dueAt, task.remindAt + REMINDER_TTL_MS);
+  return task.remindAt <= now && toCalendarDay(now) < getDueDay(task);
 }
 
 /** Also forgets the dismissals of reminders that no longer exist. */

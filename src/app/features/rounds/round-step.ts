@@ -1,7 +1,7 @@
 import type { Task } from '../../../domain/records/registry';
-import { findLastAnswers, type Round } from '../../../domain/rounds/round';
+import type { Round } from '../../../domain/rounds/round';
 import { isTaskDue } from '../../../domain/tasks/overdue';
-import type { VisitAnswers } from '../../../domain/visits/visit-summary';
+import { summarizeVisits, type VisitAnswers } from '../../../domain/visits/visit-summary';
 import type { Reader } from '../../data/reader';
 import { loadVisitForm, type VisitFormData } from '../visits/use-visit-form';
 import { listRoundEntries } from './stored-rounds';
@@ -51,7 +51,7 @@ export async function loadRoundStep(reader: Reader, round: Round): Promise<Round
   return {
     formData,
     lastNote,
-    lastAnswers: findLastAnswers(earlierVisits),
+    lastAnswers: summarizeVisits(earlierVisits),
     tasks,
     hiveIndex,
     hiveCount: entries.length,

@@ -10,6 +10,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { TextBox } from '../../ui/form/text-box';
 import type { ScreenProps } from '../../ui/navigation';
 import { ListScreen } from '../../ui/screen';
+import { ScanButton } from '../labels/scan-button';
 import { loadSearchIndex } from './search-index';
 import { SearchResult } from './search-result';
 
@@ -29,6 +30,7 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>) {
   return (
     <ListScreen
       title={t('search.title')}
+      actions={<ScanButton />}
       header={
         <TextBox
           label={t('search.label')}

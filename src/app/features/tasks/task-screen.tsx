@@ -2,6 +2,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Check from 'lucide-react-native/icons/check';
+import Landmark from 'lucide-react-native/icons/landmark';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Pill from 'lucide-react-native/icons/pill';
@@ -62,6 +63,14 @@ function TaskFacts({ entry }: { entry: TaskEntry }) {
                 ? undefined
                 : () => navigation.navigate(hive ? 'HiveDetail' : 'ApiaryDetail', { id: target.id })
             }
+          />
+        )}
+        {task.type === 'declaration' && (
+          <ListRow
+            icon={Landmark}
+            title={t('registers.declaration.title')}
+            subtitle={t('registers.declaration.hint')}
+            onPress={() => navigation.navigate('Declaration')}
           />
         )}
         {task.remindAt !== null && (

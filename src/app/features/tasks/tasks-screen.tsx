@@ -80,13 +80,13 @@ export function TasksScreen() {
         }
         aside={
           <>
-            <NotificationsBanner />
             <TabStrip<typeof viewName>
               label={t('tasks.views.label')}
               choices={VIEW_NAMES.map((value) => ({ value, label: t(`tasks.views.${value}`) }))}
               value={viewName}
               onChange={setViewName}
             />
+            {!isCalendar && <NotificationsBanner />}
             {isCalendar && (
               <MonthCalendar selectedDay={selectedDay} entriesByDay={entriesByDay} now={now} onSelect={setPickedDay} />
             )}

@@ -36,10 +36,11 @@ export function ProductFields({ form, canUsePurchases }: ProductFieldsProps) {
   function setProduct(name: string): void {
     const usualProduct = findUsualProduct(name);
     setFormValues(form, { product: name, purchaseId: null });
-    // The substance and the duration of the previous product must not stay with another one.
+    // The substance, the unit and the duration of the previous product must not stay with another one.
     if (usualProduct === findUsualProduct(product)) return;
     setFormValues(form, {
       substance: usualProduct?.substance ?? null,
+      doseUnit: usualProduct?.doseUnit ?? null,
       plannedEndOn: usualProduct ? findPlannedEnd(startOn, usualProduct.dayCounts[0]) : null,
     });
   }

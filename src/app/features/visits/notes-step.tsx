@@ -56,10 +56,10 @@ export function NotesStep({
   return (
     <>
       {visitTask && <Banner message={t('tasks.completedByVisit', { title: visitTask.title })} />}
+      {hive.status === 'active' && <SuggestionFields form={form} visitId={source.id} />}
       <TextField control={form.control} name="notes" label={t('common.notes')} multiline />
       <VisitPhotoField form={form} storedPhotos={storedPhotos} />
       <ExtraFields form={form} />
-      {hive.status === 'active' && <SuggestionFields form={form} visitId={source.id} />}
       <FollowUpFields form={form} />
       <WeatherFields form={form} onFill={onFillWeather} />
       <InstantField control={form.control} name="at" label={t('common.date')} />

@@ -2,13 +2,16 @@ import { useIsMutating } from '@tanstack/react-query';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { toCalendarDay } from '../../../domain/calendar-day';
 import { ANSWER_NAMES } from '../../../domain/visits/visit-summary';
 import { useStoreSnapshot } from '../../data/use-store-query';
 import { Button, IconButton } from '../../ui/button';
 import { FormScreen } from '../../ui/form/form-screen';
+import { useFormatter } from '../../ui/formatter';
 import { Row } from '../../ui/layout';
 import type { ScreenProps } from '../../ui/navigation';
 import { FallbackScreen } from '../../ui/screen';
+import { useDoubleTapGuard } from '../../ui/use-double-tap-guard';
 import { PHOTO_IMPORT_KEY } from '../photos/photo-input';
 import { NotesStep } from './notes-step';
 import { QuestionStep } from './question-step';
@@ -18,20 +21,24 @@ import { useWeatherFill } from './use-weather-fill';
 
 function GuidedVisit({ data }: { data: VisitFormData }) {
   const { t } = useTranslation();
+  const { formatRelativeDate } = useFormatter();
+  const { isGuarded } = useDoubleTapGuard();
   const form = useVisitForm(data);
   const fillWeather = useWeatherFill(form, data.apiary);
   const isImportingPhotos = useIsMutating({ mutationKey: PHOTO_IMPORT_KEY }) > 0;
-  const stepIndex = useWatch({ control: form.control, name: 'stepIndex' });
+  const [stepIndex, at] = useWatch({ control: form.control, name: ['stepIndex', 'at'] });
   const answers = useWatch({ control: form.control, name: ANSWER_NAMES });
   const question = ANSWER_NAMES[stepIndex];
   const answer = answers[stepIndex] ?? null;
+  // A restored draft keeps its date, whose field is on the last step.
+  const dateLabel = toCalendarDay(at) !== toCalendarDay(Date.now()) && formatRelativeDate(at);
   const showStep = (index: number) => form.setValue('stepIndex', index);
 
   return (
     <FormScreen
       form={form}
       title={t('visits.visitHive', { name: data.hive.name })}
-      subtitle={data.apiary?.name}
+      subtitle={[dateLabel, data.apiary?.name].filter(Boolean).join(' · ')}
       footer={
         <Row wraps>
           <IconButton
@@ -56,6 +63,8 @@ function GuidedVisit({ data }: { data: VisitFormData }) {
             fills
             label={t('common.save')}
             isBusy={isImportingPhotos}
+            // Save appears where "Start a visit" was, so a double tap would store a blank visit.
+            isDisabled={isGuarded && stepIndex === 0}
             // Only fields of the last step can be invalid.
             onPress={() => form.submitForm({ onInvalid: () => showStep(NOTES_STEP_INDEX) })}
           />

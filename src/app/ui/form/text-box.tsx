@@ -14,7 +14,7 @@ export function TextBox({ label, hint, error, ...inputProps }: TextBoxProps) {
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
-        placeholderTextColor={colors.grey}
+        placeholderTextColor={colors.muted}
         {...inputProps}
         style={[styles.input, inputProps.multiline && styles.multiline, error ? styles.invalid : null]}
       />

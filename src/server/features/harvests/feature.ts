@@ -18,6 +18,7 @@ async function loadHiveHistory(transaction: WriteTransaction, ownerId: string): 
     new HiveHistory(
       await transaction.findRecords('hives', 'owner_id', [ownerId]),
       await transaction.findRecords('moves', 'owner_id', [ownerId]),
+      await transaction.findRecords('colony_events', 'owner_id', [ownerId]),
     );
   historyCache.set(transaction, historiesByOwner.set(ownerId, history));
   return history;

@@ -132,6 +132,7 @@ export function SourceFields({ form, data, hiveIds }: SourceFieldsProps) {
 function ApiaryField({ form: { control, setValue }, data }: Omit<SourceFieldsProps, 'hiveIds'>) {
   const { t } = useTranslation();
   const apiaryId = useWatch({ control, name: 'apiaryId' });
+  if (data.apiaries.every(({ id }) => id === apiaryId)) return null;
   return (
     <SelectField
       control={control}

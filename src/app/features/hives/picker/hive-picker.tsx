@@ -12,6 +12,7 @@ import { addToSelection, groupByApiary, type PickableHive } from './pickable-hiv
 import { GroupHeader, HiveChips, type HiveSelection } from './picker-rows';
 
 const MAX_INLINE_HIVES = 12;
+const MAX_HIVES_WITHOUT_HEADER = 3;
 const MAX_PREVIEW_NAMES = 8;
 
 interface PickerOptions {
@@ -63,11 +64,12 @@ export function HivePicker({ hives, isSingle = false, value, onChange, ...frameP
 
   const selection: HiveSelection = { isSingle, selectedIds, setSelected };
   if (hives.length <= MAX_INLINE_HIVES) {
+    const hasHeaders = groups.length > 1 || hives.length > MAX_HIVES_WITHOUT_HEADER;
     return (
       <FieldFrame {...frameProps} hint={frameProps.hint ?? (isSingle ? undefined : ownerHint)}>
         {groups.map((group) => (
           <Stack key={group.id} gap="xs">
-            <GroupHeader group={group} selection={selection} />
+            {hasHeaders && <GroupHeader group={group} selection={selection} />}
             <HiveChips group={group} selection={selection} />
           </Stack>
         ))}
