@@ -27,7 +27,7 @@ await runMain(async () => {
 
   console.log('Building the app…');
   const appBuild = runMain(() => buildDevApp(appDirectory, { isWatching: process.argv.includes('--watch-app') }));
-  // The API answers at once. A page waits for the first build.
+  // The API responds at once. A page waits for the first build.
   router.addHook('onRequest', async (request) => {
     if (request.url === '/' || request.headers.accept?.includes('text/html')) await appBuild;
   });

@@ -10,7 +10,7 @@ const credentialBody = Joi.object<{ provider: IdentityProviderName; email: strin
   nonce: Joi.string(),
 });
 
-/** `POST /dev/identity` answers what a provider's sign-in sheet would. An empty `email` gives a token without one. */
+/** `POST /dev/identity` returns what a provider's sign-in sheet would. An empty `email` gives a token without one. */
 export function registerIdentityRoutes(router: Router, identityProvider: StandInIdentityProvider): void {
   router.post('/dev/identity', { schema: { body: credentialBody } }, ({ body: { provider, email, nonce } }) =>
     identityProvider.issueCredential(provider, {

@@ -22,7 +22,7 @@ export class StandInIdentityProvider {
   readonly router = Fastify({ forceCloseConnections: true });
   /** The subjects for whom an Apple refresh token has been issued and not revoked. */
   readonly authorizedSubjects = new Set<string>();
-  /** Requests for these paths are answered with 503. */
+  /** Requests for these paths receive status 503. */
   readonly unavailablePaths = new Set<string>();
   private readonly subjectsByCode = new Map<string, string>();
   private readonly subjectsByRefreshToken = new Map<string, string>();
@@ -133,7 +133,7 @@ export class StandInIdentityProvider {
     };
   }
 
-  /** Answers 200 without a body, also for a token that is already invalid. */
+  /** Returns 200 without a body, also for a token that is already invalid. */
   private async revokeToken({ body: { token } }: FastifyRequest<FormRoute>, reply: FastifyReply) {
     if (!token) return reply.code(400).send({ error: 'invalid_request' });
     this.authorizedSubjects.delete(this.subjectsByRefreshToken.get(token) ?? '');

@@ -5,10 +5,10 @@ import { loadSeries } from './load-series';
 import { Replay } from './replay';
 import { formatScorecard } from './scorecard';
 
-function printRings(replay: Replay): void {
+function printAlarms(replay: Replay): void {
   for (const series of replay.allSeries) {
-    for (const { kind, judgedAt } of replay.listRings(series)) {
-      console.log(JSON.stringify({ series: series.name, kind, at: new Date(judgedAt).toISOString() }));
+    for (const { kind, evaluatedAt } of replay.listAlarms(series)) {
+      console.log(JSON.stringify({ series: series.name, kind, at: new Date(evaluatedAt).toISOString() }));
     }
   }
 }
@@ -24,6 +24,6 @@ await runMain(async () => {
     throw new Error('Usage: npm run -s replay -- DIRECTORY [--rings] [--seed INTEGER]');
 
   const replay = new Replay(loadSeries(path.resolve(directory)));
-  if (values.rings) printRings(replay);
+  if (values.rings) printAlarms(replay);
   else console.log(formatScorecard(replay, seed));
 });

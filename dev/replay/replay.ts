@@ -25,21 +25,21 @@ export class Replay {
     );
   }
 
-  /** Each result rings at its `judgedAt`. `findings` replaces those of the recorded readings. */
-  listRings(series: Series, findings = this.findingsBySeries.get(series) ?? []): Finding[] {
+  /** Each result is an urgent push at its `evaluatedAt`. `findings` replaces those of the recorded readings. */
+  listAlarms(series: Series, findings = this.findingsBySeries.get(series) ?? []): Finding[] {
     const neighborFindings = [...this.findingsBySeries]
       .filter(([other]) => other !== series && other.apiary === series.apiary)
       .map(([, otherFindings]) => otherFindings);
-    const judged = findings.map((finding) => applyEvidence(finding, { neighborFindings, workTimes: [] }));
-    return listReportedFindings(judged).filter(({ cause }) => isUrgentCause(cause));
+    const classifiedFindings = findings.map((finding) => applyEvidence(finding, { neighborFindings, workTimes: [] }));
+    return listReportedFindings(classifiedFindings).filter(({ cause }) => isUrgentCause(cause));
   }
 }
 
-/** The baseline: every hit of the weight thresholds rings, at most once per kind in 6 hours. */
-export function listThresholdRings({ readings, site }: Series): Finding[] {
+/** The baseline: every hit of the weight thresholds is an alarm, at most once per kind in 6 hours. */
+export function listThresholdAlarms({ readings, site }: Series): Finding[] {
   const weighings = listWeighings(readings);
   const findings = weighings
     .flatMap((weighing) => listThresholdHits(weighings, weighing, site))
-    .map(({ kind, weighing: { at } }): Finding => ({ kind, at, judgedAt: at, cause: 'unexplained', value: 0 }));
+    .map(({ kind, weighing: { at } }): Finding => ({ kind, at, evaluatedAt: at, cause: 'unexplained', value: 0 }));
   return mergeFindings([], findings).map(({ finding }) => finding);
 }

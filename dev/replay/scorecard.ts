@@ -2,7 +2,7 @@ import { sumBy } from '../../src/domain/collections';
 import type { Finding } from '../../src/domain/sensors/finding';
 import { DAY_MS, HOUR_MS } from '../../src/domain/time';
 import type { Series } from './load-series';
-import { listThresholdRings, type Replay } from './replay';
+import { listThresholdAlarms, type Replay } from './replay';
 import { describeTrials, runTrials, type Scenario } from './synthetic-swarms';
 
 const MONTH_MS = 30.44 * DAY_MS;
@@ -21,35 +21,35 @@ function countMonths({ readings }: Series): number {
   return sumBy(intervals, (interval) => (interval <= MAX_COUNTED_GAP_MS ? interval / MONTH_MS : 0));
 }
 
-function isRingForSwarm({ kind, judgedAt }: Finding, swarmAt: number): boolean {
-  return kind === 'weightDrop' && Math.abs(judgedAt - swarmAt) <= LABEL_TOLERANCE_MS;
+function isAlarmForSwarm({ kind, evaluatedAt }: Finding, swarmAt: number): boolean {
+  return kind === 'weightDrop' && Math.abs(evaluatedAt - swarmAt) <= LABEL_TOLERANCE_MS;
 }
 
-function buildRingRows(ruleName: string, allSeries: Series[], listRings: (series: Series) => Finding[]): ScoreRow[] {
-  const ringsBySeries = new Map(allSeries.map((series) => [series, listRings(series)]));
-  const getRings = (series: Series) => ringsBySeries.get(series) ?? [];
-  const countNeedless = (series: Series) =>
-    getRings(series).filter((ring) => !series.swarmTimes.some((swarmAt) => isRingForSwarm(ring, swarmAt))).length;
-  const countCaught = (series: Series) =>
-    series.swarmTimes.filter((swarmAt) => getRings(series).some((ring) => isRingForSwarm(ring, swarmAt))).length;
+function buildAlarmRows(ruleName: string, allSeries: Series[], listAlarms: (series: Series) => Finding[]): ScoreRow[] {
+  const alarmsBySeries = new Map(allSeries.map((series) => [series, listAlarms(series)]));
+  const getAlarms = (series: Series) => alarmsBySeries.get(series) ?? [];
+  const countFalsePositives = (series: Series) =>
+    getAlarms(series).filter((alarm) => !series.swarmTimes.some((swarmAt) => isAlarmForSwarm(alarm, swarmAt))).length;
+  const countTruePositives = (series: Series) =>
+    series.swarmTimes.filter((swarmAt) => getAlarms(series).some((alarm) => isAlarmForSwarm(alarm, swarmAt))).length;
   return [
-    [`${ruleName}: needless rings`, (group) => sumBy(group, countNeedless)],
+    [`${ruleName}: needless rings`, (group) => sumBy(group, countFalsePositives)],
     [
       `${ruleName}: labelled swarms rung`,
-      (group) => `${sumBy(group, countCaught)} of ${sumBy(group, ({ swarmTimes }) => swarmTimes.length)}`,
+      (group) => `${sumBy(group, countTruePositives)} of ${sumBy(group, ({ swarmTimes }) => swarmTimes.length)}`,
     ],
   ];
 }
 
-/** Scores all series, and each half of them. Every ring that is not for a labelled swarm counts as needless. */
+/** Scores all series, and each half of them. Every alarm that is not for a labelled swarm is a false positive. */
 export function formatScorecard(replay: Replay, seed: number): string {
   const { allSeries } = replay;
   const groups = [allSeries, ...[0, 1].map((parity) => allSeries.filter((_, index) => index % 2 === parity))];
   const rows: ScoreRow[] = [
     ['Hives', (group) => group.length],
     ['Hive-months', (group) => Math.round(sumBy(group, countMonths))],
-    ...buildRingRows('Thresholds alone', allSeries, listThresholdRings),
-    ...buildRingRows('Hivelog', allSeries, (series) => replay.listRings(series)),
+    ...buildAlarmRows('Thresholds alone', allSeries, listThresholdAlarms),
+    ...buildAlarmRows('Hivelog', allSeries, (series) => replay.listAlarms(series)),
     ...SCENARIOS.map((scenario): ScoreRow => {
       const trials = runTrials(replay, scenario, seed);
       return [

@@ -10,7 +10,7 @@ import type { Replay } from './replay';
 const TRIALS_PER_SERIES = 40;
 const SOLAR_HOURS = { from: 9, to: 16 };
 const DEPARTURE_DURATION_MS = 10 * MINUTE_MS;
-/** A later ring counts as a miss. */
+/** A later urgent push counts as a miss. */
 const MAX_DELAY_MS = 2 * HOUR_MS;
 
 export interface Scenario {
@@ -20,7 +20,7 @@ export interface Scenario {
 
 export interface Trial {
   series: Series;
-  /** From the start of the departure. Null when the swarm did not ring. */
+  /** From the start of the departure. Null when the swarm caused no urgent push. */
   delayMinutes: number | null;
 }
 
@@ -67,10 +67,10 @@ export function runTrials(replay: Replay, { swarmKg, intervalMinutes }: Scenario
         readings.map((reading) => subtractSwarm(reading, swarmAt, swarmKg)),
         series.site,
       );
-      const ring = replay
-        .listRings(series, findings)
-        .find(({ kind, judgedAt }) => kind === 'weightDrop' && judgedAt > swarmAt);
-      trials.push({ series, delayMinutes: ring ? (ring.judgedAt - swarmAt) / MINUTE_MS : null });
+      const alarm = replay
+        .listAlarms(series, findings)
+        .find(({ kind, evaluatedAt }) => kind === 'weightDrop' && evaluatedAt > swarmAt);
+      trials.push({ series, delayMinutes: alarm ? (alarm.evaluatedAt - swarmAt) / MINUTE_MS : null });
     }
   }
   return trials;

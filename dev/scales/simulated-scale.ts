@@ -4,7 +4,7 @@ import type { RegisteredScale } from '../../src/server/features/sensors/scale-re
 import type { Router } from '../../src/server/http/router';
 import { simulateReading, simulateReadings } from './hive-model';
 
-/** Short enough to count as little history, so that a swarm rings at any hour. */
+/** Short enough to count as little history, so that a swarm is urgent at any hour. */
 const INITIAL_HISTORY_MS = 3 * HOUR_MS;
 const READING_INTERVAL_MS = 5 * MINUTE_MS;
 const SWARM_KG = 2.6;
@@ -41,7 +41,8 @@ export class SimulatedScale {
     const headers = { 'x-device-serial': serial, 'x-device-secret': secret };
     const response = await this.router.inject({ method: 'POST', url: '/ingest', headers, body: readings });
     if (response.statusCode === 404) return false;
-    if (response.statusCode !== 200) throw new Error(`POST /ingest answered ${response.statusCode}: ${response.body}`);
+    if (response.statusCode !== 200)
+      throw new Error(`POST /ingest returned status ${response.statusCode}: ${response.body}`);
     return true;
   }
 }

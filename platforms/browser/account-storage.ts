@@ -40,7 +40,7 @@ function createPhotoFileStore(blobStore: UseStore): PhotoFileStore {
       const response = await fetch(url, { cache: 'no-store', signal: AbortSignal.timeout(PHOTO_TRANSFER_TIMEOUT_MS) });
       const blob = await response.blob();
       if (!response.ok || blob.type !== 'image/jpeg') {
-        throw new Error(`Download of ${fileName} answered status ${response.status} with type ${blob.type}.`);
+        throw new Error(`Download of ${fileName} returned status ${response.status} with type ${blob.type}.`);
       }
       await set(fileName, blob, blobStore);
     },

@@ -44,7 +44,7 @@ export default defineConfig({
         skipWaiting: true,
         clientsClaim: true,
         globPatterns: ['**/*.{js,css,html,svg,woff2,wasm}'],
-        // Addresses that the server answers itself must not open the app.
+        // URLs that the server handles itself must not open the app.
         navigateFallbackDenylist: [/^\/(dev|health|ready)\b/, /^[^?]*\.\w+(\?|$)/],
       },
       manifest: {

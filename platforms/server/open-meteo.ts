@@ -48,7 +48,7 @@ export function createOpenMeteoSource({ forecastOrigin, archiveOrigin, apiKey }:
 
       const response = await fetch(url, { signal });
       const { hourly, reason } = (await response.json()) as OpenMeteoResponse;
-      if (!response.ok) throw new Error(`Open-Meteo answered ${response.status}: ${reason}`);
+      if (!response.ok) throw new Error(`Open-Meteo returned status ${response.status}: ${reason}`);
       return {
         tempC: hourly.temperature_2m[0] ?? null,
         conditions: WMO_CODES.find(([, codes]) => codes.includes(hourly.weather_code[0] ?? -1))?.[0] ?? '',

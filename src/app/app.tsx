@@ -17,7 +17,7 @@ const SignInPage = createLazyComponent<object>(
   async () => (await import('./features/sign-in/sign-in-page')).SignInPage,
 );
 
-/** Holds the cache of server answers. Its parent gives it a key per user, so that no answer outlives a sign-out. */
+/** Holds the cache of server responses. It has a key per user, so that no response outlives a sign-out. */
 function ServerCacheProvider({ children }: PropsWithChildren) {
   const [queryClient] = useState(
     // A mutation fails at once when offline, instead of waiting and running when the user no longer expects it.

@@ -22,9 +22,9 @@ export interface PhotoFileStore {
   importImage(fileName: string, sourceUri: string): Promise<ImageSize>;
   /** Resolves to a URI for `<Image>`, or null when the file does not exist. */
   getFileUri(fileName: string): Promise<string | null>;
-  /** Rejects, and stores nothing, unless the answer is a whole JPEG. */
+  /** Rejects, and stores nothing, unless the response is a complete JPEG. */
   downloadFile(fileName: string, url: string): Promise<void>;
-  /** Sends the file as the body of a PUT. Rejects only when no HTTP answer arrives. */
+  /** Sends the file as the body of a PUT. Rejects only when no HTTP response arrives. */
   uploadFile(fileName: string, url: string, headers: Record<string, string>): Promise<HttpResponse>;
   /** A missing file is not an error. */
   deleteFiles(fileNames: string[]): Promise<void>;
@@ -66,7 +66,7 @@ export interface ImagePicker {
 export interface PickedDocument {
   fileName: string;
   byteCount: number;
-  /** Streams the file as the body of a POST. Rejects only when no HTTP answer arrives. */
+  /** Streams the file as the body of a POST. Rejects only when no HTTP response arrives. */
   uploadFile(url: string, headers: Record<string, string>): Promise<HttpResponse>;
   /** Deletes the temporary copy, on a device that makes one. */
   releaseFile?(): Promise<void>;

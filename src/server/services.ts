@@ -38,7 +38,7 @@ export interface LogStream {
 /** Everything outside the process and PostgreSQL. An entry point hands it to `createServer`. */
 export interface Services {
   mailer: Mailer;
-  /** Without a source, `GET /weather` answers blank weather. */
+  /** Without a source, `GET /weather` returns blank weather. */
   weather: WeatherSource | null;
   files: FileStore;
   /** Holds only the providers that are set up. */

@@ -27,7 +27,7 @@ test('a paired scale that loses 3 kg raises a swarm alert and an urgent push', {
   user,
 }) => {
   const { hiveId } = await user.createApiary();
-  const scale = await TestScale.register(user.serverUrl);
+  const scale = await TestScale.registerScale(user.serverUrl);
   await signIn(page, user, `/hives/${hiveId}`);
   await pressButton(page, 'Add');
   await expect(page.getByRole('tab', { name: 'Sensors' })).toHaveCount(0);

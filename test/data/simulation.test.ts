@@ -7,17 +7,17 @@ const SEEDS = Array.from({ length: lastSeed - firstSeed + 1 }, (_, index) => fir
 const MAX_SEEDS_PER_DEFECT = 20;
 
 /** By function name: a defective version, which receives the original function and its arguments. */
-const { defects, allowDefect } = vi.hoisted(() => {
+const { defects, injectDefect } = vi.hoisted(() => {
   const defects = new Map();
-  const allowDefect = (module, name) => ({
+  const injectDefect = (module, name) => ({
     ...module,
     [name]: (...args) => (defects.has(name) ? defects.get(name)(module[name], ...args) : module[name](...args)),
   });
-  return { defects, allowDefect };
+  return { defects, injectDefect };
 });
-vi.mock('../../src/domain/sync/merge', async (importOriginal) => allowDefect(await importOriginal(), 'mergeRows'));
+vi.mock('../../src/domain/sync/merge', async (importOriginal) => injectDefect(await importOriginal(), 'mergeRows'));
 vi.mock('../../src/server/features/sync/pull', async (importOriginal) =>
-  allowDefect(await importOriginal(), 'pullChanges'),
+  injectDefect(await importOriginal(), 'pullChanges'),
 );
 
 const server = await startTestServer({ settings: { role: 'api' } });

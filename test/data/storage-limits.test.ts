@@ -27,8 +27,11 @@ describe('with no room for records', () => {
     await device.syncAll();
   });
 
-  it('keeps the changes queued, and reports the cause', async () => {
+  it('keeps the changes queued', async () => {
     expect(await device.loadUnsentWork()).toMatchObject({ changeCount: 4, pendingPhotoCount: 1, rejectedCount: 0 });
+  });
+
+  it('reports the exceeded quota', () => {
     expect(device.account.sync.isQuotaExceeded.getValue()).toBe(true);
   });
 

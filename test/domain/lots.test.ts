@@ -61,7 +61,7 @@ describe('rules', () => {
     ['Callune', 22, false],
     ['heather', 23.1, true],
     ['acacia', null, false],
-  ])('judges %s at %s percent of water too wet: %s', (honeyType, moisturePercent, expected) => {
+  ])('classifies %s at %s percent of water as too wet: %s', (honeyType, moisturePercent, expected) => {
     expect(exceedsMoistureLimit({ honeyType, moisturePercent })).toBe(expected);
   });
 

@@ -12,15 +12,15 @@ const MIDNIGHT = Date.UTC(2025, 4, 20);
 const NOON = MIDNIGHT + 12 * HOUR_MS;
 const SITE = { longitude: 0, dropThresholdKg: null, riseThresholdKg: null };
 
-const detect = (readings, site = {}, isSilent = false) =>
+const detectFindings = (readings, site = {}, isSilent = false) =>
   listFindings(readings.map(normalizeReading), { ...SITE, ...site }, isSilent);
 const listAlerts = (readings, site?, isSilent?) =>
-  mergeFindings([], detect(readings, site, isSilent)).map(({ finding }) => finding);
+  mergeFindings([], detectFindings(readings, site, isSilent)).map(({ finding }) => finding);
 const listCauses = (readings, site?, isSilent?) =>
   listAlerts(readings, site, isSilent).map(({ kind, cause }) => `${kind}:${cause}`);
 
 describe('on a new scale', () => {
-  it.each([0, 6, 12, 19])('rings for 40 to 37 kg at hour %i', (hour) => {
+  it.each([0, 6, 12, 19])('raises an urgent alert for 40 to 37 kg at hour %i', (hour) => {
     expect(listAlerts(buildSwarm(MIDNIGHT + hour * HOUR_MS))).toMatchObject([
       { kind: 'weightDrop', cause: 'swarm', value: 3 },
     ]);
@@ -34,7 +34,7 @@ describe('on a new scale', () => {
     [40, null, 30, []],
     [27.2, 32.2, 30, []],
     [27.2, 32.21, 30, ['weightRise:unexplained']],
-  ])('judges %s then %s kg, %i minutes apart, as %j', (firstKg, secondKg, minutes, expected) => {
+  ])('classifies %s then %s kg, %i minutes apart, as %j', (firstKg, secondKg, minutes, expected) => {
     expect(
       listCauses([
         { at: NOON, weightKg: firstKg },
@@ -52,7 +52,7 @@ describe('on a new scale', () => {
     [45, null, []],
     [85, 20, []],
     [-127, 20, []],
-  ])('judges %s °C inside and %s °C outside as %j', (tempInC, tempOutC, expected) => {
+  ])('classifies %s °C inside and %s °C outside as %j', (tempInC, tempOutC, expected) => {
     expect(listCauses([{ at: NOON, tempInC, tempOutC }])).toEqual(expected);
   });
 });
@@ -71,21 +71,21 @@ describe('with history', () => {
     ['a dip with a partial return', NOON, [34, 37.5, 37.5, 37.5], ['weightDrop:handling']],
     ['an empty scale', NOON, [0.3, 0.3], ['weightDrop:hiveGone']],
     ['a loss that has not settled', NOON, [37], ['weightDrop:unsettled']],
-  ])('judges %s', (_name, start, weights, expected) => {
+  ])('classifies %s', (_name, start, weights, expected) => {
     expect(listCauses(buildCurve(start, weights))).toEqual(expected);
   });
 
   it('reports the settled loss, dated at its first reading', () => {
     expect(listAlerts(buildCurve(NOON, [37.8, 37, 37]))).toMatchObject([
-      { value: 3, at: NOON, judgedAt: NOON + 30 * MINUTE_MS },
+      { value: 3, at: NOON, evaluatedAt: NOON + 30 * MINUTE_MS },
     ]);
   });
 
-  it('judges an hourly scale at once', () => {
+  it('evaluates an hourly scale at once', () => {
     expect(listCauses(buildCurve(NOON, [37], { intervalMinutes: 60 }))).toEqual(['weightDrop:swarm']);
   });
 
-  it('judges the last reading of a scale that fell silent', () => {
+  it('evaluates the last reading of a scale that fell silent', () => {
     expect(listCauses(buildCurve(NOON, [0]), {}, true)).toEqual(['weightDrop:hiveGone']);
   });
 
@@ -121,16 +121,16 @@ describe('with history', () => {
     expect(listCauses(buildOverheating(3))).toEqual(['tempIn:briefTemperature']);
   });
 
-  it('rings once for a temperature fault that lasts', () => {
+  it('raises one urgent alert for a persistent temperature fault', () => {
     expect(listCauses(buildOverheating(40))).toEqual(['tempIn:temperatureFault', 'tempIn:alreadyReported']);
   });
 });
 
 describe('evidence', () => {
-  const [swarm] = detect(buildCurve(NOON, [37, 37]));
-  const [theft] = detect(buildCurve(NOON, [0, 0]));
-  const disturbed = detect(buildCurve(NOON - HOUR_MS, [30, 40, 40]));
-  const disturbedYesterday = detect(buildCurve(NOON - DAY_MS, [30, 40, 40]));
+  const [swarm] = detectFindings(buildCurve(NOON, [37, 37]));
+  const [theft] = detectFindings(buildCurve(NOON, [0, 0]));
+  const disturbed = detectFindings(buildCurve(NOON - HOUR_MS, [30, 40, 40]));
+  const disturbedYesterday = detectFindings(buildCurve(NOON - DAY_MS, [30, 40, 40]));
 
   it.each([
     ['one disturbed neighbour', swarm, [disturbed, disturbedYesterday], [], 'swarm'],
@@ -159,7 +159,9 @@ describe('on any curve', () => {
     fc.assert(
       fc.property(curveArbitrary, (readings) => {
         const weighings = readings.filter(({ weightKg }) => weightKg !== null);
-        const alerts = mergeFindings([], detect(readings)).filter(({ finding }) => finding.kind === 'weightDrop');
+        const alerts = mergeFindings([], detectFindings(readings)).filter(
+          ({ finding }) => finding.kind === 'weightDrop',
+        );
         for (const { at, weightKg } of weighings) {
           const isHit = weighings.some(
             (other) => other.at < at && at - other.at <= 65 * MINUTE_MS && other.weightKg - weightKg > 2,
@@ -179,33 +181,33 @@ describe('on any curve', () => {
       fc.property(weightsArbitrary, siteArbitrary, (weights, site) => {
         const weightRangeKg = Math.max(40, ...weights) - Math.min(40, ...weights);
         fc.pre(!canHaveFindings({ weightRangeKg, minTempInC: null, maxTempInC: null }, site));
-        expect(detect(buildCurve(NOON, weights), site)).toEqual([]);
+        expect(detectFindings(buildCurve(NOON, weights), site)).toEqual([]);
       }),
     );
   });
 
   it('raises the same alerts reading by reading as in one pass', () => {
-    const summarize = ({ kind, at, cause }) => `${at} ${kind} ${isUrgentCause(cause)}`;
+    const summarizeFinding = ({ kind, at, cause }) => `${at} ${kind} ${isUrgentCause(cause)}`;
     fc.assert(
       fc.property(curveArbitrary, (curve) => {
         const readings = curve.filter(({ weightKg }) => weightKg !== null);
         const stored = new Map();
         for (const [index, reading] of readings.entries()) {
-          const findings = detect(
+          const findings = detectFindings(
             readings.slice(0, index + 1),
             {},
             (readings[index + 1]?.at ?? Number.POSITIVE_INFINITY) - reading.at > 35 * MINUTE_MS,
           );
-          const newFindings = findings.filter(({ judgedAt }) => judgedAt >= reading.at);
+          const newFindings = findings.filter(({ evaluatedAt }) => evaluatedAt >= reading.at);
           for (const { id: storedId, at, finding } of mergeFindings([...stored.values()], newFindings)) {
             const id = storedId ?? String(stored.size);
             stored.set(id, { ...finding, id, at });
           }
         }
-        const expected = mergeFindings([], detect(readings, {}, true)).map(({ at, finding }) =>
-          summarize({ ...finding, at }),
+        const expected = mergeFindings([], detectFindings(readings, {}, true)).map(({ at, finding }) =>
+          summarizeFinding({ ...finding, at }),
         );
-        expect([...stored.values()].map(summarize).sort()).toEqual(expected.sort());
+        expect([...stored.values()].map(summarizeFinding).sort()).toEqual(expected.sort());
       }),
     );
   });

@@ -8,7 +8,7 @@ import { DELETION_BATCH_SIZE } from '../../src/server/features/account-deletion/
 import {
   addVisitWithPhoto,
   deleteAccount,
-  findLeftovers,
+  findResidualData,
   POLL_OPTIONS,
   uploadPhoto,
   waitUntilDeleted,
@@ -64,7 +64,7 @@ describe('access', () => {
     expect((await otherDevice.sendRequest('POST', '/sync/pull', {})).status).toBe(401);
   });
 
-  it('answers accountDeleted to a refresh token of the account', async () => {
+  it('returns accountDeleted for a refresh token of the account', async () => {
     await deleteAccount(server, owner);
     expect(await server.sendRequest('POST', '/auth/refresh', owner.session)).toMatchObject({
       status: 410,
@@ -72,7 +72,7 @@ describe('access', () => {
     });
   });
 
-  it('answers sessionEnded to a refresh token without a valid signature', async () => {
+  it('returns sessionEnded for a refresh token without a valid signature', async () => {
     await deleteAccount(server, owner);
     const refreshToken = `${owner.session.refreshToken}x`;
     expect((await server.sendRequest('POST', '/auth/refresh', { refreshToken })).body.code).toBe('sessionEnded');
@@ -104,7 +104,7 @@ describe('deleting an owner', () => {
   it("deletes a member's photos on the owner's hives", async () => {
     const photoId = await addVisitWithPhoto(editor, hiveId);
     await deleteAccount(server, owner);
-    expect(await findLeftovers(server, [`${photoId}.`])).toEqual([]);
+    expect(await findResidualData(server, [`${photoId}.`])).toEqual([]);
   });
 
   it("keeps a member's photos on the member's own hives", async () => {
@@ -139,7 +139,7 @@ describe('deleting a member', () => {
     await owner.saveRecord('tasks', { hiveId, title: 'Feed', dueAt: 0, status: 'done', assigneeId: editor.id });
     await endShare(owner, shareId);
     await deleteAccount(server, editor);
-    await expect.poll(() => findLeftovers(server, listIdentifiers(editor)), POLL_OPTIONS).toEqual([]);
+    await expect.poll(() => findResidualData(server, listIdentifiers(editor)), POLL_OPTIONS).toEqual([]);
   });
 });
 
@@ -151,7 +151,7 @@ describe('failures and races', () => {
     const retryJob = await waitForFailedJob('deleteAccount');
     await retryJob();
     await waitUntilDeleted(server, owner);
-    await expect.poll(() => findLeftovers(server, [owner.id, `${photoId}.`]), POLL_OPTIONS).toEqual([]);
+    await expect.poll(() => findResidualData(server, [owner.id, `${photoId}.`]), POLL_OPTIONS).toEqual([]);
   });
 
   it('changes nothing when the job runs again', async () => {
@@ -167,7 +167,9 @@ describe('failures and races', () => {
     const dueAt = Date.now() + DAY_MS;
     await owner.saveRecord('tasks', { hiveId, title: 'Feed', dueAt, remindAt: dueAt, assigneeId: editor.id });
     await Promise.all([deleteAccount(server, owner), deleteAccount(server, editor)]);
-    await expect.poll(() => findLeftovers(server, [owner, editor].flatMap(listIdentifiers)), POLL_OPTIONS).toEqual([]);
+    await expect
+      .poll(() => findResidualData(server, [owner, editor].flatMap(listIdentifiers)), POLL_OPTIONS)
+      .toEqual([]);
   });
 
   it.each(['owner', 'editor'])('discards an upload that is written after the %s was deleted', async (role) => {
@@ -182,7 +184,7 @@ describe('failures and races', () => {
       await writeFile(filePath, content);
     });
     expect((await uploadPhoto(editor, photoId)).status).toBe(404);
-    expect(await findLeftovers(server, [`${photoId}.`])).toEqual([]);
+    expect(await findResidualData(server, [`${photoId}.`])).toEqual([]);
   });
 });
 

@@ -9,7 +9,7 @@ import {
   addVisitWithPhoto,
   deleteAccount,
   dumpServerState,
-  findLeftovers,
+  findResidualData,
   POLL_OPTIONS,
 } from '../support/account-deletion';
 import { signInWithProvider } from '../support/provider-sign-in';
@@ -88,7 +88,7 @@ await addSharedData(neighbor, user);
 await addNotificationData(user);
 
 const identifiers = [user.id, user.email, DISPLAY_NAME, APPLE_SUBJECT, PUSH_TOKEN];
-const matchesBeforeDeletion = await findLeftovers(server, identifiers);
+const matchesBeforeDeletion = await findResidualData(server, identifiers);
 await deleteAccount(server, user);
 
 it.each([
@@ -108,7 +108,7 @@ it.each([
 });
 
 it('leaves no identifier of the user in any table, job or file path', async () => {
-  await expect.poll(() => findLeftovers(server, identifiers), POLL_OPTIONS).toEqual([]);
+  await expect.poll(() => findResidualData(server, identifiers), POLL_OPTIONS).toEqual([]);
 });
 
 it('releases the scale for another keeper', async () => {

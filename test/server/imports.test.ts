@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { MAX_SPREADSHEET_BYTES } from '../../src/domain/imports/limits';
 import { DAY_MS, HOUR_MS } from '../../src/domain/time';
 import { sweepImportsJob } from '../../src/server/features/imports/import-jobs';
-import { deleteAccount, findLeftovers } from '../support/account-deletion';
+import { deleteAccount, findResidualData } from '../support/account-deletion';
 import {
   IMPORT_REQUEST,
   importFile,
@@ -208,7 +208,7 @@ describe('an upload', () => {
     const { user, result } = await createImportedAccount();
     await uploadFile(user, VISITS_CSV);
     await deleteAccount(server, user);
-    await expect.poll(() => findLeftovers(server, [user.id, result.id])).toEqual([]);
+    await expect.poll(() => findResidualData(server, [user.id, result.id])).toEqual([]);
   });
 });
 

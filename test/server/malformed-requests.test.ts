@@ -73,13 +73,16 @@ function buildRequestArbitrary({ method, url, schema }, { getKnownValues, creden
   });
 }
 
-it.each(listRegisteredRoutes(server))('$name answers malformed input with a success or a short 4xx', async (route) => {
-  const property = fc.asyncProperty(buildRequestArbitrary(route, await createFixture()), async (request) => {
-    const response = await server.router.inject(request);
-    if (response.statusCode < 400) return;
-    expect(response.statusCode).toBeLessThan(500);
-    expect(response.rawPayload.length).toBeLessThan(MAX_ERROR_BYTES);
-    expect(response.json()).toMatchObject({ code: expect.any(String), message: expect.any(String) });
-  });
-  await fc.assert(property, { numRuns: RUN_COUNT, endOnFailure: true });
-});
+it.each(listRegisteredRoutes(server))(
+  '$name responds to malformed input with a success or a short 4xx',
+  async (route) => {
+    const property = fc.asyncProperty(buildRequestArbitrary(route, await createFixture()), async (request) => {
+      const response = await server.router.inject(request);
+      if (response.statusCode < 400) return;
+      expect(response.statusCode).toBeLessThan(500);
+      expect(response.rawPayload.length).toBeLessThan(MAX_ERROR_BYTES);
+      expect(response.json()).toMatchObject({ code: expect.any(String), message: expect.any(String) });
+    });
+    await fc.assert(property, { numRuns: RUN_COUNT, endOnFailure: true });
+  },
+);

@@ -160,7 +160,7 @@ describe('failures', () => {
     },
   );
 
-  it("answers 424 while Apple's token endpoint is unavailable", async () => {
+  it("returns 424 while Apple's token endpoint is unavailable", async () => {
     server.identityProvider.unavailablePaths.add('/auth/token');
     onTestFinished(() => server.identityProvider.unavailablePaths.clear());
     expect(await signIn('apple')).toMatchObject({ status: 424, body: { code: 'providerUnavailable' } });

@@ -3,14 +3,14 @@ import { QueryBatcher } from '../../src/server/db/query-batcher';
 
 const doubleValues = async (values) => values.map((value) => value * 2);
 
-it('answers the inputs of one event loop turn from one batch', async () => {
+it('resolves the inputs of one event loop turn from one batch', async () => {
   const runBatch = vi.fn(doubleValues);
   const batcher = new QueryBatcher(runBatch);
   expect(await Promise.all([1, 2, 3].map((value) => batcher.submitInput(value)))).toEqual([2, 4, 6]);
   expect(runBatch).toHaveBeenCalledOnce();
 });
 
-it('answers more inputs than its concurrent batches hold', async () => {
+it('resolves more inputs than its concurrent batches hold', async () => {
   const batcher = new QueryBatcher(doubleValues);
   const values = Array.from({ length: 1000 }, (_, index) => index);
   expect(await Promise.all(values.map((value) => batcher.submitInput(value)))).toEqual(await doubleValues(values));

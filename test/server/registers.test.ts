@@ -176,7 +176,7 @@ describe('refusals', () => {
     expect(body.message).toContain(`"${field}"`);
   });
 
-  it('answers 413 for a register of more than 30,000 lines', async () => {
+  it('returns 413 for a register of more than 30,000 lines', async () => {
     const changeSet = new ChangeSet();
     for (const amount of [1, 2, 3, 4])
       changeSet.addRecord('feedings', { ...FEEDING, hiveId, amount, notes: 'a\n'.repeat(8000) });

@@ -23,7 +23,7 @@ const listPushUrgencies = (user) =>
     .map(({ urgent }) => urgent)
     .reverse();
 
-it('rings for a drop whose readings arrive in reverse order', async () => {
+it('sends an urgent push for a drop whose readings arrive in reverse order', async () => {
   const { user, hiveId, scale } = await createScaleOwner(server);
   for (const reading of buildSwarm(NOON).reverse()) await postAndDetect(scale, reading);
   expect(await user.pullRows('alerts')).toMatchObject([
@@ -53,7 +53,7 @@ it('pushes to the members who see the hive, and to no other', async () => {
   expect([user, viewer, invitee, otherHiveMember].map(countAlertPushes)).toEqual([1, 1, 0, 0]);
 });
 
-it('raises one alert when two workers judge the same readings', async () => {
+it('raises one alert when two workers evaluate the same readings', async () => {
   const { user, hiveId, scale } = await createScaleOwner(server);
   const { sensorId } = scale;
   const rows = buildSwarm(NOON).map(({ at, weightKg }) => ({
@@ -83,7 +83,7 @@ it('turns an acknowledged quiet alert urgent once the weight settles', async () 
   expect(listPushUrgencies(user)).toEqual([false, true]);
 });
 
-it('rings by a timer when the scale falls silent after a drop', async () => {
+it('sends an urgent push by a timer when the scale falls silent after a drop', async () => {
   const { user, scale } = await createScaleOwner(server);
   await postAndDetect(scale, buildCurve(NOON, [0, null]));
   await fireTimers(server);
@@ -91,7 +91,7 @@ it('rings by a timer when the scale falls silent after a drop', async () => {
   expect(listPushUrgencies(user)).toEqual([false, true]);
 });
 
-it('rings once for a backlog, also when it comes in several uploads', async () => {
+it('sends one urgent push for a backlog, also when it comes in several uploads', async () => {
   const { user, scale } = await createScaleOwner(server);
   await postAndDetect(scale, [...buildSwarm(NOON - 20 * DAY_MS), ...buildSwarm(NOON - 10 * DAY_MS)]);
   await postAndDetect(scale, buildSwarm(NOON));
@@ -158,11 +158,11 @@ it('syncs a small advance of lastReadingAt only once the scale is silent', async
   expect(await user.pullRows('sensors')).toMatchObject([{ lastReadingAt: NOON + 5 * MINUTE_MS }]);
 });
 
-it('rings again, as the same alert, when the hive disappears two hours after a swarm', async () => {
+it('sends a second urgent push for one alert when the hive disappears two hours after a swarm', async () => {
   const { user, scale } = await createScaleOwner(server);
   const readings = buildCurve(NOON, [...Array(8).fill(37), 0, 0]);
   await postAndDetect(scale, readings.slice(0, -2));
-  // Dates the first ring at its event, as if the readings had arrived live and not as one backlog.
+  // Dates the first urgent push at its event, as if the readings had arrived live and not as one backlog.
   await server.context.pool.query(
     "update records set body = jsonb_set(body, '{rungAt}', body->'at') where type = 'alerts' and owner_id = $1",
     [user.id],

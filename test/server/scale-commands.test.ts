@@ -53,7 +53,7 @@ it('registers nothing when one serial is taken', async () => {
   expect(await server.context.db.selectFrom('scales').selectAll().where('serial', '=', 'TWICE').execute()).toEqual([]);
 });
 
-it('replays a directory as one line per ring', async () => {
+it('replays a directory as one line per urgent push', async () => {
   const output = await runScript('dev/replay/main.ts', await writeReplayDirectory(), '--rings');
   expect(output).toBe('{"series":"swarmed","kind":"weightDrop","at":"2025-05-20T12:15:00.000Z"}\n');
 });

@@ -27,9 +27,9 @@ it('syncs a pairing as a sensor record and as the sensorId of its hive', async (
   expect(await user.pullRows('hives')).toMatchObject([{ sensorId: scale.sensorId }]);
 });
 
-it("gives one answer for a wrong code, an unknown serial and someone else's scale", async () => {
+it("gives the same response for a wrong code, an unknown serial and someone else's scale", async () => {
   const { scale: takenScale } = await createScaleOwner(server);
-  const freeScale = await TestScale.register(server.url);
+  const freeScale = await TestScale.registerScale(server.url);
   const { user, hiveId } = await createKeeper();
   const expected = await freeScale.requestPairing(user, hiveId, getWrongCode(freeScale));
   expect(expected).toMatchObject({ status: 400, body: { code: 'pairingFailed' } });
@@ -38,7 +38,7 @@ it("gives one answer for a wrong code, an unknown serial and someone else's scal
 });
 
 it('allows five wrong codes a day per account, also in parallel', async () => {
-  const scale = await TestScale.register(server.url);
+  const scale = await TestScale.registerScale(server.url);
   const { user, hiveId } = await createKeeper();
   const answers = await Promise.all(
     Array.from({ length: 7 }, () => scale.requestPairing(user, hiveId, getWrongCode(scale))),
@@ -47,7 +47,7 @@ it('allows five wrong codes a day per account, also in parallel', async () => {
 });
 
 it('allows ten wrong codes a day per serial', async () => {
-  const scale = await TestScale.register(server.url);
+  const scale = await TestScale.registerScale(server.url);
   for (const { user, hiveId } of [await createKeeper(), await createKeeper()]) {
     await Promise.all(Array.from({ length: 5 }, () => scale.requestPairing(user, hiveId, getWrongCode(scale))));
   }
@@ -64,12 +64,14 @@ it('refuses pairing by an editor', async () => {
   const { user, hiveId } = await createKeeper();
   const editor = await server.signIn();
   await shareWith(user, editor, { hiveId });
-  expect((await (await TestScale.register(server.url)).requestPairing(editor, hiveId)).status).toBe(403);
+  expect((await (await TestScale.registerScale(server.url)).requestPairing(editor, hiveId)).status).toBe(403);
 });
 
 it('refuses a second scale on one hive', async () => {
   const { user, hiveId } = await createScaleOwner(server);
-  expect((await (await TestScale.register(server.url)).requestPairing(user, hiveId)).body.code).toBe('hiveHasScale');
+  expect((await (await TestScale.registerScale(server.url)).requestPairing(user, hiveId)).body.code).toBe(
+    'hiveHasScale',
+  );
 });
 
 it.each([

@@ -27,7 +27,7 @@ const importReadings = (user, hiveId, readings) =>
 describe('POST /ingest', async () => {
   const { scale: sharedScale } = await createScaleOwner(server);
 
-  it('has stored the reading when it answers', async () => {
+  it('has stored the reading when it responds', async () => {
     const { hiveId, scale } = await createScaleOwner(server);
     await scale.postReadings({
       serial: scale.serial,
@@ -55,7 +55,7 @@ describe('POST /ingest', async () => {
     const senders = [
       scale,
       new TestScale(server.url, scale.serial, 'wrong'),
-      await TestScale.register(server.url),
+      await TestScale.registerScale(server.url),
       new TestScale(server.url, 'no such serial', 'x'),
       scale,
     ];

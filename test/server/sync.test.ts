@@ -47,7 +47,7 @@ describe('pull', () => {
     expect(pulledIds).toHaveLength(160);
   });
 
-  it('answers 410 to a cursor of another epoch', async () => {
+  it('returns 410 to a cursor of another epoch', async () => {
     expect((await user.sendRequest('POST', '/sync/pull', { lastPulledAt: 7 * 2 ** 32 })).status).toBe(410);
   });
 });
@@ -76,7 +76,7 @@ describe('merge', () => {
     expect((await pullPage(null)).timestamp).toBe(timestamp);
   });
 
-  it('answers 409 to an outdated rev', async () => {
+  it('returns 409 to an outdated rev', async () => {
     await user.saveRecord('hives', { origin: 'Split' }, hiveId);
     expect((await user.pushRows('hives', { id: hiveId, name: 'H2', rev: 1 })).status).toBe(409);
   });

@@ -24,7 +24,7 @@ const server = await startTestServer({
 const user = await server.signIn();
 const requestWeather = (query) => user.sendRequest('GET', `/weather?${query}`);
 
-it("maps Open-Meteo's answer, null values included", async () => {
+it("maps Open-Meteo's response, null values included", async () => {
   const { body } = await requestWeather(`lat=45&lon=4&at=${Date.now()}`);
   expect(body).toEqual({ tempC: 21.4, conditions: 'Partially cloudy', windKph: null, humidity: 58 });
 });
@@ -43,7 +43,7 @@ it('asks the archive for an old date', async () => {
   expect(lastRequestUrl.pathname).toBe('/v1/archive');
 });
 
-it('answers a repeated request from the cache', async () => {
+it('serves a repeated request from the cache', async () => {
   await requestWeather('lat=47&lon=4&at=1624380000000');
   lastRequestUrl = null;
   await requestWeather('lat=47.001&lon=4&at=1624380060000');

@@ -19,7 +19,7 @@ export async function dumpServerState({ context: { pool }, dataDirectory }) {
 }
 
 /** Lists the rows and paths that contain one of `searchTerms`. */
-export async function findLeftovers(server, searchTerms) {
+export async function findResidualData(server, searchTerms) {
   return (await dumpServerState(server)).filter((line) => searchTerms.some((term) => line.includes(term)));
 }
 
@@ -45,6 +45,6 @@ export async function addVisitWithPhoto(author, hiveId) {
   const visitId = await author.saveRecord('visits', { hiveId, at: 0, notes: 'Calm colony', photoIds: [photoId] });
   await author.saveRecord('photos', { visitId }, photoId);
   const { status } = await uploadPhoto(author, photoId);
-  if (status !== 200) throw new Error(`The upload of photo ${photoId} answered status ${status}.`);
+  if (status !== 200) throw new Error(`The upload of photo ${photoId} returned status ${status}.`);
   return photoId;
 }

@@ -2,7 +2,7 @@ import { onTestFinished } from 'vitest';
 
 /**
  * Routes each request whose URL contains `urlPart` to `handleRequest(sendRequest, options)`, until the returned
- * function is called or the test ends. The handler may send the request, drop its response, or answer instead.
+ * function is called or the test ends. The handler may send the request, drop its response, or return its own.
  */
 export function interceptFetch(urlPart, handleRequest) {
   const originalFetch = globalThis.fetch;
@@ -19,6 +19,6 @@ export function interceptFetch(urlPart, handleRequest) {
 
 export const failRequest = () => Promise.reject(new TypeError('Network request failed'));
 
-/** Never answers. Like `fetch`, it rejects when the request is aborted. */
+/** Never responds. Like `fetch`, it rejects when the request is aborted. */
 export const hangRequest = (_sendRequest, { signal }) =>
   new Promise((_resolve, reject) => signal.addEventListener('abort', () => reject(signal.reason)));

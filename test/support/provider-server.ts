@@ -4,7 +4,7 @@ import { listenOnLoopback } from './loopback-server';
 
 /**
  * A loopback server that records the requests of the current test. `handleRequest` resolves to
- * `{status, headers, json}`, and a handler that throws answers 400. Call it at the top level.
+ * `{status, headers, json}`, and a handler that throws gives status 400. Call it at the top level.
  */
 export async function startProviderServer(createServer, handleRequest) {
   const requests = [];

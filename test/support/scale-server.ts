@@ -8,7 +8,7 @@ export async function createScaleOwner(server, hiveNames = ['H1', 'H2']) {
   return { user, ...apiary, scale: await TestScale.pairWithHive(user, apiary.hiveId) };
 }
 
-/** Waits until every stored reading has been judged and its pushes sent. Timers set for later do not count. */
+/** Waits until every stored reading has been evaluated and its pushes sent. Timers set for later do not count. */
 export async function waitForDetection({ context }) {
   const text =
     "select task_identifier, last_error from graphile_worker.jobs where run_at < now() + interval '1 minute'";

@@ -11,14 +11,14 @@ export class TestScale {
     readonly pairingCode?,
   ) {}
 
-  static async register(serverUrl) {
+  static async registerScale(serverUrl) {
     const { serial, secret, pairingCode } = (await sendRequest(serverUrl, 'POST', '/dev/sensors')).body;
     return new TestScale(serverUrl, serial, secret, pairingCode);
   }
 
   /** Registers a scale, and pairs it with a hive of `user`. */
   static async pairWithHive(user, hiveId) {
-    const scale = await TestScale.register(user.serverUrl);
+    const scale = await TestScale.registerScale(user.serverUrl);
     const { status, body } = await scale.requestPairing(user, hiveId);
     if (status !== 200) throw new Error(`Pairing failed: ${JSON.stringify(body)}`);
     scale.sensorId = body.id;

@@ -11,7 +11,7 @@ import { findFreePorts } from './free-ports';
 
 const PORT_FLAGS = ['master', 'volume', 'filer', 's3'].flatMap((name) => [`-${name}.port`, `-${name}.port.grpc`]);
 
-/** The object proves that a volume is writable, which happens later than the API starts answering. */
+/** The object proves that a volume is writable, which happens later than the API starts responding. */
 async function createBucket({ bucketUrl, ...credentials }) {
   const client = new AwsClient({ ...credentials, service: 's3', retries: 0 });
   await client.fetch(bucketUrl, { method: 'PUT' });

@@ -7,7 +7,7 @@ const SHOWN_REMINDERS_NAME = 'hivelog-shown-reminders';
 const MAX_REMEMBERED_REMINDERS = 500;
 
 function showNotification({ title, body, path, collapseKey, isUrgent }: NotificationMessage): Promise<void> {
-  // `renotify` lets an alert ring when it replaces its own quiet notification.
+  // `renotify` lets an alert play a sound when it replaces its own quiet notification.
   const options = {
     body,
     tag: collapseKey,

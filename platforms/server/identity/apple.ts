@@ -29,7 +29,7 @@ function signClientSecret({ clientId, teamId, keyId, privateKey }: AppleSettings
 }
 
 function createTokenClient(settings: Required<AppleSettings>): ProviderTokenClient {
-  /** Resolves to the response body, or to null when Apple answers `invalid_grant`. */
+  /** Resolves to the response body, or to null when Apple returns `invalid_grant`. */
   async function postForm(path: string, fields: Record<string, string>): Promise<string | null> {
     const clientFields = { client_id: settings.clientId, client_secret: await signClientSecret(settings) };
     const response = await fetch(new URL(path, settings.origin), {
@@ -40,7 +40,7 @@ function createTokenClient(settings: Required<AppleSettings>): ProviderTokenClie
     const body = await response.text();
     if (response.ok) return body;
     if (response.status === 400 && JSON.parse(body).error === 'invalid_grant') return null;
-    throw new Error(`Apple answered POST ${path} with status ${response.status}: ${body.slice(0, 200)}`);
+    throw new Error(`Apple responded to POST ${path} with status ${response.status}: ${body.slice(0, 200)}`);
   }
 
   return {

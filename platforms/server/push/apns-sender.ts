@@ -94,7 +94,7 @@ export function createApnsSender({ origin, teamId, keyId, privateKey, bundleId }
       if (status === 410) return { status: 'unregistered', invalidSince: JSON.parse(body).timestamp };
       if (status === 403 && JSON.parse(body).reason === 'ExpiredProviderToken') {
         providerToken = undefined;
-        throw new Error('APNs answered 403 ExpiredProviderToken.');
+        throw new Error('APNs returned status 403 ExpiredProviderToken.');
       }
       return classifyResponse(status, body);
     },

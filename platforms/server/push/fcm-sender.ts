@@ -69,7 +69,7 @@ export function createFcmSender(account: ServiceAccount, fetchImplementation: ty
       if (response.status === 401) {
         // The client would reuse the refused access token until it expires.
         authClient = undefined;
-        throw new Error(`FCM answered 401: ${body}`);
+        throw new Error(`FCM returned status 401: ${body}`);
       }
       return classifyResponse(response.status, body, response.headers.get('retry-after'));
     },

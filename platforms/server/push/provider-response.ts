@@ -19,6 +19,6 @@ export function classifyResponse(status: number, body: string, retryAfter?: stri
   if (status < 300) return { status: 'accepted' };
   if (status === 429 || (status >= 500 && retryAfter))
     return { status: 'throttled', retryAt: Date.now() + parseRetryDelay(retryAfter ?? '') };
-  if (status >= 500) throw new Error(`The push provider answered ${status}: ${body}`);
+  if (status >= 500) throw new Error(`The push provider returned status ${status}: ${body}`);
   return { status: 'rejected', reason: `${status} ${body}` };
 }

@@ -92,7 +92,7 @@ export async function openAccount(
     },
     async deleteAccount() {
       const response = await context.api.requestJson<{ isDeleted: true }>('/account', { method: 'DELETE' });
-      // A captive portal may answer 200 with JSON of its own.
+      // A captive portal may return 200 with JSON of its own.
       if (!response?.isDeleted) throw new NetworkError('The response to DELETE /account lacks isDeleted.');
       await closeAccount('accountDeleted');
     },

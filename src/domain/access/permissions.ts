@@ -52,10 +52,10 @@ function canEditHarvest(row: Columns, grants: Grants): boolean {
 
 function canWriteHive(next: Row, current: Row | undefined, grants: Grants): boolean {
   if (!current) return canEditApiary(grants, next.apiaryId);
-  const canPlace =
+  const canSetApiary =
     next.apiaryId === current.apiaryId ||
     (canEditApiary(grants, current.apiaryId) && canEditApiary(grants, next.apiaryId));
-  return canEditHive(grants, current.id) && canPlace && Boolean(next.deleted) === Boolean(current.deleted);
+  return canEditHive(grants, current.id) && canSetApiary && Boolean(next.deleted) === Boolean(current.deleted);
 }
 
 /** A record also shows in the timeline of its `relatedHiveId`, so a member may link it only to a hive that they see. */

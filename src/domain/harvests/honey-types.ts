@@ -4,7 +4,7 @@ import { harvestTerms } from '../text/harvest-terms';
 
 type ListedHoneyType = keyof typeof harvestTerms.en.honeyTypes;
 
-/** The translated types, commonest first. A harvest stores one of these keys, or the keeper's own text. */
+/** The translated types, most frequent first. A harvest stores one of these keys, or the keeper's own text. */
 export const LISTED_HONEY_TYPES = Object.keys(harvestTerms.en.honeyTypes) as ListedHoneyType[];
 
 const LISTED_TYPES_BY_NAME = new Map(

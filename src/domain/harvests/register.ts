@@ -1,3 +1,4 @@
+import { compareCalendarDays } from '../calendar-day';
 import { groupByKey } from '../collections';
 import type { CsvCell } from '../csv';
 import type { Language } from '../language';
@@ -34,10 +35,9 @@ export interface HoneyTypeGroup extends HarvestGroup {
 export type RecordNames = ReadonlyMap<string, string>;
 
 export function sortNewestFirst<Item extends Pick<Harvest, 'date' | 'createdAt'>>(records: readonly Item[]): Item[] {
-  return [...records].sort((left, right) => {
-    if (left.date !== right.date) return left.date < right.date ? 1 : -1;
-    return (right.createdAt ?? 0) - (left.createdAt ?? 0);
-  });
+  return [...records].sort(
+    (left, right) => compareCalendarDays(right.date, left.date) || (right.createdAt ?? 0) - (left.createdAt ?? 0),
+  );
 }
 
 /** Latest season first. */

@@ -54,10 +54,10 @@ export class HiveDirectory {
   private findExistingHive(hiveName: string, apiaryName: string | undefined): ResolvedHive | undefined {
     const namedApiaryIds = this.apiariesByKey.get(toNameKey(apiaryName ?? ''))?.map(({ id }) => id) ?? [];
     const isNamedApiary = (apiaryId: string) => apiaryName === undefined || namedApiaryIds.includes(apiaryId);
-    const namesakes = this.hivesByKey.get(toNameKey(hiveName)) ?? [];
-    const residents = namesakes.filter(({ apiaryId }) => isNamedApiary(apiaryId));
+    const sameNameHives = this.hivesByKey.get(toNameKey(hiveName)) ?? [];
+    const hivesInApiary = sameNameHives.filter(({ apiaryId }) => isNamedApiary(apiaryId));
     const matches =
-      residents.length > 0 ? residents : namesakes.filter(({ apiaryIds }) => apiaryIds.some(isNamedApiary));
+      hivesInApiary.length > 0 ? hivesInApiary : sameNameHives.filter(({ apiaryIds }) => apiaryIds.some(isNamedApiary));
     if (matches.length > 1) throw new RowRejection({ code: 'ambiguousHive', field: 'hive', value: hiveName });
     return matches[0];
   }

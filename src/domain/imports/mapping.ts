@@ -77,17 +77,17 @@ function resolveColumns(table: Table, kind: ImportKind, request: ImportRequest):
 }
 
 /** Numbers outside the scale may be a frame count, or a score on another scale. */
-function isDoubtfulScore(table: Table, { index, header, scale }: Column): boolean {
+function isAmbiguousScore(table: Table, { index, header, scale }: Column): boolean {
   if (!scale) return false;
   const numbers = listValues(table, index).flatMap((cell) => parseNumber(cell) ?? []);
   const outliers = numbers.filter((number) => number < scale.min || number > scale.max);
   return outliers.length > numbers.length * MAX_OUTLIER_SHARE || (isTemperament(header) && numbers.length > 0);
 }
 
-function isDoubtfulColumn(table: Table, kind: ImportKind, column: Column): boolean {
+function isAmbiguousColumn(table: Table, kind: ImportKind, column: Column): boolean {
   if (table.hasSheetColumn && column.index === table.headers.length - 1) return column.field !== getFallbackField(kind);
   if (kind === 'readings') return column.field === 'tempOut' && isPlainTemperature(column.header);
-  return isDoubtfulScore(table, column);
+  return isAmbiguousScore(table, column);
 }
 
 function listColumnQuestions(table: Table, kind: ImportKind, columns: Column[], { choices }: ImportRequest) {
@@ -105,7 +105,7 @@ function listColumnQuestions(table: Table, kind: ImportKind, columns: Column[], 
   if (columnIndexes.length > 1 && !isDateChosen) questions.push({ code: 'dateColumn', columnIndexes });
 
   for (const column of columns) {
-    if (!choices.columns?.[column.index] && isDoubtfulColumn(table, kind, column))
+    if (!choices.columns?.[column.index] && isAmbiguousColumn(table, kind, column))
       questions.push({ code: 'columnMeaning', columnIndex: column.index, column: column.header });
   }
   return questions;

@@ -3,7 +3,7 @@ import { type Unit, WEIGHT_UNITS } from '../units';
 const GRAMS_PER_OUNCE = 28.349523125;
 
 interface JarUnit extends Unit {
-  /** In this unit, commonest first. */
+  /** In this unit, most frequent first. */
   usualSizes: readonly [number, ...number[]];
 }
 

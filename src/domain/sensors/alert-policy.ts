@@ -17,14 +17,14 @@ export function isAlertMuted(hive: Hive, kind: AlertKind): boolean {
   return hasNoColony || !hive[ALERT_SWITCHES[kind]];
 }
 
-/** An event that had already happened when its hive last rang is part of a backlog, which rings only once. */
-export function isPartOfRungBacklog(
+/** An event that precedes its hive's last urgent push is part of a backlog, which gets only one urgent push. */
+export function isPartOfNotifiedBacklog(
   finding: Finding,
   alerts: readonly Pick<Alert, 'kind' | 'rungAt'>[],
   now: number,
 ): boolean {
   return alerts.some(
-    ({ kind, rungAt }) => kind === finding.kind && rungAt !== null && rungAt >= Math.min(finding.judgedAt, now),
+    ({ kind, rungAt }) => kind === finding.kind && rungAt !== null && rungAt >= Math.min(finding.evaluatedAt, now),
   );
 }
 

@@ -2,7 +2,7 @@ import type { Language } from '../language';
 import { defineText } from '../text/define-text';
 import type { Alert, AlertCause } from './finding';
 
-interface AlertFacts {
+interface AlertTextParams {
   hiveName: string;
   value: string;
   time: string;
@@ -11,9 +11,9 @@ interface AlertFacts {
 const ALERT_TEXT = defineText({
   en: {
     facts: {
-      weightDrop: ({ hiveName, value, time }: AlertFacts) => `${hiveName} lost ${value} at ${time}.`,
-      weightRise: ({ hiveName, value, time }: AlertFacts) => `${hiveName} gained ${value} at ${time}.`,
-      tempIn: ({ hiveName, value, time }: AlertFacts) => `${hiveName} was ${value} inside at ${time}.`,
+      weightDrop: ({ hiveName, value, time }: AlertTextParams) => `${hiveName} lost ${value} at ${time}.`,
+      weightRise: ({ hiveName, value, time }: AlertTextParams) => `${hiveName} gained ${value} at ${time}.`,
+      tempIn: ({ hiveName, value, time }: AlertTextParams) => `${hiveName} was ${value} inside at ${time}.`,
     },
     causes: {
       swarm: 'Likely a swarm.',

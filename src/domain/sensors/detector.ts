@@ -2,7 +2,7 @@ import { HOUR_MS } from '../time';
 import { type Finding, sliceByTime } from './finding';
 import type { Reading } from './reading';
 import { INSIDE_RANGE_C, listTemperatureFindings } from './temperature-rules';
-import { type HiveSite, judgeWeightHit } from './weight-causes';
+import { classifyWeightHit, type HiveSite } from './weight-causes';
 import { listWeighings, listWeightEvents, MIN_SWARM_KG, type Thresholds } from './weight-events';
 
 export const NEIGHBOR_WINDOW_MS = 3 * HOUR_MS;
@@ -45,17 +45,17 @@ export function canHaveFindings(
 export function listFindings(readings: readonly DetectorReading[], site: HiveSite, isSilent = false): Finding[] {
   const weighings = listWeighings(readings);
   const weightFindings = listWeightEvents(weighings, site, isSilent).flatMap((event) =>
-    event.hits.map((hit) => judgeWeightHit(weighings, event, hit, site)),
+    event.hits.map((hit) => classifyWeightHit(weighings, event, hit, site)),
   );
   return [...weightFindings, ...listTemperatureFindings(readings)].sort((left, right) => left.at - right.at);
 }
 
 /** Neighbours explain a swarm away, but not an empty scale or a change at night: a thief disturbs several hives too. */
 export function applyEvidence(finding: Finding, { neighborFindings, workTimes }: HandlingEvidence): Finding {
-  const { kind, cause, at, judgedAt } = finding;
+  const { kind, cause, at, evaluatedAt } = finding;
   if (kind === 'tempIn' || cause === 'unsettled' || finding.hasLittleHistory) return finding;
   const isDisturbed = (findings: Finding[]) =>
-    sliceByTime(findings, at - NEIGHBOR_WINDOW_MS, judgedAt - 1).some((other) => other.kind !== 'tempIn');
+    sliceByTime(findings, at - NEIGHBOR_WINDOW_MS, evaluatedAt - 1).some((other) => other.kind !== 'tempIn');
   const isHandling =
     workTimes.some((workTime) => Math.abs(workTime - at) <= WORK_WINDOW_MS) ||
     (cause === 'swarm' && neighborFindings.filter(isDisturbed).length >= MIN_DISTURBED_NEIGHBORS);

@@ -22,10 +22,10 @@ export interface Finding {
   /** The time of the first reading that shows the event. */
   at: number;
   /** When the cause became known. No later reading influences it. */
-  judgedAt: number;
+  evaluatedAt: number;
   /** A drop under the alert threshold, which raises an alert only as a swarm. */
   isBelowThreshold?: boolean;
-  /** Judged by its size alone. */
+  /** Classified by its size alone. */
   hasLittleHistory?: boolean;
 }
 
@@ -50,7 +50,7 @@ export function sliceByTime<Item extends { at: number }>(items: readonly Item[],
   return items.slice(findIndexFrom(items, from), findIndexFrom(items, to + 1));
 }
 
-/** With little history nothing can explain an event away, so it rings. */
+/** With little history no benign cause can be established, so the event is urgent. */
 export function hasLittleHistory(items: readonly { at: number }[], instant: number): boolean {
   const oldest = items[findIndexFrom(items, instant - HISTORY_DAY_COUNT * DAY_MS)];
   return !oldest || instant - oldest.at < MIN_HISTORY_MS;

@@ -3,7 +3,7 @@ import type { Reading } from './reading';
 /** A null value marks a gap in the readings. */
 export type SeriesPoint = [at: number, value: number | null];
 
-/** The answer of `GET /hives/{id}/readings`. Each list is sorted by time. */
+/** The response of `GET /hives/{id}/readings`. Each list is sorted by time. */
 export interface ReadingSeries {
   from: number;
   to: number;

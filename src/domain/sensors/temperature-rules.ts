@@ -7,7 +7,7 @@ export const INSIDE_RANGE_C = { min: 10, max: 40 };
 const MIN_OUTSIDE_C = 5;
 /** An hour, less a margin for clock jitter. */
 const LASTING_FAULT_MS = 55 * MINUTE_MS;
-/** A fault that goes on, or that returns every afternoon, rings only the first time. */
+/** A fault that persists, or that recurs every afternoon, is urgent only the first time. */
 const RECURRENCE_WINDOW_MS = 2 * DAY_MS;
 
 interface TemperaturePair {
@@ -26,7 +26,7 @@ export function listTemperatureFindings(readings: readonly Pick<Reading, keyof T
   );
   const findings: Finding[] = [];
   let faultStart: number | null = null;
-  let lastLastingAt = Number.NEGATIVE_INFINITY;
+  let lastPersistentFaultAt = Number.NEGATIVE_INFINITY;
   for (const pair of pairs) {
     if (!isOutOfRange(pair)) {
       faultStart = null;
@@ -36,15 +36,15 @@ export function listTemperatureFindings(readings: readonly Pick<Reading, keyof T
     faultStart ??= at;
     let cause: AlertCause = 'briefTemperature';
     if (at - faultStart >= LASTING_FAULT_MS) {
-      cause = at - lastLastingAt > RECURRENCE_WINDOW_MS ? 'temperatureFault' : 'alreadyReported';
-      lastLastingAt = at;
+      cause = at - lastPersistentFaultAt > RECURRENCE_WINDOW_MS ? 'temperatureFault' : 'alreadyReported';
+      lastPersistentFaultAt = at;
     }
     findings.push({
       kind: 'tempIn',
       cause: hasLittleHistory(pairs, at) ? 'temperatureFault' : cause,
       value: tempInC,
       at,
-      judgedAt: at,
+      evaluatedAt: at,
     });
   }
   return findings;

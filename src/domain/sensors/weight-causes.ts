@@ -71,7 +71,7 @@ function hasWeightReturned(weighings: readonly Weighing[], event: WeightEvent): 
 }
 
 /** A scale that drifts in the sun, or a colony in a heavy flow, often falls as fast as a small swarm. */
-function isOrdinaryFall(weighings: readonly Weighing[], { before, after }: WeightEvent): boolean {
+function isRecurringDrop(weighings: readonly Weighing[], { before, after }: WeightEvent): boolean {
   const history = sliceByTime(weighings, before.at - HISTORY_DAY_COUNT * DAY_MS, before.at);
   const falls = history.flatMap((start) => {
     const end = history[findIndexFrom(history, start.at + (after.at - before.at) - MINUTE_MS)];
@@ -81,7 +81,7 @@ function isOrdinaryFall(weighings: readonly Weighing[], { before, after }: Weigh
   return similarFalls.length > falls.length * MAX_SIMILAR_FALL_SHARE;
 }
 
-function judgeDrop(weighings: readonly Weighing[], event: WeightEvent, site: HiveSite): AlertCause {
+function classifyDrop(weighings: readonly Weighing[], event: WeightEvent, site: HiveSite): AlertCause {
   const loss = getLoss(event.before, event.after);
   const threshold = site.dropThresholdKg ?? DEFAULT_DROP_THRESHOLD_KG;
   const solarHour = estimateSolarHour(weighings, event, site.longitude);
@@ -90,19 +90,19 @@ function judgeDrop(weighings: readonly Weighing[], event: WeightEvent, site: Hiv
   if (isNight(solarHour) && loss > threshold) return 'nightChange';
   if (loss > MAX_SWARM_KG || hasWeightReturned(weighings, event) || !isSwarmingHour(solarHour)) return 'handling';
   const unusualLoss = getUnusualLoss(weighings, event.before, event.after) ?? loss;
-  return unusualLoss > Math.min(MIN_SWARM_KG, threshold) && !isOrdinaryFall(weighings, event) ? 'swarm' : 'dailyCycle';
+  return unusualLoss > Math.min(MIN_SWARM_KG, threshold) && !isRecurringDrop(weighings, event) ? 'swarm' : 'dailyCycle';
 }
 
-function judgeRise(weighings: readonly Weighing[], event: WeightEvent, site: HiveSite): AlertCause {
+function classifyRise(weighings: readonly Weighing[], event: WeightEvent, site: HiveSite): AlertCause {
   const isLarge = -getLoss(event.before, event.after) > (site.riseThresholdKg ?? DEFAULT_RISE_THRESHOLD_KG);
   return isLarge && isNight(estimateSolarHour(weighings, event, site.longitude)) ? 'nightChange' : 'handling';
 }
 
-function judgeBySize({ kind, reference, weighing }: WeightHit): AlertCause {
+function classifyBySize({ kind, reference, weighing }: WeightHit): AlertCause {
   return kind === 'weightDrop' && getLoss(reference, weighing) <= MAX_SWARM_KG ? 'swarm' : 'unexplained';
 }
 
-export function judgeWeightHit(
+export function classifyWeightHit(
   weighings: readonly Weighing[],
   event: WeightEvent,
   hit: WeightHit,
@@ -110,13 +110,13 @@ export function judgeWeightHit(
 ): Finding {
   const { kind, reference, weighing, isBelowThreshold } = hit;
   const { at } = weighing;
-  const finding = { kind, at, isBelowThreshold, value: Math.abs(getLoss(reference, weighing)), judgedAt: at };
-  if (hasLittleHistory(weighings, at)) return { ...finding, cause: judgeBySize(hit), hasLittleHistory: true };
-  if (event.judgedAt === null) return { ...finding, cause: 'unsettled', judgedAt: event.after.at };
+  const finding = { kind, at, isBelowThreshold, value: Math.abs(getLoss(reference, weighing)), evaluatedAt: at };
+  if (hasLittleHistory(weighings, at)) return { ...finding, cause: classifyBySize(hit), hasLittleHistory: true };
+  if (event.evaluatedAt === null) return { ...finding, cause: 'unsettled', evaluatedAt: event.after.at };
   const isFirstOfKind = hit === event.hits.find((other) => other.kind === kind);
-  if (!isFirstOfKind) return { ...finding, cause: 'alreadyReported', judgedAt: event.judgedAt };
+  if (!isFirstOfKind) return { ...finding, cause: 'alreadyReported', evaluatedAt: event.evaluatedAt };
 
-  const cause = kind === 'weightDrop' ? judgeDrop(weighings, event, site) : judgeRise(weighings, event, site);
+  const cause = kind === 'weightDrop' ? classifyDrop(weighings, event, site) : classifyRise(weighings, event, site);
   const value = isUrgentCause(cause) ? Math.abs(getLoss(event.before, event.after)) : finding.value;
-  return { ...finding, cause, value, judgedAt: event.judgedAt };
+  return { ...finding, cause, value, evaluatedAt: event.evaluatedAt };
 }

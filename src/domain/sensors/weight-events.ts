@@ -12,7 +12,7 @@ const SWARM_WINDOW_MS = 28 * MINUTE_MS;
 /** 15 minutes, less a margin for clock jitter. */
 const SETTLING_TIME_MS = 14 * MINUTE_MS;
 const SETTLED_RANGE_KG = 0.4;
-/** A scale that reports less often is judged at once: its next reading would come too late to catch a swarm. */
+/** A scale that reports less often is evaluated at once: its next reading would come too late to catch a swarm. */
 const MAX_SETTLING_INTERVAL_MS = 25 * MINUTE_MS;
 export const SILENCE_TIMEOUT_MS = 35 * MINUTE_MS;
 export const MAX_EVENT_DURATION_MS = 2 * HOUR_MS;
@@ -37,12 +37,12 @@ export interface WeightEvent {
   /** In time order. A drop over the threshold replaces those below it. */
   hits: WeightHit[];
   at: number;
-  /** Whether it begins where the previous event was judged. */
+  /** Whether it begins where the previous event was evaluated. */
   isContinuation: boolean;
   before: Weighing;
   after: Weighing;
   /** Null while the weight has not settled. */
-  judgedAt: number | null;
+  evaluatedAt: number | null;
 }
 
 export function listWeighings(readings: readonly Pick<Reading, 'at' | 'weightKg'>[]): Weighing[] {
@@ -148,10 +148,10 @@ export function listWeightEvents(
   for (const [index, weighing] of weighings.entries()) {
     const hits = listHits(weighings, weighing, thresholds);
     let event = events[events.length - 1];
-    if (!event || event.judgedAt !== null) {
+    if (!event || event.evaluatedAt !== null) {
       const reference = hits.length > 0 && findSwarmReference(weighings, weighing);
       if (!reference) continue;
-      // A step keeps hitting for 65 minutes. Only the change since it was judged is new.
+      // A step keeps hitting for 65 minutes. Only the change since it was evaluated is new.
       const before = event && event.after.at > reference.at ? event.after : reference;
       event = {
         hits: [],
@@ -159,7 +159,7 @@ export function listWeightEvents(
         isContinuation: before === event?.after,
         before,
         after: weighing,
-        judgedAt: null,
+        evaluatedAt: null,
       };
       events.push(event);
     }
@@ -168,9 +168,9 @@ export function listWeightEvents(
 
     const next = weighings[index + 1];
     if (hasSettled(weighings, index, weighing) || weighing.at - event.at >= MAX_EVENT_DURATION_MS) {
-      event.judgedAt = weighing.at;
+      event.evaluatedAt = weighing.at;
     } else if (next ? next.at - weighing.at > SILENCE_TIMEOUT_MS : isSilent) {
-      event.judgedAt = weighing.at + SILENCE_TIMEOUT_MS;
+      event.evaluatedAt = weighing.at + SILENCE_TIMEOUT_MS;
     }
   }
   return events;

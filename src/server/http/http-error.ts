@@ -1,4 +1,4 @@
-/** An expected failure, answered as `{code, message}`. The app translates `code`. */
+/** An expected failure, sent as `{code, message}`. The app translates `code`. */
 export class HttpError extends Error {
   constructor(
     readonly statusCode: number,

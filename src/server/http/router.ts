@@ -27,7 +27,7 @@ export type Router = FastifyInstance<Server, IncomingMessage, ServerResponse, Fa
 /** Bounds the time to receive a whole request. A photo on a weak signal takes minutes. */
 const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
 const IDLE_CHECK_INTERVAL_MS = 100;
-/** A message may quote the request, whose size must not decide the size of the answer. */
+/** A message may quote the request, whose size must not decide the size of the response. */
 const MAX_ERROR_MESSAGE_LENGTH = 500;
 
 const CLIENT_ERROR_CODES: Record<number, string> = {

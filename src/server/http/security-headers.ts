@@ -17,7 +17,7 @@ const INLINE_STYLE_HASHES = {
 
 const DEFAULT_HEADERS = {
   'permissions-policy': 'camera=(self), geolocation=(self), microphone=(), payment=(), usb=()',
-  // Routes whose answers may be cached replace it.
+  // Routes whose responses may be cached replace it.
   'cache-control': 'no-store',
 };
 

@@ -11,7 +11,7 @@ export interface DownloadFile {
 }
 
 interface SignedDownload<Params, Source> {
-  /** It must end with a file extension, or the app's service worker answers it: `/labels.pdf`. */
+  /** It must end with a file extension, or the app's service worker intercepts it: `/labels.pdf`. */
   path: string;
   /** The validated body becomes part of the URL, so it must be small, and survive a JSON round trip. */
   bodySchema: Joi.ObjectSchema<Params>;
@@ -27,7 +27,7 @@ function formatContentDisposition(fileName: string): string {
 }
 
 /**
- * Registers `POST path`, which needs an access token and answers `{url}`, and `GET path`, which serves the file at
+ * Registers `POST path`, which needs an access token and returns `{url}`, and `GET path`, which serves the file at
  * that relative URL without a token for ten minutes.
  */
 export function registerSignedDownload<Params, Source>(

@@ -16,18 +16,18 @@ async function drawRow({ random }, device, table, filter = {}) {
 }
 
 /** Every value is unique, so that it identifies its edit. Instants are in random order, which back-dates moves. */
-function drawValues(world, fieldNames) {
-  const drawValue = (name) => (name === 'at' ? world.random.drawInteger(1, 2 ** 32) : world.random.drawId());
+function drawValues(simulation, fieldNames) {
+  const drawValue = (name) => (name === 'at' ? simulation.random.drawInteger(1, 2 ** 32) : simulation.random.drawId());
   return Object.fromEntries(fieldNames.map((name) => [name, drawValue(name)]));
 }
 
 /** Saves `values` and adds them to the model. `references` are checked through convergence and access instead. */
-async function saveValues(world, device, table, current, values, references = {}) {
-  const { network } = world;
-  const id = current?.id ?? world.random.drawId();
+async function saveValues(simulation, device, table, current, values, references = {}) {
+  const { network } = simulation;
+  const id = current?.id ?? simulation.random.drawId();
   await network.runAs(device, () => device.saveRecord(table, { ...values, ...references }, id));
   const [{ updatedAt: stamp, ownerId }] = await device.store.database.findRows(table, { id });
-  world.logEvent(
+  simulation.logEvent(
     'edit',
     device.label,
     table,
@@ -41,55 +41,75 @@ async function saveValues(world, device, table, current, values, references = {}
   // A stamp too far ahead is lowered at its push, to no less than the server's time.
   const minStamp = stamp > network.serverTime + MAX_ACCEPTED_SKEW_MS ? network.serverTime : stamp;
   for (const [field, value] of Object.entries(values)) {
-    world.edits.push({ device, table, id, ownerId, field, value, minStamp, maxStamp: stamp, isCreation: !current });
+    simulation.edits.push({
+      device,
+      table,
+      id,
+      ownerId,
+      field,
+      value,
+      minStamp,
+      maxStamp: stamp,
+      isCreation: !current,
+    });
   }
-  world.markPermittedEdits();
+  simulation.markPermittedEdits();
 }
 
-function createRecord(world, device, table, references?) {
-  const values = { ...drawValues(world, EDITED_FIELDS[table]), deleted: false };
-  return saveValues(world, device, table, undefined, values, references);
+function createRecord(simulation, device, table, references?) {
+  const values = { ...drawValues(simulation, EDITED_FIELDS[table]), deleted: false };
+  return saveValues(simulation, device, table, undefined, values, references);
 }
 
-export function createApiary(world, device) {
-  return createRecord(world, device, 'apiaries');
+export function createApiary(simulation, device) {
+  return createRecord(simulation, device, 'apiaries');
 }
 
-export async function createHive(world, device) {
-  const apiary = await drawRow(world, device, 'apiaries');
-  if (apiary) await createRecord(world, device, 'hives', { apiaryId: apiary.id });
+export async function createHive(simulation, device) {
+  const apiary = await drawRow(simulation, device, 'apiaries');
+  if (apiary) await createRecord(simulation, device, 'hives', { apiaryId: apiary.id });
 }
 
-export async function createVisit(world, device) {
-  const hive = await drawRow(world, device, 'hives');
-  if (hive) await createRecord(world, device, 'visits', { hiveId: hive.id });
+export async function createVisit(simulation, device) {
+  const hive = await drawRow(simulation, device, 'hives');
+  if (hive) await createRecord(simulation, device, 'visits', { hiveId: hive.id });
 }
 
-export async function moveHive(world, device) {
-  const hive = await drawRow(world, device, 'hives');
+export async function moveHive(simulation, device) {
+  const hive = await drawRow(simulation, device, 'hives');
   const apiary =
-    hive && (await drawRow(world, device, 'apiaries', { ownerId: hive.ownerId, id: { not: hive.apiaryId } }));
+    hive && (await drawRow(simulation, device, 'apiaries', { ownerId: hive.ownerId, id: { not: hive.apiaryId } }));
   if (!apiary) return;
-  await createRecord(world, device, 'moves', { hiveId: hive.id, fromApiaryId: hive.apiaryId, toApiaryId: apiary.id });
-  await saveValues(world, device, 'hives', hive, {}, { apiaryId: apiary.id });
+  await createRecord(simulation, device, 'moves', {
+    hiveId: hive.id,
+    fromApiaryId: hive.apiaryId,
+    toApiaryId: apiary.id,
+  });
+  await saveValues(simulation, device, 'hives', hive, {}, { apiaryId: apiary.id });
 }
 
-async function drawEditTarget(world, device) {
-  const table = world.random.drawItem(['apiaries', 'hives', 'hives', 'visits', 'visits', 'moves']);
+async function drawEditTarget(simulation, device) {
+  const table = simulation.random.drawItem(['apiaries', 'hives', 'hives', 'visits', 'visits', 'moves']);
   // A member holds a redacted apiary, for which the app has no form.
   return {
     table,
-    row: await drawRow(world, device, table, table === 'apiaries' ? { ownerId: device.store.userId } : {}),
+    row: await drawRow(simulation, device, table, table === 'apiaries' ? { ownerId: device.store.userId } : {}),
   };
 }
 
-export async function editField(world, device) {
-  const { table, row } = await drawEditTarget(world, device);
+export async function editField(simulation, device) {
+  const { table, row } = await drawEditTarget(simulation, device);
   if (row)
-    await saveValues(world, device, table, row, drawValues(world, [world.random.drawItem(EDITED_FIELDS[table])]));
+    await saveValues(
+      simulation,
+      device,
+      table,
+      row,
+      drawValues(simulation, [simulation.random.drawItem(EDITED_FIELDS[table])]),
+    );
 }
 
-export async function toggleDeletion(world, device) {
-  const { table, row } = await drawEditTarget(world, device);
-  if (row) await saveValues(world, device, table, row, { deleted: !row.deleted });
+export async function toggleDeletion(simulation, device) {
+  const { table, row } = await drawEditTarget(simulation, device);
+  if (row) await saveValues(simulation, device, table, row, { deleted: !row.deleted });
 }

@@ -53,9 +53,10 @@ export function checkHiveLocations(records) {
 /** Whether `row` has the value of `edit`, or that of a permitted edit whose stamp may be at least as great. */
 function hasWinningValue(row, edit, edits) {
   const isSameField = (other) => other.id === edit.id && other.field === edit.field;
-  const mayWin = (other) => other === edit || other.maxStamp >= edit.minStamp;
+  const canWinMerge = (other) => other === edit || other.maxStamp >= edit.minStamp;
   return (
-    row?.id === edit.id && edits.some((other) => isSameField(other) && other.value === row[edit.field] && mayWin(other))
+    row?.id === edit.id &&
+    edits.some((other) => isSameField(other) && other.value === row[edit.field] && canWinMerge(other))
   );
 }
 
@@ -78,9 +79,9 @@ export async function checkEdits(device, edits, records) {
       assert.notEqual(record?.[edit.field], edit.value, `Forbidden edit was stored: ${describeEdit(edit)}`);
     }
     // The server undoes the deletion of an apiary that holds a hive.
-    const isRevived = edit.table === 'apiaries' && edit.field === 'deleted' && record?.deleted === false;
-    const isKept =
+    const isUndeleted = edit.table === 'apiaries' && edit.field === 'deleted' && record?.deleted === false;
+    const isRetained =
       hasWinningValue(record, edit, permittedEdits) || rejectedRows.some((row) => hasWinningValue(row, edit, edits));
-    assert(isKept || isRevived || edit.isUnrecoverable, `Lost edit: ${describeEdit(edit)}`);
+    assert(isRetained || isUndeleted || edit.isUnrecoverable, `Lost edit: ${describeEdit(edit)}`);
   }
 }

@@ -44,7 +44,7 @@ const WEIGHTED_ACTIONS = [
   [restoreServer, 2],
 ].flatMap(([action, weight]) => Array(weight).fill(action));
 
-class World {
+class Simulation {
   access = new AccessModel();
   users = [];
   devices = [];
@@ -139,19 +139,21 @@ class World {
 
 /** Deletes every account on `server`, then runs one seed. Resolves to its events. A failure lists them as its cause. */
 export async function runSimulation(server, seed) {
-  const world = new World(server, seed);
+  const simulation = new Simulation(server, seed);
   try {
-    await world.createInitialState();
-    world.network.hasFaults = true;
-    for (let index = 0; index < ACTION_COUNT; index += 1) await world.runAction();
-    world.network.hasFaults = false;
-    await world.drainQueues();
-    await world.checkFinalState();
-    return world.events;
+    await simulation.createInitialState();
+    simulation.network.hasFaults = true;
+    for (let index = 0; index < ACTION_COUNT; index += 1) await simulation.runAction();
+    simulation.network.hasFaults = false;
+    await simulation.drainQueues();
+    await simulation.checkFinalState();
+    return simulation.events;
   } catch (error) {
-    error.cause ??= new Error(`Events of seed ${seed}:\n${world.events.map((event) => event.join(' ')).join('\n')}`);
+    error.cause ??= new Error(
+      `Events of seed ${seed}:\n${simulation.events.map((event) => event.join(' ')).join('\n')}`,
+    );
     throw error;
   } finally {
-    world.network.restoreGlobals();
+    simulation.network.restoreGlobals();
   }
 }

@@ -7,42 +7,42 @@ import { checkConvergence, loadDeviceRecords, loadServerRecords } from './invari
 const CLOCK_ERRORS_MS = [0, 2 * MINUTE_MS, -2 * MINUTE_MS, 3 * DAY_MS, -3 * DAY_MS];
 
 /** Resolves to whether the device has nothing left to send. */
-export async function syncDevice(world, device) {
+export async function syncDevice(simulation, device) {
   if (device.isSyncing) return false;
-  world.logEvent('sync', device.label);
+  simulation.logEvent('sync', device.label);
   device.isSyncing = true;
-  await world.network.runAs(device, device.account.sync.syncRecords);
+  await simulation.network.runAs(device, device.account.sync.syncRecords);
   device.isSyncing = false;
 
   const { failure } = device.account.sync.status.getValue();
-  if (failure === 'offline' && world.network.hasFaults) return false;
+  if (failure === 'offline' && simulation.network.hasFaults) return false;
   assert.equal(failure, null);
   device.isClockKnown = true;
   if ((await device.loadUnsentWork()).changeCount > 0) return false;
-  await checkConvergence(device, await loadServerRecords(world.server), world.access);
+  await checkConvergence(device, await loadServerRecords(simulation.server), simulation.access);
   return true;
 }
 
-export async function restartDevice(world, device) {
+export async function restartDevice(simulation, device) {
   if (device.isSyncing) return;
-  world.logEvent('restart', device.label);
+  simulation.logEvent('restart', device.label);
   await device.restartApp();
 }
 
-export function changeClock(world, device) {
-  device.clockError = world.random.drawItem(CLOCK_ERRORS_MS);
+export function changeClock(simulation, device) {
+  device.clockError = simulation.random.drawItem(CLOCK_ERRORS_MS);
   device.isClockKnown = false;
-  world.logEvent('clockChange', device.label, device.clockError);
+  simulation.logEvent('clockChange', device.label, device.clockError);
 }
 
-export function replayPush(world) {
-  return world.network.replayPush();
+export function replayPush(simulation) {
+  return simulation.network.replayPush();
 }
 
 /** Sharing a target again changes its role. */
-export async function shareTarget(world) {
-  const { random, access, users } = world;
-  const targets = [...(await loadServerRecords(world.server)).values()]
+export async function shareTarget(simulation) {
+  const { random, access, users } = simulation;
+  const targets = [...(await loadServerRecords(simulation.server)).values()]
     .filter(({ table, deleted }) => ['apiaries', 'hives'].includes(table) && !deleted)
     .sort((left, right) => (left.id < right.id ? -1 : 1));
   const target = random.drawItem(targets);
@@ -50,19 +50,19 @@ export async function shareTarget(world) {
   const owner = users.find((user) => user.id === target.ownerId);
   const member = random.drawItem(users.filter((user) => user !== owner));
   const role = random.drawItem(['editor', 'editor', 'editor', 'viewer']);
-  world.logEvent('share', target.table, target.id, `user${users.indexOf(member)}`, role);
+  simulation.logEvent('share', target.table, target.id, `user${users.indexOf(member)}`, role);
 
   const id = await shareWith(owner, member, { [target.table === 'hives' ? 'hiveId' : 'apiaryId']: target.id }, role);
   const otherShares = access.shares.filter((share) => share.id !== id);
   access.shares = [...otherShares, { id, ownerId: owner.id, userId: member.id, targetId: target.id, role }];
-  world.markPermittedEdits();
+  simulation.markPermittedEdits();
 }
 
-export async function revokeShare(world) {
-  const { random, access, users } = world;
+export async function revokeShare(simulation) {
+  const { random, access, users } = simulation;
   const share = random.drawItem(access.shares);
   if (!share) return;
-  world.logEvent('revocation', share.targetId, `user${users.findIndex((user) => user.id === share.userId)}`);
+  simulation.logEvent('revocation', share.targetId, `user${users.findIndex((user) => user.id === share.userId)}`);
   await endShare(
     users.find((user) => user.id === share.ownerId),
     share.id,
@@ -70,23 +70,23 @@ export async function revokeShare(world) {
   access.shares = access.shares.filter((other) => other !== share);
 }
 
-export async function backUpServer(world) {
-  world.logEvent('backup');
-  const { server, access } = world;
-  world.backup = {
+export async function backUpServer(simulation) {
+  simulation.logEvent('backup');
+  const { server, access } = simulation;
+  simulation.backup = {
     tables: await createBackup(server),
     records: await loadServerRecords(server),
     shares: access.shares,
   };
 }
 
-export async function restoreServer(world) {
-  world.logEvent('restore');
-  const { backup, devices } = world;
+export async function restoreServer(simulation) {
+  simulation.logEvent('restore');
+  const { backup, devices } = simulation;
   const recordsByDevice = new Map();
   for (const device of devices) recordsByDevice.set(device, await loadDeviceRecords(device));
   // A revoked member's device has deleted the record. Their edit survives only in the backup or with the owner.
-  for (const edit of world.edits.filter(({ device, id }) => !recordsByDevice.get(device).has(id))) {
+  for (const edit of simulation.edits.filter(({ device, id }) => !recordsByDevice.get(device).has(id))) {
     const ownerCopies = devices
       .filter(({ store }) => store.userId === edit.ownerId)
       .map((device) => recordsByDevice.get(device));
@@ -95,7 +95,7 @@ export async function restoreServer(world) {
     );
     edit.isUnrecoverable ||= edit.field === 'deleted' || !hasCopy;
   }
-  await restoreBackup(world.server, backup.tables);
-  world.access.shares = backup.shares;
-  world.markPermittedEdits();
+  await restoreBackup(simulation.server, backup.tables);
+  simulation.access.shares = backup.shares;
+  simulation.markPermittedEdits();
 }

@@ -3,10 +3,10 @@ import type { HttpResponse } from '../../device';
 
 const DEFAULT_TIMEOUT_MS = 20 * SECOND_MS;
 
-/** No answer came from our server: no signal, a timeout, or a proxy or captive portal that answered instead. */
+/** No response from our server: no connection, a timeout, or a response from a proxy or captive portal. */
 export class NetworkError extends Error {}
 
-/** Our server answered with an error. */
+/** Our server responded with an error. */
 export class ApiError extends Error {
   constructor(
     readonly status: number,
@@ -32,7 +32,7 @@ export interface RequestOptions {
   signal?: AbortSignal;
 }
 
-/** Performs one HTTP exchange. Rejects when no answer arrives. */
+/** Performs one HTTP exchange. Rejects when no response arrives. */
 export type Transport = (url: string, headers: Record<string, string>) => Promise<HttpResponse>;
 
 export function createJsonTransport({
@@ -63,7 +63,7 @@ export function createJsonTransport({
   };
 }
 
-/** Resolves to the parsed body of a 2xx answer. @throws NetworkError, ApiError */
+/** Resolves to the parsed body of a 2xx response. @throws NetworkError, ApiError */
 export async function sendRequest<Body>(
   transport: Transport,
   url: string,

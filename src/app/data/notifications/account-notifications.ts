@@ -20,9 +20,9 @@ function logFailure(error: unknown): void {
   if (!(error instanceof NetworkError) && !hasErrorCode(error, 'sessionEnded')) console.warn(error);
 }
 
-/** Keeps this device's reminders and push token in step with the account. Its methods never reject. */
+/** Keeps this device's reminders and push token synchronized with the account. Its methods never reject. */
 export class AccountNotifications {
-  /** Null until the system has answered. */
+  /** Null until the permission has been read. */
   readonly permission = new ObservableValue<PermissionState | null>(null);
   private readonly service: NotificationService;
   private readonly schedule: ReminderSchedule;

@@ -73,7 +73,7 @@ export class PhotoQueue {
     });
   }
 
-  /** An upload that fails while the server answers other requests counts as an attempt. */
+  /** An upload that fails while the server responds to other requests counts as an attempt. */
   private async isConnectionFailure(error: unknown): Promise<boolean> {
     if (!(error instanceof NetworkError)) return hasErrorCode(error, 'sessionEnded');
     const [healthCheck] = await Promise.allSettled([this.context.api.requestJson('/health')]);

@@ -21,7 +21,7 @@ function replaceUserId(batch: Batch, table: TableName, row: Row, previousUserId:
 
 /**
  * The server was restored from a backup: queues every record, and resets the cursor. The next pull dequeues what the
- * server still has. The push then sends the rest, and the server's answer removes what it cannot take back.
+ * server still has. The push then sends the rest, and the server's response removes what it rejects.
  */
 export function startRecovery({ database, userId }: Store): Promise<void> {
   return database.runTransaction(async (batch) => {

@@ -13,7 +13,7 @@ export interface HiveFormData {
   canDelete: boolean;
 }
 
-function findCommonestType(hives: Hive[]): Hive['type'] {
+function findMostFrequentType(hives: Hive[]): Hive['type'] {
   const groups = [...groupByKey(hives, (hive) => hive.type)].sort(([, left], [, right]) => right.length - left.length);
   return groups[0]?.[0] ?? 'Dadant';
 }
@@ -24,7 +24,7 @@ export async function loadHiveForm(
 ): Promise<HiveFormData | null> {
   const apiaryHives = await reader.listRecords('hives', { apiaryId });
   const name = suggestHiveName(apiaryHives.map((hive) => hive.name));
-  const type = findCommonestType(apiaryHives);
+  const type = findMostFrequentType(apiaryHives);
   const source = await loadFormSource(reader, 'hives', { id, defaults: { apiaryId, name, type } });
   if (!source) return null;
 

@@ -71,7 +71,7 @@ export function TableSetting({ name, table, review: { choices, updateChoices }, 
 /** The choices that apply to the whole file, except those that are still open questions. */
 export function FileSettings({ review }: { review: Review }) {
   const { table, source, questions } = review.preview;
-  const isAsked = (name: string) => questions.some(({ code }) => code === name);
+  const hasOpenQuestion = (name: string) => questions.some(({ code }) => code === name);
   const lacksColumn = (name: ImportField) =>
     table ? table.columns.every(({ field }) => field !== name) : source === 'broodMinder';
   const relevance = {
@@ -80,11 +80,11 @@ export function FileSettings({ review }: { review: Review }) {
     dateOrder: Boolean(table?.dateOrder),
     decimalMark: Boolean(review.choices.decimalMark),
   };
-  const nameFields = (['hive', 'apiary'] as const).filter((field) => lacksColumn(field) && !isAsked(field));
+  const nameFields = (['hive', 'apiary'] as const).filter((field) => lacksColumn(field) && !hasOpenQuestion(field));
   return (
     <Stack gap="lg">
       {table &&
-        SETTING_NAMES.filter((name) => relevance[name] && !isAsked(name)).map((name) => (
+        SETTING_NAMES.filter((name) => relevance[name] && !hasOpenQuestion(name)).map((name) => (
           <TableSetting key={name} name={name} table={table} review={review} />
         ))}
       {nameFields.length > 0 && (

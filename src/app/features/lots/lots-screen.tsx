@@ -41,10 +41,10 @@ async function listLots(reader: Reader): Promise<ListedLot[]> {
 function LotRow({ lot, onPress }: { lot: ListedLot; onPress(): void }) {
   const { t } = useTranslation();
   const { formatDay, formatGrams, formatHoneyType } = useLotFormatter();
-  const facts = [formatHoneyType(lot.honeyType), formatDay(lot.extractedOn), formatGrams(getGrams(lot))];
+  const details = [formatHoneyType(lot.honeyType), formatDay(lot.extractedOn), formatGrams(getGrams(lot))];
   return (
     <CardList>
-      <ListRow title={lot.name} subtitle={facts.join(' · ')} onPress={onPress}>
+      <ListRow title={lot.name} subtitle={details.join(' · ')} onPress={onPress}>
         {lot.remainingGrams > 0 ? (
           <Badge tone="green" label={t('lots.left', { weight: formatGrams(lot.remainingGrams) })} />
         ) : (

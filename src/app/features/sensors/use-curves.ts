@@ -8,7 +8,7 @@ import { useStoreQuery } from '../../data/use-store-query';
 /** Someone who has just installed a scale is watching for its first reading. */
 const FIRST_READING_POLL_MS = 3 * SECOND_MS;
 
-/** `curves` falls back to the last answer that this device stored, while a request is pending or after it fails. */
+/** `curves` falls back to the last response that this device stored, while a request is pending or after it fails. */
 export function useCurves(hiveId: string, period: CurvePeriod) {
   const account = useAccount();
   const cachedCurves = useStoreQuery(loadCachedCurves, hiveId) ?? {};
@@ -21,7 +21,7 @@ export function useCurves(hiveId: string, period: CurvePeriod) {
     subscribed: useIsFocused(),
   });
   const curves = data ?? (period.end === null ? cachedCurves[period.name] : undefined);
-  // Any period's answer holds it, so it stays on screen while another period loads.
+  // Any period's response holds it, so it stays on screen while another period loads.
   const [latest] = [data, ...Object.values(cachedCurves)]
     .flatMap((answer) => answer?.latest ?? [])
     .sort((left, right) => right.at - left.at);

@@ -37,7 +37,7 @@ export function PeriodFields({ form, isStored }: { form: TreatmentForm; isStored
   const isSingleApplication = plannedEndOn === startOn;
   const mayHaveEnded = isStored || endOn !== null || (plannedEndOn !== null && plannedEndOn <= today);
 
-  function keepDuration(nextStart: string | null): void {
+  function preserveDuration(nextStart: string | null): void {
     if (!nextStart || !isCalendarDay(nextStart)) return;
     const previousStart = findPlannedEnd(startOn, 0) ?? findPlannedEnd(lastValidStart, 0);
     setLastValidStart(nextStart);
@@ -47,7 +47,7 @@ export function PeriodFields({ form, isStored }: { form: TreatmentForm; isStored
 
   return (
     <>
-      <DayField control={control} name="startOn" label={t('treatments.startOn')} onEdit={keepDuration} />
+      <DayField control={control} name="startOn" label={t('treatments.startOn')} onEdit={preserveDuration} />
       <DayField
         control={control}
         name="plannedEndOn"

@@ -159,8 +159,8 @@ class HivePalMapper {
       yield* shares.map((share) => createHarvest(findNames(share), share, 'honeyAmount'));
       return;
     }
-    const residents = shares.map(findNames).filter((names) => names?.apiary === apiary.getValue('name'));
-    const hive = residents.map((names) => names?.hive).join('\n');
+    const hivesInApiary = shares.map(findNames).filter((names) => names?.apiary === apiary.getValue('name'));
+    const hive = hivesInApiary.map((names) => names?.hive).join('\n');
     yield createHarvest({ hive, apiary: apiary.getValue('name') }, harvest, 'totalWeight');
   }
 }

@@ -28,7 +28,7 @@ export const alerts = declareRecord({
     // The event that `value` and `cause` describe. It is later than `at` when a second event made the alert urgent.
     eventAt: { kind: 'instant' },
     cause: { kind: 'enum', values: ALERT_CAUSES, default: 'unexplained' },
-    // When the urgent push was queued. Null for an alert that never rang.
+    // When the urgent push was queued. Null for an alert without one.
     rungAt: { kind: 'instant' },
     urgent: { kind: 'boolean', default: false },
     acknowledged: { kind: 'boolean', default: false },

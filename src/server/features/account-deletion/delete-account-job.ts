@@ -9,7 +9,7 @@ import { DELETION_BATCH_SIZE, iterateRecordBatches, listRecordKeys } from './rec
 
 async function deleteOwnedRecords(context: ServerContext, userId: string): Promise<void> {
   for await (const batch of iterateRecordBatches(context.pool, userId)) {
-    // A member's photo is under the member's directory. It goes before its record, so that a retry still finds it.
+    // A member's photo is under the member's directory. It is deleted before its record, so that a retry still finds it.
     const memberPhotos = batch.filter(({ table, row }) => table === 'photos' && row.authorId !== userId);
     const directories = memberPhotos.map(({ row }) => getVisitDirectory(String(row.authorId), String(row.visitId)));
     for (const directory of new Set(directories)) await context.services.files.deletePath(directory);

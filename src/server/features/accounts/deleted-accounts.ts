@@ -6,7 +6,7 @@ function hashUserId(userId: string): string {
   return createHash('sha256').update(userId).digest('base64url');
 }
 
-/** The tombstone is permanent: it tells a deleted account from one that a restored backup lacks. */
+/** The tombstone is permanent: it distinguishes a deleted account from one that a restored backup lacks. */
 export async function insertTombstone(db: Database, userId: string): Promise<void> {
   await db
     .insertInto('deleted_accounts')

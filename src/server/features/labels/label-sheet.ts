@@ -34,8 +34,8 @@ function selectFontSize(document: PdfDocument, text: string, { width, height, ma
   const words = text.split(/(?<=[ -])/);
   for (let fontSize = maxFontSize; fontSize >= MIN_FONT_SIZE; fontSize -= 2) {
     document.fontSize(fontSize);
-    const isNarrowEnough = words.every((word) => document.widthOfString(word) <= width);
-    if (isNarrowEnough && document.heightOfString(text, { width }) <= height) return;
+    const fitsWidth = words.every((word) => document.widthOfString(word) <= width);
+    if (fitsWidth && document.heightOfString(text, { width }) <= height) return;
   }
 }
 

@@ -20,7 +20,7 @@ interface Detection {
   silentAfter?: number;
 }
 
-/** Each period loads days of history, so close ones are judged together. */
+/** Each period loads days of history, so close ones are evaluated together. */
 function joinClosePeriods(periods: Period[]): Period[] {
   const joined: Period[] = [];
   for (const period of periods) {
@@ -42,12 +42,19 @@ export const detectAlertsJob: Job<Detection> = {
     for (const period of periods) findingsByPeriod.push(await listPeriodFindings(db, subject, period, silentAfter));
     const findings = findingsByPeriod.flat();
 
-    const unsettledTimes = new Set(findings.flatMap(({ cause, judgedAt }) => (cause === 'unsettled' ? judgedAt : [])));
-    for (const judgedAt of unsettledTimes) {
-      const detection = { sensorId, periods: [{ from: judgedAt, to: judgedAt }], lastReadingAt, silentAfter: judgedAt };
+    const unsettledTimes = new Set(
+      findings.flatMap(({ cause, evaluatedAt }) => (cause === 'unsettled' ? evaluatedAt : [])),
+    );
+    for (const evaluatedAt of unsettledTimes) {
+      const detection = {
+        sensorId,
+        periods: [{ from: evaluatedAt, to: evaluatedAt }],
+        lastReadingAt,
+        silentAfter: evaluatedAt,
+      };
       await enqueueJob(db, detectAlertsJob, detection, {
         runAt: new Date(Date.now() + SILENCE_TIMEOUT_MS),
-        jobKey: `silenceTimer.${sensorId}.${judgedAt}`,
+        jobKey: `silenceTimer.${sensorId}.${evaluatedAt}`,
       });
     }
 

@@ -1,7 +1,7 @@
 import { resolveGrants } from '../../../domain/access/grants';
 import type { Hive } from '../../../domain/records/registry';
 import { mergeFindings } from '../../../domain/sensors/alert-merging';
-import { isAlertMuted, isPartOfRungBacklog } from '../../../domain/sensors/alert-policy';
+import { isAlertMuted, isPartOfNotifiedBacklog } from '../../../domain/sensors/alert-policy';
 import { describeAlert } from '../../../domain/sensors/alert-text';
 import { type Alert, type Finding, isUrgentCause } from '../../../domain/sensors/finding';
 import { createId } from '../../create-id';
@@ -44,14 +44,14 @@ export async function raiseAlerts(
 ): Promise<void> {
   const { now } = transaction;
   const storedAlerts = await transaction.findRecords('alerts', 'hive_id', [hive.id]);
-  const rings: Pick<Alert, 'kind' | 'rungAt'>[] = [...storedAlerts];
-  // Newest first, so that a backlog rings for its latest event.
+  const reportedAlerts: Pick<Alert, 'kind' | 'rungAt'>[] = [...storedAlerts];
+  // Newest first, so that a backlog's urgent push is for its latest event.
   for (const { id, at, finding } of mergeFindings(storedAlerts, findings).reverse()) {
     const { kind, cause, value } = finding;
     const isMuted = isAlertMuted(hive, kind);
     const urgent = isUrgentCause(cause) && !isMuted;
-    const rungAt = urgent && !isPartOfRungBacklog(finding, rings, now) ? now : null;
-    rings.push({ kind, rungAt });
+    const rungAt = urgent && !isPartOfNotifiedBacklog(finding, reportedAlerts, now) ? now : null;
+    reportedAlerts.push({ kind, rungAt });
 
     const alertId = id ?? createId();
     const report = { kind, cause, value, at, eventAt: finding.at, rungAt };

@@ -94,7 +94,7 @@ async function listNeighborFindings(db: Database, { hive, longitude }: SensorSub
     .where('type', '=', 'hives')
     .where('apiary_id', '=', hive.apiaryId)
     .execute();
-  const period = { from: finding.at - NEIGHBOR_WINDOW_MS, to: finding.judgedAt };
+  const period = { from: finding.at - NEIGHBOR_WINDOW_MS, to: finding.evaluatedAt };
   const neighborFindings: Finding[][] = [];
   for (const neighbor of rows.map(({ body }) => decodeRow('hives', body))) {
     if (neighbor.id === hive.id || !neighbor.sensorId) continue;
@@ -118,7 +118,7 @@ export async function listPeriodFindings(
   const isSilent = listWeighings(readings).at(-1)?.at === silentAfter;
   const findings: Finding[] = [];
   for (const finding of listFindings(readings, { ...hive, longitude }, isSilent)) {
-    if (finding.judgedAt < period.from || finding.at > period.to) continue;
+    if (finding.evaluatedAt < period.from || finding.at > period.to) continue;
     // Evidence can only silence a finding, so it is loaded for urgent ones alone.
     const workTimes = isUrgentCause(finding.cause) ? await listWorkTimes(db, hive, finding.at) : [];
     const neighborFindings =

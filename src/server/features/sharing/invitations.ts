@@ -36,7 +36,7 @@ async function getParticipants({ db, locks }: WriteTransaction, ownerId: string,
  * A target that is already shared with that account keeps its share and takes the new role, so a retry is harmless.
  */
 export async function inviteUser(context: ServerContext, ownerId: string, invitation: Invitation): Promise<string[]> {
-  // Failures count too, because each answer reveals whether an email has an account.
+  // Failures count too, because each response reveals whether an email has an account.
   await consumeQuota(context, {
     name: 'invitations per account',
     subject: ownerId,

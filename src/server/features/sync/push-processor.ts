@@ -94,7 +94,7 @@ export class PushProcessor {
     const maxStamp = getNextStamp(current, transaction.now);
     const incoming = parsePushedRow(table, input, { now: transaction.now, nextStamp: maxStamp });
     const key = { table, id: incoming.id };
-    // Checked before the merge, so that no answer depends on the content of a record that the caller may not write.
+    // Checked before the merge, so that no response depends on the content of a record that the caller may not write.
     if (input.isPartialView || (current && !(await this.canWrite(table, current, current))))
       throw new ForbiddenError(key);
 

@@ -6,7 +6,7 @@ import { HOUR_MS, MAX_INSTANT, MIN_INSTANT } from '../../../domain/time';
 import { BLANK_WEATHER, type Weather } from '../../../domain/weather';
 import type { ServerFeature } from '../../context';
 
-/** Leaves time for the blank answer to reach the app within 5 s. */
+/** Leaves time for the blank response to reach the app within 5 s. */
 const SOURCE_TIMEOUT_MS = 4500;
 
 const weatherQuery = Joi.object<Coordinates & { at?: Date }>({

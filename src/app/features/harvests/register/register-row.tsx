@@ -63,7 +63,7 @@ function HarvestRow({
     supers !== null && t('harvests.supers', { count: supers }),
     harvest.isPartialView && t('harvests.partialView'),
   ];
-  const lines = [origin, quantities].map((details) => joinDetails(details));
+  const lines = [origin, quantities].map(joinDetails);
   return (
     <Card onPress={access.canEdit('harvests', harvest) ? () => navigation.navigate('HarvestForm', { id }) : undefined}>
       <Stack gap="xs">

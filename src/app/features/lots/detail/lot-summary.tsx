@@ -16,7 +16,7 @@ export function LotSummary({ detail }: { detail: LotDetail }) {
   const { formatNumber } = useFormatter();
   const { formatBulk, formatDay, formatGrams, formatJars } = useLotFormatter();
   const { lot, stock } = detail;
-  const facts = [
+  const details = [
     t('lots.extracted', { date: formatDay(lot.extractedOn) }),
     lot.bestBeforeOn && t('lots.bestBefore', { date: formatDay(lot.bestBeforeOn) }),
     lot.moisturePercent &&
@@ -39,7 +39,7 @@ export function LotSummary({ detail }: { detail: LotDetail }) {
             <Badge key={jars.jarGrams} label={formatJars(jars)} />
           ))}
         </Row>
-        <Text>{facts.filter(Boolean).join('\n')}</Text>
+        <Text>{details.filter(Boolean).join('\n')}</Text>
         <ConflictBadges conflicts={detail.distinctConflicts} />
       </Card>
       <MoistureWarning lot={lot} />

@@ -35,13 +35,13 @@ export function HarvestPickerField<Values extends FieldValues>({
     const { remainingGrams } = harvest;
     const remainder =
       remainingGrams > 0 ? t('lots.left', { weight: formatGrams(remainingGrams) }) : t('lots.allInLots');
-    const facts = [
+    const details = [
       harvest.scope === 'hive' && joinNames(harvest.hiveIds, names),
       joinNames(listHarvestApiaryIds(harvest), names),
       formatGrams(getGrams(harvest)),
       remainingGrams < getGrams(harvest) && remainder,
     ];
-    return joinDetails(facts);
+    return joinDetails(details);
   }
 
   function setSelected(harvestId: string, isSelected: boolean): void {
