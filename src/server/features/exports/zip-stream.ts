@@ -12,15 +12,16 @@ export interface ZipEntry {
 export function createZipStream(entries: AsyncIterable<ZipEntry>): Readable {
   const zipFile = new yazl.ZipFile();
   const output = zipFile.outputStream as PassThrough;
-  let entryStream: Readable | undefined;
-  output.once('close', () => entryStream?.destroy());
+  let entryStream = Readable.from([]);
+  output.once('close', () => entryStream.destroy());
   zipFile.once('error', (error) => output.destroy(error));
 
   async function addEntries(): Promise<void> {
     for await (const { name, content, isCompressible } of entries) {
       entryStream = content instanceof Readable ? content : Readable.from(content, { objectMode: false });
       if (output.destroyed) entryStream.destroy();
-      else zipFile.addReadStream(entryStream, name, { compress: isCompressible });
+      // yazl would keep a stream that is passed directly, and with it `content`, until the archive ends.
+      else zipFile.addReadStreamLazy(name, { compress: isCompressible }, (callback) => callback(null, entryStream));
       await finished(entryStream);
     }
     zipFile.end();
