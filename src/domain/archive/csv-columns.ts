@@ -1,6 +1,5 @@
 import type { CsvCell } from '../csv';
 import { getHoneyTypeName } from '../harvests/honey-types';
-import { formatWallClock } from '../imports/parse-date';
 import type { Language } from '../language';
 import type { Field, Fields } from '../records/declaration';
 import { archiveTerms, FRENCH_FIELD_TITLES } from '../text/archive-terms';
@@ -9,6 +8,7 @@ import { healthTerms } from '../text/health-terms';
 import { hiveTerms } from '../text/hive-terms';
 import { importTerms } from '../text/import-terms';
 import { visitTerms } from '../text/visit-terms';
+import { formatWallClock } from '../wall-clock';
 
 export interface CsvContext {
   language: Language;

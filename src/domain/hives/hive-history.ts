@@ -13,7 +13,7 @@ export function getLastInstant(day: CalendarDay): number {
   return getStartOfDay(addCalendarDays(day, 1)) - 1;
 }
 
-/** Answers where hives stood in the past, and which held a colony. The arguments may include deleted records. */
+/** Resolves the past locations of hives, and which held a colony. The arguments may include deleted records. */
 export class HiveHistory {
   readonly hivesById: ReadonlyMap<string, Hive>;
   private readonly movesByHive: Map<string, Move[]>;

@@ -1,7 +1,7 @@
-import { tzOffset } from '@date-fns/tz';
 import type { CalendarDay } from '../calendar-day';
 import { foldText } from '../strings';
 import { DAY_MS, HOUR_MS, MAX_INSTANT, MIN_INSTANT, MINUTE_MS, SECOND_MS } from '../time';
+import { convertWallClockToInstant, toZonedCalendarDay } from '../wall-clock';
 import type { Cell } from './cells';
 import type { DateOrder } from './protocol';
 
@@ -132,23 +132,14 @@ export function inferDateOrder(cells: Iterable<Cell>): { order: DateOrder | null
   return isDotted ? { order: 'dmy' } : { order: 'dmy', ambiguousCell };
 }
 
-function getOffsetMs(timeZone: string, instant: number): number {
-  return Math.round(tzOffset(timeZone, new Date(instant)) * MINUTE_MS);
-}
-
 export function toInstant(dayStart: number, { timeOfDay, offsetMinutes }: ParsedTime, timeZone: string): number {
   const wallClock = dayStart + timeOfDay;
   if (offsetMinutes !== null) return wallClock - offsetMinutes * MINUTE_MS;
-  return wallClock - getOffsetMs(timeZone, wallClock - getOffsetMs(timeZone, wallClock));
-}
-
-/** Returns `YYYY-MM-DD HH:mm:ss` in `timeZone`. */
-export function formatWallClock(instant: number, timeZone: string): string {
-  return new Date(instant + getOffsetMs(timeZone, instant)).toISOString().slice(0, 19).replace('T', ' ');
+  return convertWallClockToInstant(wallClock, timeZone);
 }
 
 /** Midnight is how exporters write a day without a time, so it stays on the written day in every time zone. */
 export function toLocalDay({ dayStart, time }: ParsedDate, timeZone: string): CalendarDay {
   if (!time?.timeOfDay || time.offsetMinutes === null) return new Date(dayStart).toISOString().slice(0, 10);
-  return formatWallClock(toInstant(dayStart, time, timeZone), timeZone).slice(0, 10);
+  return toZonedCalendarDay(toInstant(dayStart, time, timeZone), timeZone);
 }

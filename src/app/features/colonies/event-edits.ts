@@ -106,7 +106,7 @@ export async function loadRestockEdits(reader: Reader, hiveId: string, deathEven
   ];
 }
 
-/** An ended colony rings no reminder: its treatments end, and its other open tasks are cancelled. */
+/** An ended colony triggers no reminder: its treatments end, and its other open tasks are cancelled. */
 export async function loadColonyEndEdits(
   reader: Reader,
   { hiveId, date }: Pick<ColonyEventValues, 'hiveId' | 'date'>,

@@ -28,7 +28,7 @@ import { isTreatmentToRecord, useRecordTreatment } from './use-record-treatment'
 import { useSetTaskStatus } from './use-set-task-status';
 import { STATE_TONES, useTaskDescription } from './use-task-description';
 
-function TaskFacts({ entry }: { entry: TaskEntry }) {
+function TaskDetails({ entry }: { entry: TaskEntry }) {
   const { t } = useTranslation();
   const { formatDate, formatInstant, formatTime } = useFormatter();
   const navigation = useAppNavigation();
@@ -139,7 +139,7 @@ function EditableTask({ entry }: { entry: TaskEntry }) {
         )
       }
     >
-      <TaskFacts entry={entry} />
+      <TaskDetails entry={entry} />
       {isOpen && <PostponeSection tasks={[task]} />}
       <Stack>
         {isOpen && (
@@ -174,7 +174,7 @@ export function TaskScreen({ route }: ScreenProps<'TaskDetail'>) {
   if (entry.access.canEdit('tasks', entry.task)) return <EditableTask entry={entry} />;
   return (
     <Screen title={t('recordTypes.tasks')}>
-      <TaskFacts entry={entry} />
+      <TaskDetails entry={entry} />
     </Screen>
   );
 }

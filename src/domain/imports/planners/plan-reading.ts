@@ -1,6 +1,7 @@
 import { MAX_READING_WEIGHT_KG, type ReadingInput } from '../../sensors/reading';
+import { toZonedCalendarDay } from '../../wall-clock';
 import type { Cell } from '../cells';
-import { formatWallClock, toInstant } from '../parse-date';
+import { toInstant } from '../parse-date';
 import { parseQuantity } from '../parse-number';
 import type { PlanBuilder } from '../plan-builder';
 import { type RowReader, RowRejection } from '../row-reader';
@@ -41,5 +42,5 @@ export function planReading(row: RowReader, plan: PlanBuilder): void {
   if (measurements.some(([name, value]) => (earlier?.[name] ?? value) !== value))
     throw new RowRejection({ code: 'duplicateReading' });
   plan.readings.set(hive.id, hiveReadings.set(at, { ...reading, ...earlier }));
-  if (!earlier) plan.countRecord('readings', [hive], formatWallClock(at, timeZone).slice(0, 10), reading);
+  if (!earlier) plan.countRecord('readings', [hive], toZonedCalendarDay(at, timeZone), reading);
 }

@@ -8,12 +8,12 @@ import {
   MANIFEST_ENTRY_NAME,
 } from '../../../domain/archive/format';
 import { BYTE_ORDER_MARK, formatCsvRow } from '../../../domain/csv';
-import { formatWallClock } from '../../../domain/imports/parse-date';
 import { BASE_FIELDS } from '../../../domain/records/common-fields';
 import type { Fields } from '../../../domain/records/declaration';
 import { getDeclaration, TABLE_NAMES, type TableName } from '../../../domain/records/registry';
 import { decodeRow, listParentKeys, type Row } from '../../../domain/records/row';
 import { describeTable } from '../../../domain/search/searchable-tables';
+import { formatWallClock } from '../../../domain/wall-clock';
 import type { ServerContext } from '../../context';
 import { isAccountDeleted } from '../accounts/deleted-accounts';
 import {

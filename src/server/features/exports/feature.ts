@@ -1,8 +1,8 @@
 import Joi from 'joi';
 import { ARCHIVE_MIME_TYPE, ARCHIVE_PATH, getArchiveFileName } from '../../../domain/archive/format';
-import { formatWallClock } from '../../../domain/imports/parse-date';
 import { LANGUAGES } from '../../../domain/language';
 import { timeZoneSchema } from '../../../domain/records/validation';
+import { toZonedCalendarDay } from '../../../domain/wall-clock';
 import type { ServerFeature } from '../../context';
 import { HttpError } from '../../http/http-error';
 import { registerSignedDownload } from '../../http/signed-download';
@@ -26,7 +26,7 @@ export const exportsFeature: ServerFeature = {
         return userId;
       },
       createFile: async (userId, locale) => ({
-        fileName: getArchiveFileName(formatWallClock(Date.now(), locale.timeZone).slice(0, 10)),
+        fileName: getArchiveFileName(toZonedCalendarDay(Date.now(), locale.timeZone)),
         mimeType: ARCHIVE_MIME_TYPE,
         content: createZipStream(new ArchiveWriter(context, userId, locale).iterateEntries()),
       }),

@@ -1,5 +1,4 @@
-import { TZDate } from '@date-fns/tz';
-import { type CalendarDay, toCalendarDay } from '../../../domain/calendar-day';
+import type { CalendarDay } from '../../../domain/calendar-day';
 import { getHoneyTypeName } from '../../../domain/harvests/honey-types';
 import { joinNames } from '../../../domain/harvests/register';
 import { toKilograms } from '../../../domain/harvests/yields';
@@ -9,6 +8,7 @@ import type { JarQuantity } from '../../../domain/lots/stock';
 import type { Apiary, Hive } from '../../../domain/records/registry';
 import type { RegisterRequest } from '../../../domain/registers/register-request';
 import type { Unit } from '../../../domain/units';
+import { toZonedCalendarDay } from '../../../domain/wall-clock';
 import { REGISTER_TEXT } from '../../text/registers';
 
 /** A longer list goes under its row, where it has the width of the page. */
@@ -48,7 +48,7 @@ export function createRegisterFormatter(
     language,
     timeZone,
     formatDetail,
-    getLocalDay: (instant: number) => toCalendarDay(new TZDate(instant, timeZone)),
+    getLocalDay: (instant: number) => toZonedCalendarDay(instant, timeZone),
     formatDay: (day: CalendarDay | null) => (day ? dayFormat.format(new Date(day)) : ''),
     formatPercent: (percent: number | null) => (percent === null ? '' : percentFormat.format(percent)),
     formatHoneyType: (honeyType: string) => getHoneyTypeName(honeyType, language),
