@@ -229,3 +229,9 @@ test.each([
   ['tableTooLarge', 'too many columns', `Date,Hive${',x'.repeat(MAX_IMPORT_COLUMNS)}\n1,2`],
   ['tableTooLarge', 'too many rows', `Hive\n${'1\n'.repeat(MAX_IMPORT_ROWS)}`],
 ])('%s refuses a file with %s', (code, _, content) => expect(planContent(content)).rejects.toMatchObject({ code }));
+
+test('a harvest over 500 kg is left out with that cause', async () =>
+  expect(await planContent('Date,Hive,Honey\n2024-07-21,H1,500\n2024-07-22,H1,500.5')).toMatchObject({
+    counts: { harvests: 1 },
+    problems: [{ row: 3, code: 'harvestTooHeavy', value: '500.5' }],
+  }));

@@ -115,6 +115,7 @@ export const imports = defineText({
       futureDate: '“{{value}}” is in the future.',
       ambiguousHive: 'Several of your hives are called “{{value}}”. Give its apiary.',
       extraCells: 'It has more cells than the header. Look for a stray comma.',
+      harvestTooHeavy: '“{{value}}” is over the limit of 500 kg (1,102 lb) per weighing. Split it over several rows.',
       summaryRow: 'It is a total.',
       plannedRow: 'It was planned, and not done.',
       duplicateReading: 'An earlier row gives another reading for the same time.',
@@ -261,6 +262,8 @@ export const imports = defineText({
       futureDate: '«\u00a0{{value}}\u00a0» est dans le futur.',
       ambiguousHive: 'Plusieurs de vos ruches s’appellent «\u00a0{{value}}\u00a0». Précisez son rucher.',
       extraCells: 'Elle a plus de cellules que l’en-tête. Cherchez un séparateur en trop.',
+      harvestTooHeavy:
+        '«\u00a0{{value}}\u00a0» dépasse la limite de 500\u00a0kg par pesée. Répartissez ce poids sur plusieurs lignes.',
       summaryRow: 'C’est un total.',
       plannedRow: 'C’était prévu, mais pas fait.',
       duplicateReading: 'Une ligne précédente donne une autre mesure à la même heure.',

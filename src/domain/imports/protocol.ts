@@ -151,6 +151,7 @@ export type ProblemCode =
   | 'ambiguousHive'
   | 'extraCells'
   | 'summaryRow'
+  | 'harvestTooHeavy'
   | 'plannedRow'
   | 'duplicateReading'
   | 'unsupportedRecord'

@@ -77,14 +77,11 @@ export function ResultScreen({ detail, pollError }: { detail: ImportDetail; poll
   }
 
   const footer = (
-    <>
-      {addedCount > 0 && !isUndone && <UndoButton importId={id} />}
-      <Button
-        variant="primary"
-        label={t('imports.showApiaries')}
-        onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
-      />
-    </>
+    <Button
+      variant="primary"
+      label={t('imports.showApiaries')}
+      onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
+    />
   );
   return (
     <Screen title={t('imports.title')} subtitle={fileName} footer={footer}>
@@ -93,6 +90,7 @@ export function ResultScreen({ detail, pollError }: { detail: ImportDetail; poll
         {isRunning && <ProgressBar label={title} fraction={progress} />}
       </EmptyState>
       {!isUndone && <ProblemsBanner problemCount={detail.problemCount} problems={detail.problems} />}
+      {addedCount > 0 && !isUndone && <UndoButton importId={id} />}
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { harvests } from '../../records/tables/harvests';
 import { importTerms } from '../../text/import-terms';
 import type { ResolvedHive } from '../hive-directory';
 import { toLocalDay } from '../parse-date';
+import { parseMeasurement } from '../parse-number';
 import type { PlanBuilder } from '../plan-builder';
 import type { RowReader } from '../row-reader';
 import { readHiveList } from './row-hives';
@@ -21,10 +22,19 @@ function readSource(row: RowReader, { directory, context }: PlanBuilder, hives: 
   return apiaryId ? { scope: 'apiary', hiveIds, apiaryId } : { scope: 'flow', hiveIds };
 }
 
+/** @throws RowRejection */
+function readWeight(row: RowReader): number {
+  const limits = harvests.fields.weightKg;
+  const cell = row.findCell('weight');
+  const weightKg = cell && parseMeasurement(cell.value, cell.column, row.formats.decimalMark);
+  if (weightKg && weightKg > limits.max) row.rejectField('weight', 'harvestTooHeavy');
+  return row.readMeasurement('weight', limits) ?? row.rejectField('weight');
+}
+
 export function planHarvest(row: RowReader, plan: PlanBuilder): void {
   const { timeZone, language, choices } = plan.context;
   const date = toLocalDay(row.readPastDate(), timeZone);
-  const weightKg = row.readMeasurement('weight', harvests.fields.weightKg) ?? row.rejectField('weight');
+  const weightKg = readWeight(row);
   const typeName = row.readText('honeyType', MAX_NAME_LENGTH);
   const typeKey = getHoneyTypeKey(typeName ?? '');
   const hives = row.findCell('hive') || choices.hiveName ? readHiveList(row, plan) : [];
