@@ -51,6 +51,15 @@ export class TreatmentIndex {
     );
   }
 
+  /** Returns the conflicts of a blend of `harvests`, each reason and product once. */
+  listBlendConflicts(harvests: readonly HarvestOrigin[]): HarvestConflict[] {
+    const conflicts = harvests.flatMap((harvest) => this.listConflicts(harvest));
+    return [...groupByKey(conflicts, ({ reason, product }) => `${reason}.${product}`).values()].map((group) => ({
+      ...group[0],
+      hiveIds: [...new Set(group.flatMap(({ hiveIds }) => hiveIds))],
+    }));
+  }
+
   private findReason(treatment: Treatment, date: CalendarDay): ConflictReason | null {
     const { startOn, endOn, hasSupers } = treatment;
     // Supers often come off on the morning when the treatment goes in.

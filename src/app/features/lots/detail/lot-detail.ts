@@ -19,7 +19,6 @@ export async function loadLotDetail(reader: Reader, lotId: string) {
     loadTreatmentIndex(reader),
     loadRecordNames(reader, ['apiaries', 'hives']),
   ]);
-  const conflicts = harvests.flatMap((harvest) => treatmentIndex.listConflicts(harvest));
   const otherLots = lots.filter(({ id }) => id !== lotId);
   return {
     lot,
@@ -30,9 +29,7 @@ export async function loadLotDetail(reader: Reader, lotId: string) {
     deliveries: sortNewestFirst(deliveries),
     origins: listLotOrigins(harvests),
     treatments: traceTreatments(harvests, treatments),
-    distinctConflicts: [
-      ...new Map(conflicts.map((conflict) => [`${conflict.reason}.${conflict.product}`, conflict])).values(),
-    ],
+    distinctConflicts: treatmentIndex.listBlendConflicts(harvests),
     // Two devices that are offline may both accept the same proposed number.
     isNumberTaken: isLotNumberTaken(lot.name, otherLots),
   };

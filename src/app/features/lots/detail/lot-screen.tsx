@@ -48,7 +48,7 @@ function LotContent({ detail }: { detail: LotDetail }) {
       }
       header={detail.lot.notes ? <Text>{detail.lot.notes}</Text> : null}
       footer={
-        <Row>
+        <Row wraps>
           <Button
             fills
             size="glove"

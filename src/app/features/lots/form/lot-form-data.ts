@@ -5,12 +5,14 @@ import { BLENDED_HONEY_TYPE, listAvailableHarvests, proposeLotLabel } from '../.
 import { loadFormSource } from '../../../data/form-source';
 import type { Reader } from '../../../data/reader';
 import { loadRecordNames } from '../../../data/record-names';
+import { loadTreatmentIndex } from '../../treatments/harvest-flags';
 
 export async function loadLotForm(reader: Reader, id: string | undefined) {
-  const [lots, ownHarvests, names] = await Promise.all([
+  const [lots, ownHarvests, names, treatmentIndex] = await Promise.all([
     reader.listWithDeleted('lots'),
     reader.listRecords('harvests', { ownerId: reader.userId }),
     loadRecordNames(reader, ['apiaries', 'hives']),
+    loadTreatmentIndex(reader),
   ]);
   const today = toCalendarDay(Date.now());
   const defaults = { extractedOn: today, ...proposeLotLabel(today, lots), honeyType: BLENDED_HONEY_TYPE };
@@ -25,6 +27,7 @@ export async function loadLotForm(reader: Reader, id: string | undefined) {
     names,
     harvests,
     otherLots,
+    treatmentIndex,
     // A deleted lot's number may be on jars, so it is not proposed again.
     numberedLots: lots,
     honeyTypes: listDistinctHoneyTypes([...usedTypes, ...LISTED_HONEY_TYPES]),

@@ -16,6 +16,7 @@ import { FieldPair } from '../../../ui/layout';
 import { type ScreenProps, useAppNavigation } from '../../../ui/navigation';
 import { FallbackScreen } from '../../../ui/screen';
 import { HoneyTypeField } from '../../harvests/form/honey-type-field';
+import { ConflictBadges } from '../../treatments/harvest-flags';
 import { MoistureWarning } from '../moisture-warning';
 import { HarvestPickerField } from './harvest-picker';
 import { type LotFormData, loadLotForm } from './lot-form-data';
@@ -27,7 +28,7 @@ interface LotInputs {
 
 const PROPOSED_FIELDS = ['name', 'honeyType', 'weightKg', 'bestBeforeOn'] as const;
 
-function LotForm({ source, names, harvests, otherLots, numberedLots, honeyTypes }: LotFormData) {
+function LotForm({ source, names, harvests, otherLots, numberedLots, honeyTypes, treatmentIndex }: LotFormData) {
   const { t } = useTranslation();
   const { weightUnit } = useFormatter();
   const navigation = useAppNavigation();
@@ -38,7 +39,10 @@ function LotForm({ source, names, harvests, otherLots, numberedLots, honeyTypes 
     onSaved: (id) => (source.record ? navigation.goBack() : navigation.replace('LotDetail', { id })),
   });
   const { control } = form;
-  const [honeyType, moisturePercent] = useWatch({ control, name: ['honeyType', 'moisturePercent'] });
+  const [honeyType, moisturePercent, selectedIds] = useWatch({
+    control,
+    name: ['honeyType', 'moisturePercent', 'harvestIds'],
+  });
 
   function applyProposal(proposal: Partial<RecordValues<'lots'>>): void {
     const proposedFields = form.getValues('proposedFields');
@@ -64,6 +68,7 @@ function LotForm({ source, names, harvests, otherLots, numberedLots, honeyTypes 
         names={names}
         onEdit={(harvestIds) => applyProposal(proposeLotContent(selectHarvests(harvestIds)))}
       />
+      <ConflictBadges conflicts={treatmentIndex.listBlendConflicts(selectHarvests(selectedIds))} />
       <DayField control={control} name="extractedOn" label={t('lots.extractedOn')} onEdit={updateLabel} />
       <FieldPair>
         <NumberField {...bindProposedField('weightKg')} label={t('harvestTerms.columns.weight')} unit={weightUnit} />
