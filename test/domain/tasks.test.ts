@@ -4,7 +4,7 @@ import { addCalendarDays, getTimeOfDay } from '../../src/domain/calendar-day';
 import { deriveSuccessorId, ID_PATTERN } from '../../src/domain/id';
 import { createValues } from '../../src/domain/records/row';
 import { findRecordIssues } from '../../src/domain/records/validation';
-import { listAssigneeIds } from '../../src/domain/tasks/assignees';
+import { listAssigneeIds, listCommonAssigneeIds } from '../../src/domain/tasks/assignees';
 import { isTaskOverdue } from '../../src/domain/tasks/overdue';
 import { buildDue, findNextDueDay, getDueDay, postponeSchedule, setDueTime } from '../../src/domain/tasks/schedule';
 import { buildCreateTaskEdit, buildTaskStatusEdits } from '../../src/domain/tasks/task-edits';
@@ -150,4 +150,13 @@ it("offers a hive's task to the owner and to the editors of the hive or its apia
     'hiveEditor',
     'apiaryEditor',
   ]);
+});
+
+it('offers for several hives only the editors of them all', () => {
+  const shares = [
+    { userId: 'apiaryEditor', apiaryId: 'apiary', role: 'editor', status: 'accepted' },
+    { userId: 'hiveEditor', hiveId: 'first', role: 'editor', status: 'accepted' },
+  ];
+  const hives = ['first', 'second'].map((id) => ({ id, apiaryId: 'apiary', ownerId: 'owner' }));
+  expect(listCommonAssigneeIds(shares, hives)).toEqual(['owner', 'apiaryEditor']);
 });

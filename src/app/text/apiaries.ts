@@ -25,6 +25,8 @@ export const apiaries = defineText({
       grey_one: '{{count}} not visited',
       grey_other: '{{count}} not visited',
     },
+    filterByStatus: 'Filter by status',
+    allHives: 'All',
     emptyTitle: 'No hives here yet',
     emptyMessage: 'Add a hive to start recording its visits.',
     pin: {
@@ -65,6 +67,8 @@ export const apiaries = defineText({
       grey_one: '{{count}} non visitée',
       grey_other: '{{count}} non visitées',
     },
+    filterByStatus: 'Filtrer par état',
+    allHives: 'Toutes',
     emptyTitle: 'Pas encore de ruche ici',
     emptyMessage: 'Ajoutez une ruche pour noter ses visites.',
     pin: {

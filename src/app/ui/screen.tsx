@@ -12,6 +12,7 @@ import { Heading, Text } from './text';
 import { CONTENT_MAX_WIDTH, createThemedStyles, SPACE, useIsWideLayout } from './theme';
 import { UndoBar } from './undo-bar';
 
+const ASIDE_WIDTH = 380;
 const DEFAULT_VISIBLE_ITEM_COUNT = 7;
 
 export interface ScreenFrameProps {
@@ -37,8 +38,9 @@ export function ScreenFrame({
   actions,
   footer,
   width,
+  hasAside,
   children,
-}: PropsWithChildren<ScreenFrameProps>) {
+}: PropsWithChildren<ScreenFrameProps & { hasAside?: boolean }>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -85,7 +87,13 @@ export function ScreenFrame({
         <UndoBar />
         {footer ? (
           <View style={styles.footer}>
-            <Stack gap="sm" style={[styles.footerContent, getColumnStyle('narrow')]}>
+            <Stack
+              gap="sm"
+              style={[
+                styles.footerContent,
+                hasAside ? [getColumnStyle(width), styles.listFooter] : getColumnStyle('narrow'),
+              ]}
+            >
               {footer}
             </Stack>
           </View>
@@ -145,7 +153,7 @@ export function ListScreen<Item>({
   const width = frameProps.width ?? (aside ? 'wide' : 'narrow');
   const inlineAside = isAsideBeside ? null : aside;
   return (
-    <ScreenFrame {...frameProps} width={width}>
+    <ScreenFrame {...frameProps} width={width} hasAside={isAsideBeside}>
       <View style={[styles.panes, isAsideBeside && getColumnStyle(width)]}>
         {isAsideBeside && (
           <ScrollView style={styles.aside} contentContainerStyle={styles.listContent}>
@@ -195,9 +203,10 @@ const useStyles = createThemedStyles((colors) => ({
   tabHeader: { paddingLeft: SPACE.lg, paddingTop: SPACE.md },
   content: { flexGrow: 1, gap: SPACE.xl, padding: SPACE.lg, paddingTop: SPACE.sm },
   panes: { flex: 1, flexDirection: 'row' },
-  aside: { flexGrow: 0, flexBasis: 380 },
+  aside: { flexGrow: 0, flexBasis: ASIDE_WIDTH },
   list: { flex: 1 },
   listContent: { gap: SPACE.md, padding: SPACE.lg, paddingTop: SPACE.sm },
   footer: { borderTopWidth: 1, borderTopColor: colors.line },
+  listFooter: { paddingLeft: ASIDE_WIDTH + SPACE.lg },
   footerContent: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
 }));

@@ -57,6 +57,25 @@ export interface SheetAction {
   onPress(): void;
 }
 
+export function ActionList({ actions, onBeforePress }: { actions: SheetAction[]; onBeforePress?(): void }) {
+  return (
+    <CardList>
+      {actions.map(({ label, hint, icon, onPress }) => (
+        <ListRow
+          key={label}
+          title={label}
+          subtitle={hint}
+          icon={icon}
+          onPress={() => {
+            onBeforePress?.();
+            onPress();
+          }}
+        />
+      ))}
+    </CardList>
+  );
+}
+
 export function ActionSheet({
   title,
   actions,
@@ -65,20 +84,7 @@ export function ActionSheet({
 }: PropsWithChildren<SheetProps & { actions: SheetAction[] }>) {
   return (
     <Sheet title={title} onClose={onClose}>
-      <CardList>
-        {actions.map(({ label, hint, icon, onPress }) => (
-          <ListRow
-            key={label}
-            title={label}
-            subtitle={hint}
-            icon={icon}
-            onPress={() => {
-              onClose();
-              onPress();
-            }}
-          />
-        ))}
-      </CardList>
+      <ActionList actions={actions} onBeforePress={onClose} />
       {children}
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import type { Share } from '../records/registry';
+import type { Hive, Share } from '../records/registry';
 
 export interface TaskTarget {
   ownerId: string;
@@ -14,6 +14,14 @@ export function listAssigneeIds(shares: readonly Share[], { ownerId, hiveId, api
     .filter((share) => (share.hiveId ? share.hiveId === hiveId : share.apiaryId === apiaryId))
     .map((share) => share.userId);
   return [...new Set([ownerId, ...editorIds])];
+}
+
+/** Lists who can complete a task on every one of `hives`. */
+export function listCommonAssigneeIds(shares: readonly Share[], hives: readonly Hive[]): string[] {
+  const [firstIds = [], ...otherIdLists] = hives.map(({ id, apiaryId, ownerId }) =>
+    listAssigneeIds(shares, { ownerId: String(ownerId), hiveId: id, apiaryId }),
+  );
+  return firstIds.filter((userId) => otherIdLists.every((ids) => ids.includes(userId)));
 }
 
 /** Returns the name, or else the e-mail address, of both users of each share, by user id. */

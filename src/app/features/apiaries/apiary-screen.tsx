@@ -1,5 +1,6 @@
 import Hexagon from 'lucide-react-native/icons/hexagon';
 import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatCoordinates, getCoordinates } from '../../../domain/coordinates';
 import { useNow } from '../../data/use-now';
@@ -10,15 +11,22 @@ import { EmptyState } from '../../ui/empty-state';
 import { Row } from '../../ui/layout';
 import { type ScreenProps, useAppNavigation } from '../../ui/navigation';
 import { FallbackScreen, ListScreen } from '../../ui/screen';
+import { useAvailableActions } from '../../ui/screen-actions';
+import { ActionList } from '../../ui/sheet';
 import { Heading, Text } from '../../ui/text';
 import { useIsWideLayout } from '../../ui/theme';
+import type { HiveOverview } from '../hives/queries';
 import { canStartRound, RoundButton } from '../rounds/round-button';
 import { SyncLine } from '../sync/sync-line';
-import { canAddHives } from './apiary-actions';
+import { APIARY_ACTIONS, canAddHives } from './apiary-actions';
 import { ApiaryMenu } from './apiary-menu';
-import { ConditionStrip, countColonies } from './condition-strip';
+import { ConditionFilter, type LevelFilter } from './condition-filter';
+import { ConditionStrip, countColonies, groupColoniesByLevel } from './condition-strip';
 import { HiveRow } from './hive-row';
 import { type ApiaryDetail, loadApiaryDetail } from './queries';
+
+/** A smaller apiary is scanned faster than it is filtered. */
+const MIN_FILTERABLE_HIVE_COUNT = 12;
 
 function ApiarySummary({ detail: { apiary, hives } }: { detail: ApiaryDetail }) {
   const { t } = useTranslation();
@@ -34,6 +42,15 @@ function ApiarySummary({ detail: { apiary, hives } }: { detail: ApiaryDetail }) 
         </Text>
       )}
     </Card>
+  );
+}
+
+function ApiaryAside({ detail }: { detail: ApiaryDetail }) {
+  return (
+    <>
+      <ApiarySummary detail={detail} />
+      <ActionList actions={useAvailableActions(APIARY_ACTIONS, detail)} />
+    </>
   );
 }
 
@@ -60,9 +77,14 @@ export function ApiaryScreen({ route }: ScreenProps<'ApiaryDetail'>) {
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
   const detail = useStoreQuery(loadApiaryDetail, route.params.id, useNow());
+  const [levelFilter, setLevelFilter] = useState<LevelFilter>('all');
   if (!detail) return <FallbackScreen result={detail} />;
 
   const { apiary, hives, access } = detail;
+  const coloniesByLevel: ReadonlyMap<LevelFilter, HiveOverview[]> = groupColoniesByLevel(hives);
+  const canFilter = hives.length >= MIN_FILTERABLE_HIVE_COUNT && coloniesByLevel.size > 1;
+  // Undefined also once the last hive has left the chosen level.
+  const filteredHives = canFilter ? coloniesByLevel.get(levelFilter) : undefined;
   return (
     <ListScreen
       title={apiary.name}
@@ -70,7 +92,7 @@ export function ApiaryScreen({ route }: ScreenProps<'ApiaryDetail'>) {
       actions={<ApiaryMenu detail={detail} />}
       aside={
         isWide ? (
-          <ApiarySummary detail={detail} />
+          <ApiaryAside detail={detail} />
         ) : (
           apiary.notes !== '' && (
             <Text color="muted" selectable>
@@ -79,7 +101,16 @@ export function ApiaryScreen({ route }: ScreenProps<'ApiaryDetail'>) {
           )
         )
       }
-      items={hives}
+      header={
+        canFilter && (
+          <ConditionFilter
+            coloniesByLevel={coloniesByLevel}
+            value={filteredHives ? levelFilter : 'all'}
+            onChange={setLevelFilter}
+          />
+        )
+      }
+      items={filteredHives ?? hives}
       getKey={({ hive }) => hive.id}
       renderItem={(overview) => <HiveRow overview={overview} canVisit={access.canRecordOnHive(overview.hive)} />}
       emptyState={<EmptyState icon={Hexagon} title={t('apiaries.emptyTitle')} message={t('apiaries.emptyMessage')} />}

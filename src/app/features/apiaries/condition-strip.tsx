@@ -23,10 +23,7 @@ function getCellCenter(index: number): [x: number, y: number] {
 /** One hexagon per living colony, most severe first, with the counts in words. A large apiary shows the first rows. */
 export function ConditionStrip({ hives }: { hives: HiveOverview[] }) {
   const { t } = useTranslation();
-  const hivesByLevel = groupByKey(
-    hives.filter(({ hive }) => hive.status === 'active'),
-    ({ condition }) => condition.level,
-  );
+  const hivesByLevel = groupColoniesByLevel(hives);
   const counts = CONDITION_LEVELS.map((level) => ({ level, count: hivesByLevel.get(level)?.length ?? 0 })).filter(
     ({ count }) => count > 0,
   );
@@ -54,4 +51,11 @@ export function ConditionStrip({ hives }: { hives: HiveOverview[] }) {
 
 export function countColonies(hives: HiveOverview[]): number {
   return hives.filter(({ hive }) => hive.status === 'active').length;
+}
+
+export function groupColoniesByLevel(hives: HiveOverview[]) {
+  return groupByKey(
+    hives.filter(({ hive }) => hive.status === 'active'),
+    ({ condition }) => condition.level,
+  );
 }

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { toCalendarDay } from '../../../domain/calendar-day';
-import type { RecordValues } from '../../../domain/records/registry';
+import type { RecordValues, Share } from '../../../domain/records/registry';
 import { findRecordIssues } from '../../../domain/records/validation';
+import { listCommonAssigneeIds } from '../../../domain/tasks/assignees';
 import { buildDue } from '../../../domain/tasks/schedule';
 import type { FormSource } from '../../data/form-source';
 import { loadFormSource } from '../../data/form-source';
@@ -12,6 +13,7 @@ import { useDraftForm } from '../../ui/form/use-draft-form';
 import { useStableIds } from '../../ui/form/use-stable-ids';
 import type { ScreenProps } from '../../ui/navigation';
 import { FallbackScreen } from '../../ui/screen';
+import { AssigneeField } from '../tasks/assignee-field';
 import { resolveTaskTitle, TaskFields } from '../tasks/task-fields';
 import type { HiveTarget, HiveTargetParams } from './hive-target';
 import { describeHiveTarget, loadHiveTarget } from './hive-target';
@@ -19,17 +21,24 @@ import { describeHiveTarget, loadHiveTarget } from './hive-target';
 interface HiveTasksData {
   source: FormSource<'tasks'>;
   target: HiveTarget;
+  shares: Share[];
+  editorIds: string[];
 }
 
 async function loadHiveTasksForm(reader: Reader, params: HiveTargetParams = {}): Promise<HiveTasksData | null> {
   const defaults = { ...buildDue(toCalendarDay(Date.now())), type: 'visit' as const };
   const source = await loadFormSource(reader, 'tasks', { id: undefined, defaults, draftScope: 'selection' });
   const target = await loadHiveTarget(reader, params);
-  return source && target?.isFixed ? { source, target } : null;
+  if (!source || !target?.isFixed) return null;
+  const [shares, hives] = await Promise.all([
+    reader.listRecords('shares'),
+    reader.listRecords('hives', { id: target.hiveIds }),
+  ]);
+  return { source, target, shares, editorIds: listCommonAssigneeIds(shares, hives) };
 }
 
 /** Plans one task per hive, so that each is completed on its own. Their `groupId` makes them one row and one reminder. */
-function HiveTasksEditor({ source, target }: HiveTasksData) {
+function HiveTasksEditor({ source, target, shares, editorIds }: HiveTasksData) {
   const { t } = useTranslation();
   const getStableId = useStableIds();
   const { hiveIds } = target;
@@ -50,7 +59,9 @@ function HiveTasksEditor({ source, target }: HiveTasksData) {
 
   return (
     <FormScreen form={form} title={t('tasks.newTitle')} subtitle={describeHiveTarget(t, target)}>
-      <TaskFields form={form} />
+      <TaskFields form={form}>
+        {editorIds.length > 1 && <AssigneeField form={form} shares={shares} editorIds={editorIds} />}
+      </TaskFields>
     </FormScreen>
   );
 }

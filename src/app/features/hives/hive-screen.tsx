@@ -14,6 +14,7 @@ import { useAvailableActions } from '../../ui/screen-actions';
 import { ActionSheet } from '../../ui/sheet';
 import { TabStrip } from '../../ui/tab-strip';
 import { SuggestedFollowUps } from '../suggestions/suggested-follow-ups';
+import { HiveTaskList } from '../tasks/hive-task-list';
 import { HIVE_ACTIONS } from './hive-actions';
 import { HiveStateCard } from './hive-state-card';
 import { HIVE_TABS, TIMELINE_TAB } from './hive-tabs';
@@ -78,6 +79,7 @@ export function HiveScreen({ route, navigation }: ScreenProps<'HiveDetail'>) {
       aside={
         <>
           <HiveStateCard detail={detail} />
+          <HiveTaskList hiveId={hive.id} />
           {hive.status === 'active' && access.canRecordOnHive(hive) && <SuggestedFollowUps hiveId={hive.id} />}
         </>
       }

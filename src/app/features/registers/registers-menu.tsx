@@ -4,29 +4,33 @@ import Tag from 'lucide-react-native/icons/tag';
 import { useTranslation } from 'react-i18next';
 import { MenuButton } from '../../ui/menu-button';
 import { useAppNavigation } from '../../ui/navigation';
+import { ActionList, type SheetAction } from '../../ui/sheet';
+
+function useRegisterActions(): SheetAction[] {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return [
+    { label: t('lots.title'), hint: t('lots.hint'), icon: Tag, onPress: () => navigation.navigate('Lots') },
+    {
+      label: t('registers.title'),
+      hint: t('registers.hint'),
+      icon: BookText,
+      onPress: () => navigation.navigate('Registers'),
+    },
+    {
+      label: t('registers.declaration.title'),
+      hint: t('registers.declaration.hint'),
+      icon: Landmark,
+      onPress: () => navigation.navigate('Declaration'),
+    },
+  ];
+}
 
 export function RegistersMenu() {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  return (
-    <MenuButton
-      label={t('registers.menu')}
-      icon={BookText}
-      actions={[
-        { label: t('lots.title'), hint: t('lots.hint'), icon: Tag, onPress: () => navigation.navigate('Lots') },
-        {
-          label: t('registers.title'),
-          hint: t('registers.hint'),
-          icon: BookText,
-          onPress: () => navigation.navigate('Registers'),
-        },
-        {
-          label: t('registers.declaration.title'),
-          hint: t('registers.declaration.hint'),
-          icon: Landmark,
-          onPress: () => navigation.navigate('Declaration'),
-        },
-      ]}
-    />
-  );
+  return <MenuButton label={t('registers.menu')} icon={BookText} actions={useRegisterActions()} />;
+}
+
+export function RegisterLinks() {
+  return <ActionList actions={useRegisterActions()} />;
 }

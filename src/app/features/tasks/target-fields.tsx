@@ -1,9 +1,10 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Apiary } from '../../../domain/records/registry';
-import { indexUserNames, listAssigneeIds } from '../../../domain/tasks/assignees';
-import { Select, SelectField, toChoices } from '../../ui/form/select-field';
+import { listAssigneeIds } from '../../../domain/tasks/assignees';
+import { Select, toChoices } from '../../ui/form/select-field';
 import { setFormValues } from '../../ui/form/set-form-values';
+import { AssigneeField } from './assignee-field';
 import { canPlanOnApiary } from './task-actions';
 import type { TaskForm, TaskFormData } from './task-form-data';
 
@@ -38,7 +39,6 @@ export function TargetFields({ form, data }: { form: TaskForm; data: TaskFormDat
   const selectedApiary = findApiary(hives.find((hive) => hive.id === hiveId)?.apiaryId ?? apiaryId);
   const canOmitApiary = !source.record || source.record.ownerId === userId;
   const editorIds = listEditorIds(selectedApiary, hiveId);
-  const userNames = indexUserNames(shares).set(userId, t('tasks.me')).set(null, t('tasks.unassigned'));
   return (
     <>
       {apiaries.length > 0 && (
@@ -61,15 +61,7 @@ export function TargetFields({ form, data }: { form: TaskForm; data: TaskFormDat
         />
       )}
       {(editorIds.length > 1 || source.baseline.assigneeId !== null) && (
-        <SelectField
-          control={form.control}
-          name="assigneeId"
-          label={t('tasks.assignee')}
-          choices={[...new Set([null, ...editorIds, assigneeId])].map((value) => ({
-            value,
-            label: userNames.get(value) ?? t('tasks.otherMember'),
-          }))}
-        />
+        <AssigneeField form={form} shares={shares} editorIds={editorIds} />
       )}
     </>
   );

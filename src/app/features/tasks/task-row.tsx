@@ -20,6 +20,8 @@ interface TaskRowProps {
   now: number;
   /** For a list whose tasks all have one title. */
   isTitledByHive?: boolean;
+  /** For a list whose tasks all belong to one hive. */
+  isLocationHidden?: boolean;
   /** Called when the checkbox is pressed, before the new status is saved. */
   onToggle?(): void;
 }
@@ -53,7 +55,7 @@ function TaskCheckbox({ entry, onToggle }: Omit<TaskRowProps, 'now'>) {
   );
 }
 
-export function TaskRow({ entry, now, isTitledByHive, onToggle }: TaskRowProps) {
+export function TaskRow({ entry, now, isTitledByHive, isLocationHidden, onToggle }: TaskRowProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { state, due, location, assignee } = useTaskDescription(entry, now);
@@ -63,7 +65,7 @@ export function TaskRow({ entry, now, isTitledByHive, onToggle }: TaskRowProps) 
   return (
     <ListRow
       title={isTitledByHive ? location || task.title : task.title}
-      subtitle={[!isTitledByHive && location, assignee].filter(Boolean).join(' · ')}
+      subtitle={[!isTitledByHive && !isLocationHidden && location, assignee].filter(Boolean).join(' · ')}
       leadingControl={
         task.status !== 'cancelled' &&
         access.canEdit('tasks', task) && <TaskCheckbox entry={entry} onToggle={onToggle} />

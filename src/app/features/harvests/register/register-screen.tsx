@@ -12,7 +12,7 @@ import { useAppNavigation } from '../../../ui/navigation';
 import { FallbackScreen, ListScreen, Screen } from '../../../ui/screen';
 import { TabStrip } from '../../../ui/tab-strip';
 import { useIsWideLayout } from '../../../ui/theme';
-import { RegistersMenu } from '../../registers/registers-menu';
+import { RegisterLinks, RegistersMenu } from '../../registers/registers-menu';
 import { useHoneyFormatter } from '../use-honey-formatter';
 import { ExportButton } from './export-button';
 import { loadRegister, type Register, type SeasonFilter } from './register-data';
@@ -47,7 +47,8 @@ function RegisterContent({ register }: { register: Register }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const formatter = useHoneyFormatter();
-  const FlowsButton = useIsWideLayout() ? Button : IconButton;
+  const isWide = useIsWideLayout();
+  const FlowsButton = isWide ? Button : IconButton;
   const [chosenFilter, setChosenFilter] = useState<SeasonFilter>();
   const [chosenView, setChosenView] = useState<RegisterView>();
   const { ownSeasons, sharedSeasons, canAddHarvest } = register;
@@ -108,6 +109,7 @@ function RegisterContent({ register }: { register: Register }) {
         <>
           <SeasonChips seasons={seasons} filter={filter} onChange={setChosenFilter} />
           <SeasonCard seasons={ownSeasons} filter={filter} />
+          {isWide && <RegisterLinks />}
         </>
       }
       header={
