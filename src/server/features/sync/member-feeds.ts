@@ -7,14 +7,19 @@ import type { FeedEntry, Queryable, RowWrite, StoredRow } from './record-queries
 import type { SharingState } from './sharing-state';
 
 const HIVE_CHILD_TABLES = TABLE_NAMES.filter(followsHiveAccess);
-const OTHER_TABLES = TABLE_NAMES.filter((table) => !followsHiveAccess(table));
+const OTHER_TABLES = TABLE_NAMES.filter((table) => !followsHiveAccess(table) && table !== 'harvests');
 
+// A harvest's hives have no index. The `case` keeps the cast away from other tables' unknown fields of that name.
 const AFFECTED_ROWS_SQL = `
-  select type as "table", body as "row" from records
-  where owner_id = $1 and type = any($2::text[]) and case type
-    when 'harvests' then exists (
-      select from jsonb_array_elements_text((body->>'hiveIds')::jsonb) where value = any($3::text[]))
-    else hive_id = any($3::text[]) or apiary_id = any($4::text[]) end
+  select type as "table", body as "row" from (
+    select type, body from records
+    where owner_id = $1 and type = any($2::text[]) and (hive_id = any($3::text[]) or apiary_id = any($4::text[]))
+    union all
+    select type, body from records
+    where owner_id = $1 and type = 'harvests' and exists (
+      select from json_array_elements_text(case type when 'harvests' then (body->>'hiveIds')::json end)
+      where value = any($3::text[]))
+  ) as affected
   order by type not in ('apiaries', 'hives')`;
 
 // These records are most of an account, so their entries are made without loading them.
