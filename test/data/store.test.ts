@@ -102,3 +102,13 @@ it('finds each existing record of an id list once', async () => {
 it('applies the other conditions of a filter by id', async () => {
   expect(await device.listRecords('hives', { id: hiveId, status: 'dead' })).toEqual([]);
 });
+
+it('finds the visits of a hive that were written before and after the first such query', async () => {
+  const listVisitIds = async () => (await device.listRecords('visits', { hiveId })).map(({ id }) => id).sort();
+  const firstId = await device.saveRecord('visits', { hiveId, at: 1 });
+  await device.restartApp();
+  expect(await listVisitIds()).toEqual([firstId]);
+  const secondId = await device.saveRecord('visits', { hiveId, at: 2 });
+  await device.restartApp();
+  expect(await listVisitIds()).toEqual([firstId, secondId].sort());
+});
