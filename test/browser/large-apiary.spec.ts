@@ -1,7 +1,7 @@
 import { DAY_MS } from '../../src/domain/time';
 import { ApiUser } from '../support/api-user';
 import { shareWith } from '../support/sharing';
-import { chooseOption, getScreen, pressButton, signIn } from './support/actions';
+import { chooseOption, fillField, getScreen, pressButton, signIn } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('the status filter finds the urgent hive among twelve', async ({ page, user }) => {
@@ -49,4 +49,14 @@ test('the lot form warns before treated honey is blended', { tag: '@registers' }
   await page.getByRole('dialog').getByRole('checkbox').click();
   await pressButton(page, 'Close');
   await expect(getScreen(page)).toContainText('Not for sale: amitraz (Apivar)');
+});
+
+test('saving a treatment scrolls to the missing unit on a small phone', async ({ page, user }) => {
+  const { apiaryId } = await user.createApiary('Orchard', ['H1', 'H2']);
+  await page.setViewportSize({ width: 360, height: 640 });
+  await signIn(page, user, `/treatments/edit?apiaryId=${apiaryId}`);
+  await fillField(page, /^Dose/, '30');
+  await fillField(page, 'Product', 'Syrup mix');
+  await pressButton(page, 'Save');
+  await expect(getScreen(page).getByRole('alert').first()).toBeInViewport();
 });

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, type PropsWithChildren, type ReactElement, type ReactNode, useEffect } from 'react';
+import { memo, type PropsWithChildren, type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { EmptyState } from './empty-state';
 import { Row, Stack } from './layout';
+import { ScrollToViewContext } from './scroll-to-view';
 import { Heading, Text } from './text';
 import { CONTENT_MAX_WIDTH, createThemedStyles, SPACE, useIsWideLayout } from './theme';
 import { UndoBar } from './undo-bar';
@@ -105,13 +106,20 @@ export function ScreenFrame({
 
 export function Screen({ children, ...frameProps }: PropsWithChildren<ScreenFrameProps>) {
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const scrollToView = useCallback((view: View) => {
+    if (!contentRef.current) return;
+    view.measureLayout(contentRef.current, (_left, top) =>
+      scrollViewRef.current?.scrollTo({ y: top - SPACE.sm, animated: false }),
+    );
+  }, []);
   return (
     <ScreenFrame {...frameProps}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, getColumnStyle(frameProps.width)]}
-      >
-        {children}
+      <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
+        <View ref={contentRef} collapsable={false} style={[styles.content, getColumnStyle(frameProps.width)]}>
+          <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+        </View>
       </ScrollView>
     </ScreenFrame>
   );
@@ -201,6 +209,7 @@ const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.paper },
   header: { minHeight: 60, paddingHorizontal: SPACE.xs, paddingVertical: SPACE.xs },
   tabHeader: { paddingLeft: SPACE.lg, paddingTop: SPACE.md },
+  scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, gap: SPACE.xl, padding: SPACE.lg, paddingTop: SPACE.sm },
   panes: { flex: 1, flexDirection: 'row' },
   aside: { flexGrow: 0, flexBasis: ASIDE_WIDTH },

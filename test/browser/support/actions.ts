@@ -28,7 +28,9 @@ export async function signIn(page, { email, serverUrl }, path = '/') {
 
 /** Waits for the service worker first, so that the app still loads afterwards. */
 export async function goOffline(page) {
-  await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller !== null), { timeout: 45_000 }).toBe(true);
+  await expect
+    .poll(() => page.evaluate(() => navigator.serviceWorker.controller !== null), { timeout: 45_000 })
+    .toBe(true);
   await page.context().setOffline(true);
 }
 

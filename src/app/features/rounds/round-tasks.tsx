@@ -15,7 +15,8 @@ interface RoundTasksProps {
 }
 
 export function RoundTasks({ hiveId, roundStartedAt, initialTasks }: RoundTasksProps) {
-  const setTaskStatus = useSetTaskStatus();
+  // The Undo bar would cover the answers, and clearing the checkbox does the same.
+  const setTaskStatus = useSetTaskStatus({ isQuiet: true });
   const tasks = useStoreQuery(listRoundTasks, hiveId, roundStartedAt) ?? initialTasks;
   if (tasks.length === 0) return null;
   return (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { groupByKey } from '../../../domain/collections';
 import type { Share } from '../../../domain/records/registry';
+import { compareNames } from '../../../domain/strings';
 import type { Account } from '../../data/account';
 import type { Reader } from '../../data/reader';
 import { useStoreQuery } from '../../data/use-store-query';
@@ -43,7 +44,7 @@ function InvitationCard({ shares }: { shares: Share[] }) {
     name: share.ownerName,
     targets: shares
       .map(({ targetName }) => targetName)
-      .sort()
+      .sort(compareNames)
       .join(', '),
     count: shares.length,
   };

@@ -6,8 +6,11 @@ import type { NextStep } from '../../ui/undo-bar';
 import { useSaveEdits } from '../../ui/use-save-edits';
 import { isTreatmentToRecord, useRecordTreatment } from './use-record-treatment';
 
-/** Returns a function that completes, cancels or reopens tasks. It offers Undo, and to record a completed treatment. */
-export function useSetTaskStatus() {
+/**
+ * Returns a function that completes, cancels or reopens tasks. It offers Undo, and to record a completed treatment.
+ * @param isQuiet shows no bar unless there is a treatment to record
+ */
+export function useSetTaskStatus({ isQuiet = false } = {}) {
   const { t } = useTranslation();
   const { store } = useAccount();
   const saveEdits = useSaveEdits();
@@ -22,6 +25,7 @@ export function useSetTaskStatus() {
       status === 'done' && tasks.every(isTreatmentToRecord)
         ? { label: t('treatments.record'), openScreen: (navigation) => recordTreatment(navigation, tasks) }
         : undefined;
+    if (isQuiet && !nextStep) return saveEdits(edits, {});
     return saveEdits(edits, { message: t(`tasks.statusSaved.${status}`), offersUndo: true, nextStep });
   };
 }

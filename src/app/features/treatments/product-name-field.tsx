@@ -11,10 +11,10 @@ const PRODUCT_CHOICES = USUAL_PRODUCTS.map(({ name }) => ({ value: name, label: 
 /** A product's name, typed or chosen among the usual ones. */
 export function ProductNameField<Values extends FieldValues>(props: Omit<FieldProps<Values, string>, 'label'>) {
   const { t } = useTranslation();
-  const { value, setValue, ref, frameProps } = useField<Values, string>({ ...props, label: t('treatments.product') });
+  const { value, setValue, frameProps } = useField<Values, string>({ ...props, label: t('treatments.product') });
   return (
     <Stack gap="sm">
-      <TextBox {...frameProps} ref={ref} autoCorrect={false} value={value ?? ''} onChangeText={setValue} />
+      <TextBox {...frameProps} autoCorrect={false} value={value ?? ''} onChangeText={setValue} />
       <ChipGroup label={t('treatments.usualProducts')} choices={PRODUCT_CHOICES} value={value} onChange={setValue} />
     </Stack>
   );

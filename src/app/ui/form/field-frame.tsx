@@ -1,8 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, type Ref, useContext, useImperativeHandle, useRef } from 'react';
+import { View } from 'react-native';
 import { Icon } from '../icon';
-import { Row, Stack } from '../layout';
+import { Row } from '../layout';
+import { ScrollToViewContext } from '../scroll-to-view';
 import { Text } from '../text';
+import { SPACE } from '../theme';
 import { useAnnouncement } from '../use-announcement';
 
 export interface FieldFrameProps {
@@ -11,10 +14,18 @@ export interface FieldFrameProps {
   error?: string;
 }
 
-export function FieldFrame({ label, hint, error, children }: PropsWithChildren<FieldFrameProps>) {
+export interface FocusableFrameProps extends FieldFrameProps {
+  /** A form focuses its first invalid field. One without a text input scrolls into view instead. */
+  ref?: Ref<{ focus(): void }>;
+}
+
+export function FieldFrame({ label, hint, error, ref, children }: PropsWithChildren<FocusableFrameProps>) {
+  const viewRef = useRef<View>(null);
+  const scrollToView = useContext(ScrollToViewContext);
+  useImperativeHandle(ref, () => ({ focus: () => viewRef.current && scrollToView?.(viewRef.current) }), [scrollToView]);
   useAnnouncement(error);
   return (
-    <Stack gap="sm">
+    <View ref={viewRef} collapsable={false} style={{ gap: SPACE.sm }}>
       <Text variant="label">{label}</Text>
       {children}
       {error ? (
@@ -30,6 +41,6 @@ export function FieldFrame({ label, hint, error, children }: PropsWithChildren<F
           {hint}
         </Text>
       ) : null}
-    </Stack>
+    </View>
   );
 }

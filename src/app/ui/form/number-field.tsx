@@ -27,7 +27,7 @@ export function NumberField<Values extends FieldValues>({
 }: NumberFieldProps<Values>) {
   const { formatEditableNumber } = useFormatter();
   const formatValue = (metricValue: number) => formatEditableNumber(unit ? unit.fromMetric(metricValue) : metricValue);
-  const { value, setValue, ref, frameProps } = useField<Values, number | null>(fieldProps, formatValue);
+  const { value, setValue, frameProps } = useField<Values, number | null>(fieldProps, formatValue);
   // The typed text stays as it is ("12," or "abc") for as long as the form holds the value that it gave.
   const [typed, setTyped] = useState<{ text: string; value: number | null }>({ text: '', value: null });
   const storedText = value === null ? '' : formatValue(value);
@@ -43,7 +43,6 @@ export function NumberField<Values extends FieldValues>({
     <TextBox
       {...frameProps}
       label={unit ? `${frameProps.label} (${unit.symbol})` : frameProps.label}
-      ref={ref}
       keyboardType={KEYBOARD_TYPES[keyboard]}
       value={Object.is(typed.value, value) ? typed.text : storedText}
       onChangeText={changeText}

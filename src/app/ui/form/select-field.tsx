@@ -10,7 +10,7 @@ import { Sheet } from '../sheet';
 import { Text } from '../text';
 import { useColors } from '../theme';
 import { Touchable } from '../touchable';
-import { FieldFrame, type FieldFrameProps } from './field-frame';
+import { FieldFrame, type FocusableFrameProps } from './field-frame';
 import { getInputAppearance, TextBox } from './text-box';
 import { type FieldProps, useField } from './use-field';
 
@@ -47,7 +47,7 @@ function ChoiceSheet<Value>({ choices, onClose, ...groupProps }: ChoiceProps<Val
 }
 
 /** One choice from a list that grows with the account: chips when they are few, and otherwise a searchable sheet. */
-export function Select<Value>({ hint, error, ...choiceProps }: ChoiceProps<Value> & FieldFrameProps) {
+export function Select<Value>({ hint, error, ref, ...choiceProps }: ChoiceProps<Value> & FocusableFrameProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const [isOpen, setIsOpen] = useState(false);
@@ -60,7 +60,7 @@ export function Select<Value>({ hint, error, ...choiceProps }: ChoiceProps<Value
   }
 
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame label={label} hint={hint} error={error} ref={ref}>
       {choices.length <= MAX_INLINE_CHOICES ? (
         <ChipGroup {...choiceProps} />
       ) : (

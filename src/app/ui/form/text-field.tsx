@@ -13,6 +13,6 @@ export function TextField<Values extends FieldValues>({
   onEdit,
   ...inputProps
 }: TextFieldProps<Values>) {
-  const { value, setValue, ref, frameProps } = useField<Values, string>({ control, name, label, hint, onEdit });
-  return <TextBox {...inputProps} {...frameProps} ref={ref} value={value ?? ''} onChangeText={setValue} />;
+  const { value, setValue, frameProps } = useField<Values, string>({ control, name, label, hint, onEdit });
+  return <TextBox {...inputProps} {...frameProps} value={value ?? ''} onChangeText={setValue} />;
 }

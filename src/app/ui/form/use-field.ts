@@ -23,8 +23,7 @@ export function useField<Values extends FieldValues, Value>(
   const error = issue && t(`validation.${issue.type as IssueCode}`, { limit: formatLimit(Number(issue.message)) });
   return {
     value: (field.value ?? null) as Value | null,
-    ref: field.ref,
-    frameProps: { label, hint, error },
+    frameProps: { label, hint, error, ref: field.ref },
     setValue(value: Value) {
       field.onChange(value);
       onEdit?.(value);
