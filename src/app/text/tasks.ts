@@ -177,7 +177,7 @@ export const tasks = defineText({
     dayBefore: 'La veille',
     weekBefore: '7 jours avant',
     repeat: 'Répéter',
-    repeats: { never: 'Jamais', days: 'Tous les x jours', yearly: 'Chaque année' },
+    repeats: { never: 'Jamais', days: 'À intervalle régulier', yearly: 'Chaque année' },
     repeatDays: 'Jours entre deux tâches',
     repeatHint: 'La suivante est planifiée quand celle-ci est faite ou passée.',
     repeatSummary: { days_one: 'Tous les jours', days_other: 'Tous les {{count}} jours', yearly: 'Chaque année' },

@@ -24,6 +24,8 @@ export interface UndoOffer {
 
 export const UndoOfferContext = createContext(new ObservableValue<UndoOffer | null>(null));
 
+export const UndoBarHiddenContext = createContext(false);
+
 /** Part of the screen's frame, so that it follows the user back from a form and never covers a control. */
 export function UndoBar() {
   const { t } = useTranslation();
@@ -31,8 +33,9 @@ export function UndoBar() {
   const navigation = useAppNavigation();
   const undoOffer = useContext(UndoOfferContext);
   const offer = useObservableValue(undoOffer);
+  const isHidden = useContext(UndoBarHiddenContext);
   useAnnouncement(offer?.message);
-  if (!offer) return null;
+  if (!offer || isHidden) return null;
   const { nextStep } = offer;
 
   function openNextStep(): void {

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatCoordinates, getCoordinates } from '../../../domain/coordinates';
+import { MIN_COLONIES_FOR_SHORTCUTS } from '../../../domain/limits';
 import { useNow } from '../../data/use-now';
 import { useStoreQuery } from '../../data/use-store-query';
 import { Button } from '../../ui/button';
@@ -16,9 +17,9 @@ import { ActionList } from '../../ui/sheet';
 import { Heading, Text } from '../../ui/text';
 import { useIsWideLayout } from '../../ui/theme';
 import type { HiveOverview } from '../hives/queries';
-import { canStartRound, RoundButton } from '../rounds/round-button';
+import { RoundButton } from '../rounds/round-button';
 import { SyncLine } from '../sync/sync-line';
-import { APIARY_ACTIONS, canAddHives } from './apiary-actions';
+import { APIARY_ACTIONS, canAddHives, countRoundHives } from './apiary-actions';
 import { ApiaryMenu } from './apiary-menu';
 import { ConditionFilter, type LevelFilter } from './condition-filter';
 import { ConditionStrip, countColonies, groupColoniesByLevel } from './condition-strip';
@@ -54,6 +55,10 @@ function ApiaryAside({ detail }: { detail: ApiaryDetail }) {
   );
 }
 
+function hasRoundButton(detail: ApiaryDetail): boolean {
+  return countRoundHives(detail) >= MIN_COLONIES_FOR_SHORTCUTS;
+}
+
 function ApiaryFooter({ detail }: { detail: ApiaryDetail }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -63,7 +68,7 @@ function ApiaryFooter({ detail }: { detail: ApiaryDetail }) {
     label: t('hives.add'),
     onPress: () => navigation.navigate('HiveForm', { apiaryId }),
   };
-  if (!canStartRound(detail))
+  if (!hasRoundButton(detail))
     return <Button {...addHiveProps} variant={detail.hives.length === 0 ? 'primary' : 'secondary'} />;
   return (
     <Row style={{ alignItems: 'stretch' }}>
@@ -114,7 +119,7 @@ export function ApiaryScreen({ route }: ScreenProps<'ApiaryDetail'>) {
       getKey={({ hive }) => hive.id}
       renderItem={(overview) => <HiveRow overview={overview} canVisit={access.canRecordOnHive(overview.hive)} />}
       emptyState={<EmptyState icon={Hexagon} title={t('apiaries.emptyTitle')} message={t('apiaries.emptyMessage')} />}
-      footer={(canAddHives(detail) || canStartRound(detail)) && <ApiaryFooter detail={detail} />}
+      footer={(canAddHives(detail) || hasRoundButton(detail)) && <ApiaryFooter detail={detail} />}
     />
   );
 }

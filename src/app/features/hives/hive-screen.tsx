@@ -30,7 +30,7 @@ function HiveFooter({ detail }: { detail: HiveDetail }) {
   const isActive = hive.status === 'active';
   return (
     <Row wraps style={{ alignItems: 'stretch' }}>
-      <Button icon={Plus} label={t('common.add')} fills={!isActive} onPress={() => setIsSheetOpen(true)} />
+      <Button icon={Plus} label={t('common.add')} fills onPress={() => setIsSheetOpen(true)} />
       {isActive && (
         <Button
           variant="primary"

@@ -3,12 +3,7 @@ import type { Reader } from '../../data/reader';
 import { useStoreQuery } from '../../data/use-store-query';
 import { Button } from '../../ui/button';
 import { useAppNavigation } from '../../ui/navigation';
-import type { ApiaryDetail } from '../apiaries/queries';
-import { isRoundHive, listOpenRounds } from './stored-rounds';
-
-export function canStartRound({ hives, access }: ApiaryDetail): boolean {
-  return hives.filter(({ hive }) => isRoundHive(hive, access)).length > 1;
-}
+import { listOpenRounds } from './stored-rounds';
 
 async function hasOpenRound(reader: Reader, apiaryId: string): Promise<boolean> {
   return (await listOpenRounds(reader, [apiaryId])).length > 0;

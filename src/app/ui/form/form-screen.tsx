@@ -7,6 +7,7 @@ import { Banner } from '../banner';
 import { Button } from '../button';
 import { Screen, type ScreenFrameProps } from '../screen';
 import { Text } from '../text';
+import { UndoBarHiddenContext } from '../undo-bar';
 import { useDeleteRecords } from '../use-delete-records';
 import type { DraftForm } from './use-draft-form';
 
@@ -48,18 +49,21 @@ export function FormScreen<Values extends FieldValues>({
 }: PropsWithChildren<FormScreenProps<Values>>) {
   const { t } = useTranslation();
   return (
-    <Screen
-      {...frameProps}
-      footer={
-        <>
-          <InvalidFormNotice form={form} />
-          {footer ?? <Button variant="primary" label={saveLabel ?? t('common.save')} onPress={form.submitForm} />}
-        </>
-      }
-    >
-      <RestoredDraftBanner form={form} />
-      {children}
-    </Screen>
+    // In French, Undo and Cancel are one word: beside Save, Undo would read as the way to leave this form.
+    <UndoBarHiddenContext value>
+      <Screen
+        {...frameProps}
+        footer={
+          <>
+            <InvalidFormNotice form={form} />
+            {footer ?? <Button variant="primary" label={saveLabel ?? t('common.save')} onPress={form.submitForm} />}
+          </>
+        }
+      >
+        <RestoredDraftBanner form={form} />
+        {children}
+      </Screen>
+    </UndoBarHiddenContext>
   );
 }
 

@@ -107,7 +107,7 @@ function RegisterContent({ register }: { register: Register }) {
       {...frameProps}
       aside={
         <>
-          <SeasonChips seasons={seasons} filter={filter} onChange={setChosenFilter} />
+          {seasons.length > 1 && <SeasonChips seasons={seasons} filter={filter} onChange={setChosenFilter} />}
           <SeasonCard seasons={ownSeasons} filter={filter} />
           {isWide && <RegisterLinks />}
         </>
