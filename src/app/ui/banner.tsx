@@ -38,7 +38,7 @@ export function Badge({ tone = 'grey', label, icon }: { tone?: Tone; label: stri
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: colors[`${tone}Tint`] }]}>
       {icon && <Icon glyph={icon} color={`${tone}Text`} size={16} />}
-      <Text variant="label" color={`${tone}Text`}>
+      <Text variant="label" color={`${tone}Text`} maxFontSizeMultiplier={1.75}>
         {label}
       </Text>
     </Row>

@@ -28,7 +28,7 @@ export function QueenMark({ year, mark: storedMark, isCompact }: QueenMarkProps)
   const color = t(mark === 'unmarked' ? 'colonies.unmarked' : `hiveTerms.queenColors.${mark}`);
   const description = t('hives.queen', { year, color });
   return (
-    <Row gap="xs" accessible role="img" aria-label={description}>
+    <Row gap="xs" accessible role="img" aria-label={description} style={{ flexShrink: 1 }}>
       <MarkDot mark={mark} />
       <Text variant="caption" color="muted">
         {isCompact ? year : description}
