@@ -18,7 +18,7 @@ export default defineConfig({
     hookTimeout: 60_000,
     expect: { poll: { timeout: 30_000 } },
     unstubEnvs: true,
-    // Each worker's servers hold up to 21 of PostgreSQL's default 100 connections.
+    // More workers could exceed PostgreSQL's default of 100 connections.
     maxWorkers: Math.min(3, availableParallelism()),
     setupFiles: ['test/support/setup.ts'],
     projects: [

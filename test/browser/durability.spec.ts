@@ -1,6 +1,7 @@
 import { fillField, getScreen, pressButton, signIn, waitUntilSynced } from './support/actions';
 import { test as baseTest, expect } from './support/fixtures';
 import { getNextReleaseScript, startReleaseProxy } from './support/release-proxy';
+import { installServiceWorker } from './support/service-worker';
 
 const test = baseTest.extend({
   releaseProxy: async ({ baseURL }, provideFixture) => {
@@ -21,7 +22,7 @@ function updateServiceWorker(page) {
 test('a new version takes over without losing a draft', async ({ page, user, releaseProxy }) => {
   test.slow();
   await signIn(page, user, `${releaseProxy.url}/apiaries/edit`);
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await installServiceWorker(page);
   await fillField(page, 'Name', 'Heath');
 
   releaseProxy.deployNextRelease();

@@ -14,7 +14,7 @@ export async function startTemporaryServer({ settings, services, initialSql } = 
     databaseUrl,
     dataDirectory,
     services,
-    settings: { logLevel: 'error', ...settings },
+    settings: { logLevel: 'error', databasePoolSize: 8, ...settings },
   });
   const url = await devServer.router.listen({ host: '127.0.0.1', port: 0 });
 

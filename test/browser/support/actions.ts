@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { readSignInCode } from '../../support/api-user';
 import { createJpeg } from '../../support/jpeg';
+import { installServiceWorker } from './service-worker';
 
 /** The screen on top. Those beneath it stay in the document, so look for text inside this locator. */
 export const getScreen = (page) => page.getByRole('main');
@@ -28,9 +29,7 @@ export async function signIn(page, { email, serverUrl }, path = '/') {
 
 /** Waits for the service worker first, so that the app still loads afterwards. */
 export async function goOffline(page) {
-  await expect
-    .poll(() => page.evaluate(() => navigator.serviceWorker.controller !== null), { timeout: 45_000 })
-    .toBe(true);
+  await installServiceWorker(page);
   await page.context().setOffline(true);
 }
 

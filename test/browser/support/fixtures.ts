@@ -1,5 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { ApiUser } from '../../support/api-user';
+import { deferServiceWorker } from './service-worker';
 
 const IGNORED_CONSOLE_PREFIXES = [
   // Chromium logs every failed request, and the tests go offline on purpose.
@@ -16,6 +17,11 @@ function collectErrors(context, errors) {
 
 export const test = baseTest.extend({
   baseURL: process.env.TEST_SERVER_URL,
+
+  context: async ({ context }, provideFixture) => {
+    await deferServiceWorker(context);
+    await provideFixture(context);
+  },
 
   /** Fails the test on any uncaught exception or console error. A test that expects one empties the list. */
   pageErrors: [
@@ -34,6 +40,7 @@ export const test = baseTest.extend({
   /** A page in another browser context, with storage of its own. */
   secondDevice: async ({ browser, pageErrors }, provideFixture) => {
     const context = await browser.newContext();
+    await deferServiceWorker(context);
     collectErrors(context, pageErrors);
     await provideFixture(await context.newPage());
     await context.close();
