@@ -16,7 +16,7 @@ async function createAcceptedShare(context: ServerContext, ownerId: string, memb
 export function addDemoSharing({ userId, apiaries: [apiary], now, afterPush }: DemoPlan): void {
   const hiveId = apiary?.hiveIds[0];
   afterPush.push(async (context) => {
-    const employee = await findOrCreateUser(context.db, 'editor@example.org', 'en', 'Camille Roux');
+    const employee = await findOrCreateUser(context.db, 'editor@example.org', 'en', 'Demo employee');
     await createAcceptedShare(context, userId, employee.id, {
       apiaryId: apiary?.id,
       email: employee.email,
@@ -30,7 +30,7 @@ export function addDemoSharing({ userId, apiaries: [apiary], now, afterPush }: D
     });
     await pushDemoRecords(context, employee.id, employeeChanges);
 
-    const neighbor = await findOrCreateUser(context.db, 'viewer@example.org', 'en', 'Henri Faure');
+    const neighbor = await findOrCreateUser(context.db, 'viewer@example.org', 'en', 'Demo neighbour');
     await createAcceptedShare(context, userId, neighbor.id, { hiveId, email: neighbor.email, role: 'viewer' });
     const neighborChanges = new ChangeSet();
     const apiaryId = neighborChanges.addRecord('apiaries', { name: 'Les Tilleuls', lat: 44.7041, lon: 5.0712 });
