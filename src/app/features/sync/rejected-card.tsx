@@ -22,7 +22,7 @@ import { Card } from '../../ui/card';
 import { useFormatter } from '../../ui/formatter';
 import { Row, Stack } from '../../ui/layout';
 import { FormRoutesContext, useAppNavigation } from '../../ui/navigation';
-import { ActionSheet, Sheet } from '../../ui/sheet';
+import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { useExportFile } from '../../ui/use-export-file';
 import { PhotoGrid } from '../photos/photo-grid';
@@ -127,8 +127,13 @@ export function RejectedCard({ group }: { group: RejectedGroup }) {
         />
         <Button fills variant="danger" label={t('sync.notSaved.discard')} onPress={() => setOpenSheet('discard')} />
       </Row>
+      {/* It stays open: iOS cannot present the share sheet while a modal is closing. */}
       {openSheet === 'export' && (
-        <ActionSheet title={t('common.export')} actions={exportActions} onClose={closeSheet} />
+        <Sheet title={t('common.export')} onClose={closeSheet}>
+          {exportActions.map((action) => (
+            <Button key={action.label} {...action} />
+          ))}
+        </Sheet>
       )}
       {openSheet === 'discard' && (
         <Sheet title={t('sync.notSaved.discardTitle')} onClose={closeSheet}>
