@@ -47,6 +47,8 @@ export function getChromiumLaunchOptions() {
     executablePath: findChromium(),
     args: [
       '--disable-gpu',
+      // With a debugger attached, V8 would otherwise parse the bundle again to locate each exception that is caught.
+      '--js-flags=--no-enable-lazy-source-positions',
       `--disable-features=${DISABLED_FEATURES}`,
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
     ],

@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { createJsonTransport, sendRequest } from '../../src/app/data/api/http';
 import type { ProviderButtonProps, SignInProvider } from '../../src/app/sign-in-provider';
+import { useTranslation } from '../../src/app/text/use-translation';
 import { Button } from '../../src/app/ui/button';
 import type { IdentityProviderName } from '../../src/domain/identity';
 
 /** Asks for an email in place of the provider's sheet, and gets a signed credential from the dev server. */
 function createStandInProvider(name: IdentityProviderName, brandName: string): SignInProvider {
   function StandInButton({ onPress }: ProviderButtonProps) {
-    const { i18n } = useTranslation();
-    return <Button label={`${brandName} (${i18n.language === 'fr' ? 'simulé' : 'stand-in'})`} onPress={onPress} />;
+    const { language } = useTranslation();
+    return <Button label={`${brandName} (${language === 'fr' ? 'simulé' : 'stand-in'})`} onPress={onPress} />;
   }
 
   return {

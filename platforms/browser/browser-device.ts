@@ -1,6 +1,7 @@
 import { createStore, del, get, set } from 'idb-keyval';
 import type { Device, ExportedFile } from '../../src/app/device';
 import { createLazyComponent } from '../../src/app/ui/lazy-component';
+import { joinDetails } from '../../src/domain/strings';
 import { openStorage } from './account-storage';
 import { DateTimeInput } from './date-time-input';
 import { pickDocument } from './document-picker';
@@ -44,8 +45,13 @@ export const browserDevice: Device = {
   notifications: notificationService,
   exportFile,
   showToast,
+  setWindowTitle(screenTitle) {
+    document.title = joinDetails([screenTitle, 'Hivelog']);
+  },
   keepScreenAwake,
-  QrScanner: createLazyComponent(async () => (await import('./qr-scanner')).QrScanner),
-  MapPicker: createLazyComponent(async () => (await import('./map-picker')).MapPicker),
+  QrScanner: createLazyComponent(
+    async () => (await import(/* webpackChunkName: 'qr-scanner' */ './qr-scanner')).QrScanner,
+  ),
+  MapPicker: createLazyComponent(async () => (await import(/* webpackChunkName: 'map' */ './map-picker')).MapPicker),
   DateTimeInput,
 };

@@ -7,10 +7,10 @@
     <meta name="theme-color" content="#16120B" media="(prefers-color-scheme: dark)" />
     <link rel="icon" href="/icon.svg" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <title>Hivelog</title>
   </head>
   <body>
     <div id="root"></div>
-    <script type="module" src="./main.ts"></script>
   </body>
 </html>

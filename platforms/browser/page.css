@@ -25,7 +25,11 @@ body {
   outline-offset: -2px;
 }
 
-/* A toast must never take a tap meant for the control beneath it. */
-[data-sonner-toaster] {
-  pointer-events: none;
+/* React Navigation hides a covered screen with `display: none`, after which Back lays out all its rows again. */
+@supports (content-visibility: hidden) {
+  #root [aria-hidden="true"][style*="display: none"] {
+    /* biome-ignore lint/complexity/noImportantStyles: it overrides an inline style */
+    display: flex !important;
+    content-visibility: hidden;
+  }
 }

@@ -3,12 +3,13 @@ import './page.css';
 import AppWindow from 'lucide-react-native/icons/app-window';
 import { useEffect } from 'react';
 import { createRoot } from 'react-dom/client';
-import { useTranslation } from 'react-i18next';
 import { App, UiProvider } from '../../src/app/app';
 import type { Device } from '../../src/app/device';
+import { useTranslation } from '../../src/app/text/use-translation';
 import { Button } from '../../src/app/ui/button';
 import { EmptyState } from '../../src/app/ui/empty-state';
 import { StandalonePage } from '../../src/app/ui/standalone-page';
+import { registerServiceWorker } from './service-worker';
 import { ToastHost } from './toasts';
 
 /** LokiJS keeps the database in memory, so a second tab would overwrite the first one's writes. */
@@ -17,10 +18,10 @@ const DATABASE_LOCK_NAME = 'hivelog-database';
 const LOCK_GRACE_PERIOD_MS = 500;
 
 function DocumentLanguage() {
-  const { i18n } = useTranslation();
+  const { language } = useTranslation();
   useEffect(() => {
-    document.documentElement.lang = i18n.language;
-  }, [i18n.language]);
+    document.documentElement.lang = language;
+  }, [language]);
   return null;
 }
 
@@ -69,9 +70,5 @@ export function startApp(device: Device): void {
     );
   }, LOCK_GRACE_PERIOD_MS);
   requestLock({});
-
-  // Once a new version's service worker takes over, this version's unloaded chunks are gone. Drafts survive a reload.
-  navigator.serviceWorker.addEventListener('controllerchange', () => {
-    addEventListener('vite:preloadError', () => location.reload());
-  });
+  registerServiceWorker();
 }

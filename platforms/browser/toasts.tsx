@@ -1,21 +1,68 @@
-import { Toaster, toast } from 'sonner';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import { View } from 'react-native';
+import { useObservableValue } from '../../src/app/data/contexts';
+import { ObservableValue } from '../../src/app/data/observable-value';
 import type { Device } from '../../src/app/device';
-import { RADIUS, TYPOGRAPHY, useColors } from '../../src/app/ui/theme';
+import { Icon } from '../../src/app/ui/icon';
+import { Row } from '../../src/app/ui/layout';
+import { Text } from '../../src/app/ui/text';
+import { createThemedStyles, RADIUS, SPACE } from '../../src/app/ui/theme';
 
-const TOAST_DURATIONS_MS = { success: 1800, error: 6000 };
+const TOAST_KINDS = {
+  success: { icon: CircleCheck, durationMs: 1800 },
+  error: { icon: OctagonAlert, durationMs: 6000 },
+};
 
+interface Toast {
+  message: string;
+  kind: keyof typeof TOAST_KINDS;
+}
+
+const visibleToasts = new ObservableValue<Toast[]>([]);
+
+function hideToast(toast: Toast): void {
+  visibleToasts.setValue(visibleToasts.getValue().filter((other) => other !== toast));
+}
+
+/** A toast replaces only the one of its own kind, so that a success never hides an error. */
 export const showToast: Device['showToast'] = (message, kind) => {
-  toast[kind](message, { id: kind, duration: TOAST_DURATIONS_MS[kind] });
+  const toast = { message, kind };
+  visibleToasts.setValue([...visibleToasts.getValue().filter((other) => other.kind !== kind), toast]);
+  setTimeout(() => hideToast(toast), TOAST_KINDS[kind].durationMs);
 };
 
 export function ToastHost() {
-  const colors = useColors();
-  const style = {
-    background: colors.ink,
-    color: colors.paper,
-    border: 'none',
-    borderRadius: RADIUS.md,
-    fontSize: TYPOGRAPHY.body.fontSize,
-  };
-  return <Toaster position="top-center" toastOptions={{ style }} />;
+  const styles = useStyles();
+  const toasts = useObservableValue(visibleToasts);
+  return (
+    <View aria-live="polite" style={styles.host}>
+      {toasts.map(({ message, kind }) => (
+        <Row key={kind} gap="md" style={styles.toast}>
+          <Icon glyph={TOAST_KINDS[kind].icon} color="paper" />
+          <Text color="paper">{message}</Text>
+        </Row>
+      ))}
+    </View>
+  );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  host: {
+    position: 'absolute',
+    top: SPACE.md,
+    left: SPACE.lg,
+    right: SPACE.lg,
+    alignItems: 'center',
+    gap: SPACE.sm,
+    // A toast must never take a tap meant for the control beneath it.
+    pointerEvents: 'none',
+  },
+  toast: {
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.ink,
+  },
+}));

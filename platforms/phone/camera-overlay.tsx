@@ -1,10 +1,10 @@
 import CameraGlyph from 'lucide-react-native/icons/camera';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, View } from 'react-native';
 import { Camera, type CameraApi, CameraType } from 'react-native-camera-kit';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { SetOverlay } from '../../src/app/device';
+import { useTranslation } from '../../src/app/text/use-translation';
 import { Banner } from '../../src/app/ui/banner';
 import { Button } from '../../src/app/ui/button';
 import { Row } from '../../src/app/ui/layout';

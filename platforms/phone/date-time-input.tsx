@@ -1,8 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
 import type { DateTimeInputProps } from '../../src/app/device';
+import { useTranslation } from '../../src/app/text/use-translation';
 import { Button } from '../../src/app/ui/button';
 import { getInputAppearance } from '../../src/app/ui/form/text-box';
 import { useFormatter } from '../../src/app/ui/formatter';

@@ -1,5 +1,4 @@
 import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { selectLanguage } from '../domain/language';
 import { TEMPERATURE_UNITS, WEIGHT_UNITS } from '../domain/units';
 import { openAccount } from './data/account';
@@ -13,6 +12,7 @@ import { useAsyncValue } from './data/use-async-value';
 import { useStoreQuery } from './data/use-store-query';
 import { RestoringPage } from './features/sync/restoring-page';
 import { Navigator } from './navigation/navigator';
+import { useTranslation } from './text/use-translation';
 import { createFormatter, FormatterContext } from './ui/formatter';
 
 async function loadHasCompletedFirstSync(reader: Reader): Promise<boolean> {
@@ -20,13 +20,11 @@ async function loadHasCompletedFirstSync(reader: Reader): Promise<boolean> {
 }
 
 function LocalizedNavigator({ profile: { locale, weightUnit, temperatureUnit } }: { profile: Profile }) {
-  const { i18n } = useTranslation();
+  const { t, language, setLanguage } = useTranslation();
   const { languageTags } = useDevice();
-  const language = locale ?? selectLanguage(languageTags);
+  const preferredLanguage = locale ?? selectLanguage(languageTags);
 
-  useLayoutEffect(() => {
-    if (i18n.language !== language) void i18n.changeLanguage(language);
-  }, [i18n, language]);
+  useLayoutEffect(() => setLanguage(preferredLanguage), [setLanguage, preferredLanguage]);
 
   const formatter = useMemo(
     () =>
@@ -35,11 +33,11 @@ function LocalizedNavigator({ profile: { locale, weightUnit, temperatureUnit } }
         locale:
           languageTags.map((tag) => /^[a-z]{2}-[A-Z]{2}/.exec(tag)?.[0]).find((tag) => tag?.startsWith(language)) ??
           language,
-        t: i18n.getFixedT(language),
+        t,
         weightUnit: WEIGHT_UNITS[weightUnit],
         temperatureUnit: TEMPERATURE_UNITS[temperatureUnit],
       }),
-    [i18n, language, languageTags, weightUnit, temperatureUnit],
+    [t, language, languageTags, weightUnit, temperatureUnit],
   );
 
   return (

@@ -1,6 +1,5 @@
 import { onlineManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { type PropsWithChildren, useCallback, useEffect, useMemo, useState } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { selectLanguage } from '../domain/language';
 import { AccountRoot } from './account-root';
@@ -8,13 +7,13 @@ import { SessionStore } from './data/api/session-store';
 import { AppContext, useObservableValue } from './data/contexts';
 import { useAsyncValue } from './data/use-async-value';
 import type { Device } from './device';
-import { createI18n } from './text/i18n';
+import { TranslationProvider } from './text/use-translation';
 import { ErrorBoundary } from './ui/error-boundary';
 import { createLazyComponent } from './ui/lazy-component';
 import { ThemeProvider } from './ui/theme-provider';
 
 const SignInPage = createLazyComponent<object>(
-  async () => (await import('./features/sign-in/sign-in-page')).SignInPage,
+  async () => (await import(/* webpackChunkName: 'sign-in' */ './features/sign-in/sign-in-page')).SignInPage,
 );
 
 /** Holds the cache of server responses. It has a key per user, so that no response outlives a sign-out. */
@@ -52,15 +51,14 @@ function SessionLoader({ device }: { device: Device }) {
 
 /** Text, theme and safe areas. An entry point also wraps it around what it shows outside `App`. */
 export function UiProvider({ languageTags, children }: PropsWithChildren<Pick<Device, 'languageTags'>>) {
-  const [i18n] = useState(() => createI18n(selectLanguage(languageTags)));
   return (
-    <I18nextProvider i18n={i18n}>
+    <TranslationProvider initialLanguage={selectLanguage(languageTags)}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider>
           <ErrorBoundary>{children}</ErrorBoundary>
         </ThemeProvider>
       </SafeAreaProvider>
-    </I18nextProvider>
+    </TranslationProvider>
   );
 }
 

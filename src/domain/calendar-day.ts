@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
+import { compareStrings } from './strings';
 import { MAX_INSTANT, MIN_INSTANT } from './time';
 
 /** A date without a time zone, as `YYYY-MM-DD`. String order is chronological order. */
@@ -11,10 +12,8 @@ export function isCalendarDay(value: string): boolean {
   return /^\d{4}-\d{2}-\d{2}$/.test(value) && instant >= MIN_INSTANT && instant <= MAX_INSTANT;
 }
 
-/** Not `localeCompare`, which goes through the platform's collator on Hermes. */
 export function compareCalendarDays(left: CalendarDay, right: CalendarDay): number {
-  if (left === right) return 0;
-  return left < right ? -1 : 1;
+  return compareStrings(left, right);
 }
 
 /** Returns the day that contains `instant` in the local time zone. */

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { createI18n } from '../../src/app/text/i18n';
+import { createTranslator } from '../../src/app/text/i18n';
 import * as namespaces from '../../src/app/text/namespaces';
 
 function listPlaceholders(messages) {
@@ -15,7 +15,7 @@ it.each(Object.entries(namespaces))(
 );
 
 it("leaves interpolation syntax in a user's text as it is", () => {
-  expect(createI18n('en').t('visits.visitHive', { name: '$t(common.save) {{name}} <b>' })).toBe(
+  expect(createTranslator('en')('visits.visitHive', { name: '$t(common.save) {{name}} <b>' })).toBe(
     'Visit $t(common.save) {{name}} <b>',
   );
 });

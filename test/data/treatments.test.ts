@@ -3,7 +3,7 @@ import { loadTaskStatusEdits } from '../../src/app/data/task-status';
 import { loadEventEffects, loadRestockEdits } from '../../src/app/features/colonies/event-edits';
 import { listRunningTreatments } from '../../src/app/features/treatments/queries';
 import { loadRemovalTaskEdits, loadTreatmentEndEdits } from '../../src/app/features/treatments/treatment-edits';
-import { createI18n } from '../../src/app/text/i18n';
+import { createTranslator } from '../../src/app/text/i18n';
 import { addCalendarDays, toCalendarDay } from '../../src/domain/calendar-day';
 import { getRemovalTaskId } from '../../src/domain/health/removal-tasks';
 import { createValues } from '../../src/domain/records/row';
@@ -14,7 +14,7 @@ import { TestDevice } from '../support/test-device';
 import { startTestServer } from '../support/test-server';
 
 const server = await startTestServer();
-const { t } = createI18n('en');
+const t = createTranslator('en');
 const today = toCalendarDay(Date.now());
 
 /** Signs in a device whose hives all got one treatment in one entry. */

@@ -12,6 +12,15 @@ export type RecordFilter<Table extends TableName> = {
 /** A plain function that reads the device database. `useStoreQuery` runs it again when a table that it read changes. */
 export type StoreQuery<Args extends unknown[], Result> = (reader: Reader, ...args: Args) => Promise<Result>;
 
+/** LokiJS returns the same object for a row until the row changes, so a query that runs again decodes only the changes. */
+const recordsByRawRow = new WeakMap<Row, object>();
+
+function decodeRawRow<Table extends TableName>(table: Table, rawRow: Row): RecordOf<Table> {
+  if (!recordsByRawRow.has(rawRow)) recordsByRawRow.set(rawRow, decodeRow(table, rawRow));
+  return recordsByRawRow.get(rawRow) as RecordOf<Table>;
+}
+
+/** The records that it returns are shared between queries, and must not be changed. */
 export class Reader {
   /** The tables that the result depends on. */
   readonly tablesRead = new Set<AnyTableName>();
@@ -42,7 +51,7 @@ export class Reader {
     filter: RecordFilter<Table> = {},
   ): Promise<RecordOf<Table>[]> {
     const rows = await this.findRawRows(table, filter as RowFilter);
-    return rows.map((row) => decodeRow(table, row));
+    return rows.map((row) => decodeRawRow(table, row));
   }
 
   async listRecords<Table extends TableName>(
@@ -54,7 +63,7 @@ export class Reader {
 
   /** Resolves to null when the record is missing or deleted. */
   async findRecord<Table extends TableName>(table: Table, id: string): Promise<RecordOf<Table> | null> {
-    const [row] = await this.findRows(table, { id });
-    return row && !row.deleted ? decodeRow(table, row) : null;
+    const [record = null] = await this.listRecords(table, { id } as RecordFilter<Table>);
+    return record;
   }
 }

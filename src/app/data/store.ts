@@ -42,10 +42,11 @@ export class Store {
     return encodeId(this.getRandomBytes(ID_LENGTH));
   }
 
-  /** Loads what the first save and the first timeline would wait for. The browser parses a table on its first query. */
+  /** Loads what the first timeline and the first save would wait for: the table of visits, and their joi schema. */
   async preloadResources(): Promise<void> {
-    await importApplyEdit();
     await this.database.findRows('visits', { id: '' });
+    const { findRecordIssues } = await import('../../domain/records/validation');
+    findRecordIssues('visits', {});
   }
 
   runQuery<Args extends unknown[], Result>(query: StoreQuery<Args, Result>, ...args: Args): Promise<Result> {

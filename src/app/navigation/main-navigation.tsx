@@ -7,9 +7,9 @@ import {
   StackActions,
 } from '@react-navigation/native';
 import { memo, type PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '../text/use-translation';
 import { Logo } from '../ui/hexagon';
 import { Icon } from '../ui/icon';
 import { Row, Stack } from '../ui/layout';

@@ -2,7 +2,6 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, type LinkingOptions, NavigationContainer, type ParamListBase } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, useEffect, useState } from 'react';
-import { joinDetails } from '../../domain/strings';
 import { SECOND_MS } from '../../domain/time';
 import { useAccount, useSessionStore } from '../data/contexts';
 import { ObservableValue } from '../data/observable-value';
@@ -91,7 +90,8 @@ export const Navigator = memo(function Navigator() {
           linking={linking}
           initialState={initialState}
           onReady={() => setIsReady(true)}
-          documentTitle={{ formatter: (options) => joinDetails([options?.title, 'Hivelog']) }}
+          // `ScreenFrame` sets it. A `title` option would render the whole stack again after each navigation.
+          documentTitle={{ enabled: false }}
         >
           <RootStack.Navigator screenOptions={{ headerShown: false }} layout={(props) => <SideRailLayout {...props} />}>
             <RootStack.Screen name="Tabs" component={TabNavigator} />

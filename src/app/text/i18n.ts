@@ -1,5 +1,6 @@
-import { createInstance, type i18n } from 'i18next';
-import { LANGUAGES, type Language } from '../../domain/language';
+import { createInstance, type TFunction } from 'i18next';
+import { mapValues } from '../../domain/collections';
+import type { Language } from '../../domain/language';
 import * as namespaces from './namespaces';
 
 declare module 'i18next' {
@@ -8,21 +9,29 @@ declare module 'i18next' {
   }
 }
 
-function buildResource(language: Language) {
-  return { translation: Object.fromEntries(Object.entries(namespaces).map(([name, text]) => [name, text[language]])) };
+type UntypedTranslate = (key: string, options?: object) => string;
+
+/** Most labels take no options, and a list repeats them in every row, so i18next resolves each of those once. */
+function cacheStaticLabels(translate: UntypedTranslate): UntypedTranslate {
+  const labelsByKey = new Map<string, string>();
+  return (key, options) => {
+    if (options) return translate(key, options);
+    const label = labelsByKey.get(key) ?? translate(key);
+    labelsByKey.set(key, label);
+    return label;
+  };
 }
 
-export function createI18n(language: Language): i18n {
+export function createTranslator(language: Language): TFunction {
   const instance = createInstance();
   void instance.init({
     lng: language,
-    fallbackLng: 'en',
+    // `defineText` makes every language complete.
+    fallbackLng: false,
     initAsync: false,
-    resources: Object.fromEntries(
-      LANGUAGES.map((resourceLanguage) => [resourceLanguage, buildResource(resourceLanguage)]),
-    ),
+    resources: { [language]: { translation: mapValues({ ...namespaces }, (text) => text[language]) } },
     // React Native renders strings as text, never as markup.
     interpolation: { escapeValue: false },
   });
-  return instance;
+  return cacheStaticLabels(instance.t as UntypedTranslate) as TFunction;
 }

@@ -1,4 +1,4 @@
-import { Children, type PropsWithChildren, type ReactNode } from 'react';
+import { Children, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Row, Stack } from './layout';
 import { Heading } from './text';
@@ -19,6 +19,7 @@ export function Card({ children, onPress }: PropsWithChildren<{ onPress?(): void
 /** A card without padding, with a divider between its children, which are usually `ListRow`s. */
 export function CardList({ children }: PropsWithChildren) {
   const styles = useStyles();
+  if (isValidElement(children)) return <View style={[styles.card, styles.clipped]}>{children}</View>;
   return (
     <View style={[styles.card, styles.clipped]}>
       {/* Every row has a top border, and the negative margin clips the first. */}

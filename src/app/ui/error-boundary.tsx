@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NewerSchemaError } from '../data/local/schema-guard';
+import { useTranslation } from '../text/use-translation';
 import { Button } from './button';
 import { EmptyState } from './empty-state';
 import { StandalonePage } from './standalone-page';

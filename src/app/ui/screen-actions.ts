@@ -1,5 +1,5 @@
 import type { ParseKeys } from 'i18next';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../text/use-translation';
 import type { Glyph } from './icon';
 import { type AppNavigation, useAppNavigation } from './navigation';
 import type { SheetAction } from './sheet';

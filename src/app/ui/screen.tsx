@@ -1,10 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, type PropsWithChildren, type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { FlatList, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { type PropsWithChildren, type ReactNode, useCallback, useRef } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { mapValues } from '../../domain/collections';
+import { useDevice } from '../data/contexts';
+import { useTranslation } from '../text/use-translation';
 import { IconButton } from './button';
 import { EmptyState } from './empty-state';
 import { Row, Stack } from './layout';
@@ -13,8 +15,7 @@ import { Heading, Text } from './text';
 import { CONTENT_MAX_WIDTH, createThemedStyles, SPACE, useIsWideLayout } from './theme';
 import { UndoBar } from './undo-bar';
 
-const ASIDE_WIDTH = 380;
-const DEFAULT_VISIBLE_ITEM_COUNT = 7;
+export const ASIDE_WIDTH = 380;
 
 export interface ScreenFrameProps {
   title: string;
@@ -28,8 +29,12 @@ export interface ScreenFrameProps {
   width?: keyof typeof CONTENT_MAX_WIDTH;
 }
 
-function getColumnStyle(width: ScreenFrameProps['width'] = 'narrow') {
-  return { width: '100%', maxWidth: CONTENT_MAX_WIDTH[width], alignSelf: 'center' } as const;
+const columnStyles = StyleSheet.create(
+  mapValues(CONTENT_MAX_WIDTH, (maxWidth) => ({ width: '100%', maxWidth, alignSelf: 'center' }) as const),
+);
+
+export function getColumnStyle(width: ScreenFrameProps['width'] = 'narrow') {
+  return columnStyles[width];
 }
 
 /** Header, footer and safe areas around content that does its own scrolling. */
@@ -45,6 +50,7 @@ export function ScreenFrame({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const { setWindowTitle } = useDevice();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   // A tab's screen has no Back button, and the tab bar below it covers the bottom inset.
@@ -56,7 +62,7 @@ export function ScreenFrame({
     paddingRight: insets.right,
   };
 
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  useFocusEffect(useCallback(() => setWindowTitle?.(title), [setWindowTitle, title]));
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -125,74 +131,6 @@ export function Screen({ children, ...frameProps }: PropsWithChildren<ScreenFram
   );
 }
 
-export interface ListScreenProps<Item> extends ScreenFrameProps {
-  /** Scrolls with the list, above its first item. */
-  header?: ReactNode;
-  /** Beside the list in the wide layout, and above `header` on a phone. */
-  aside?: ReactNode;
-  items: readonly Item[];
-  /** How many items fill a phone's screen below the header. The first frame renders no more. */
-  visibleItemCount?: number;
-  getKey(item: Item): string;
-  renderItem(item: Item): ReactElement;
-  emptyState?: ReactElement | null;
-}
-
-function ListItem<Item>({ item, renderItem }: Pick<ListScreenProps<Item>, 'renderItem'> & { item: Item }) {
-  return renderItem(item);
-}
-
-/** Otherwise each batch that the list adds while it scrolls may render the mounted items again. */
-const MemoizedListItem = memo(ListItem) as typeof ListItem;
-
-/** A screen around a virtualized list. Use it for anything that grows with the account. */
-export function ListScreen<Item>({
-  header,
-  aside,
-  items,
-  visibleItemCount = DEFAULT_VISIBLE_ITEM_COUNT,
-  getKey,
-  renderItem,
-  emptyState,
-  ...frameProps
-}: ListScreenProps<Item>) {
-  const styles = useStyles();
-  const isAsideBeside = useIsWideLayout() && Boolean(aside);
-  const width = frameProps.width ?? (aside ? 'wide' : 'narrow');
-  const inlineAside = isAsideBeside ? null : aside;
-  return (
-    <ScreenFrame {...frameProps} width={width} hasAside={isAsideBeside}>
-      <View style={[styles.panes, isAsideBeside && getColumnStyle(width)]}>
-        {isAsideBeside && (
-          <ScrollView style={styles.aside} contentContainerStyle={styles.listContent}>
-            {aside}
-          </ScrollView>
-        )}
-        <FlatList
-          data={items}
-          keyExtractor={getKey}
-          renderItem={({ item }) => <MemoizedListItem item={item} renderItem={renderItem} />}
-          ListHeaderComponent={
-            inlineAside || header ? (
-              <Stack>
-                {inlineAside}
-                {header}
-              </Stack>
-            ) : null
-          }
-          ListEmptyComponent={emptyState}
-          initialNumToRender={isAsideBeside ? DEFAULT_VISIBLE_ITEM_COUNT : visibleItemCount}
-          maxToRenderPerBatch={visibleItemCount}
-          windowSize={7}
-          keyboardShouldPersistTaps="handled"
-          style={styles.list}
-          contentContainerStyle={[styles.listContent, getColumnStyle(width)]}
-        />
-      </View>
-    </ScreenFrame>
-  );
-}
-
 /** Replaces a screen whose query has no result yet (undefined) or found nothing to show (null). */
 export function FallbackScreen({ result }: { result: null | undefined }) {
   const { t } = useTranslation();
@@ -211,10 +149,6 @@ const useStyles = createThemedStyles((colors) => ({
   tabHeader: { paddingLeft: SPACE.lg, paddingTop: SPACE.md },
   scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, gap: SPACE.xl, padding: SPACE.lg, paddingTop: SPACE.sm },
-  panes: { flex: 1, flexDirection: 'row' },
-  aside: { flexGrow: 0, flexBasis: ASIDE_WIDTH },
-  list: { flex: 1 },
-  listContent: { gap: SPACE.md, padding: SPACE.lg, paddingTop: SPACE.sm },
   footer: { borderTopWidth: 1, borderTopColor: colors.line },
   listFooter: { paddingLeft: ASIDE_WIDTH + SPACE.lg },
   footerContent: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },

@@ -1,8 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '../text/use-translation';
 import { IconButton } from './button';
 import { CardList } from './card';
 import type { Glyph } from './icon';

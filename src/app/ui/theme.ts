@@ -105,13 +105,15 @@ export function useIsWideLayout(): boolean {
   return useContext(WideLayoutContext);
 }
 
-/** Returns a hook that gives the style sheet of the current colour scheme. */
+/** Returns a hook that gives the style sheet of the current colour scheme, which is built on first use. */
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (colors: Colors) => Styles,
 ): () => Styles {
-  const lightStyles = StyleSheet.create(buildStyles(LIGHT_COLORS));
-  const darkStyles = StyleSheet.create(buildStyles(DARK_COLORS));
+  const stylesByColors = new Map<Colors, Styles>();
   return function useStyles() {
-    return useColors() === DARK_COLORS ? darkStyles : lightStyles;
+    const colors = useColors();
+    const styles = stylesByColors.get(colors) ?? StyleSheet.create(buildStyles(colors));
+    stylesByColors.set(colors, styles);
+    return styles;
   };
 }

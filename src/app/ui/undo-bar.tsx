@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useObservableValue } from '../data/contexts';
 import { ObservableValue } from '../data/observable-value';
+import { useTranslation } from '../text/use-translation';
 import { Button } from './button';
 import { Row, Stack } from './layout';
 import type { AppNavigation } from './navigation';

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { isRequestError } from '../data/api/http';
 import { useDevice } from '../data/contexts';
 import type { ExportedFile } from '../device';
+import { useTranslation } from '../text/use-translation';
 import { describeRequestError } from './describe-request-error';
 
 /** Returns a mutation that builds a file and hands it to the user. A failure shows as a toast. */

@@ -1,9 +1,9 @@
 import { useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { AnyEdit } from '../../domain/sync/merge';
 import { SECOND_MS } from '../../domain/time';
 import { useAccount, useDevice } from '../data/contexts';
 import type { Batch } from '../data/local/local-database';
+import { useTranslation } from '../text/use-translation';
 import type { NextStep } from './undo-bar';
 import { UndoOfferContext } from './undo-bar';
 

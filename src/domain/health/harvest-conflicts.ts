@@ -10,7 +10,7 @@ import { containsAmitraz } from './treatment-products';
 const CONFLICT_REASONS = ['amitraz', 'treatment', 'withdrawal'] as const;
 
 type ConflictReason = (typeof CONFLICT_REASONS)[number];
-type HarvestOrigin = Pick<Harvest, 'date' | 'hiveIds'>;
+export type HarvestOrigin = Pick<Harvest, 'date' | 'hiveIds'>;
 
 export interface HarvestConflict {
   reason: ConflictReason;
@@ -24,6 +24,11 @@ export function getWithdrawalEnd({
   withdrawalDays,
 }: Pick<Treatment, 'endOn' | 'withdrawalDays'>): CalendarDay | null {
   return endOn === null || withdrawalDays === null ? null : addCalendarDays(endOn, withdrawalDays);
+}
+
+/** Only such a treatment makes a conflict depend on the hive's other harvests. */
+export function exposesSupers(treatment: Treatment): boolean {
+  return treatment.hasSupers === true && containsAmitraz(treatment);
 }
 
 /** Finds the treatments that affect a harvest. `treatments` and `harvests` exclude deleted records. */
@@ -65,7 +70,7 @@ export class TreatmentIndex {
     // Supers often come off on the morning when the treatment goes in.
     if (date < startOn || (date === startOn && hasSupers === false)) return null;
     if (endOn === null || date <= endOn) return containsAmitraz(treatment) ? 'amitraz' : 'treatment';
-    if (hasSupers && containsAmitraz(treatment) && this.mayHoldExposedSupers(treatment, date)) return 'amitraz';
+    if (exposesSupers(treatment) && this.mayHoldExposedSupers(treatment, date)) return 'amitraz';
     return date <= (getWithdrawalEnd(treatment) ?? endOn) ? 'withdrawal' : null;
   }
 

@@ -12,7 +12,6 @@ declare module 'fastify' {
 const INLINE_STYLE_HASHES = {
   reactNativeWeb: "'sha256-47DEQpj8HBSa+/TImW+5JCeuQeRkm5NMpJWZG3hSuFU='",
   reactNavigation: "'sha256-uvb21NzwV1y6pFLXjsjoIurVpftchdt/uVanOagNv8Y='",
-  sonner: "'sha256-StEaX+se6YS7pqjzrzMIA0KaX9zF/8zAhvQXZAe5epY='",
 };
 
 const DEFAULT_HEADERS = {

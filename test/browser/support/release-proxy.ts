@@ -6,7 +6,7 @@ const NEXT_RELEASE_SUFFIX = '.next.js';
 
 /** Renames every hashed script and changes the precache's revisions, as a new build does. */
 function convertToNextRelease(text) {
-  return text.replace(/(-[\w-]{8})\.js\b/g, `$1${NEXT_RELEASE_SUFFIX}`).replace(/(revision"?: ?")/g, '$1next');
+  return text.replace(/(\.[\da-f]{10}|\+")\.js\b/g, `$1${NEXT_RELEASE_SUFFIX}`).replace(/(revision"?: ?")/g, '$1next');
 }
 
 /** Serves the app at an address of its own. After `deployNextRelease`, the first release's scripts are gone. */

@@ -53,8 +53,6 @@ async function listAxeViolations(page) {
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
     .setLegacyMode()
-    // A toast fades in and out, so its contrast depends on the instant of the analysis.
-    .exclude('[data-sonner-toaster]')
     .analyze();
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }

@@ -14,6 +14,8 @@ export interface DatabaseConnection {
   flushWrites(): Promise<void>;
   /** For an adapter that would scan the whole table to answer a query by id. */
   findRowById?(table: AnyTableName, id: string): Row | undefined;
+  /** For an adapter that works in memory. Resolves once `table` can be used. */
+  loadTable?(table: AnyTableName): Promise<void>;
 }
 
 export type AnyTableName = TableName | LocalTableName;
@@ -83,10 +85,11 @@ export class LocalDatabase {
 
   /** Saves the copy that `findRows` makes. A row must not be changed or stored, and its booleans may be 0 or 1. */
   async findRawRows(table: AnyTableName, filter: RowFilter = {}): Promise<Row[]> {
-    const { adapter, findRowById } = this.connection;
+    const { adapter, findRowById, loadTable } = this.connection;
     const conditions = Object.values(filter);
     if (conditions.some((condition) => Array.isArray(condition) && condition.length === 0)) return [];
 
+    await loadTable?.(table);
     const ids = typeof filter.id === 'string' ? [filter.id] : filter.id;
     if (findRowById && Array.isArray(ids) && conditions.length === 1)
       return [...new Set(ids)].flatMap((id) => findRowById(table, id) ?? []);

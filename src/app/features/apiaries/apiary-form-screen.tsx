@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { type Coordinates, getCoordinates } from '../../../domain/coordinates';
 import { type FormSource, loadFormSource } from '../../data/form-source';
 import type { Reader } from '../../data/reader';
 import { useStoreSnapshot } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { FormScreen } from '../../ui/form/form-screen';
 import { TextField } from '../../ui/form/text-field';
 import { useRecordForm } from '../../ui/form/use-record-form';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { CONDITION_LEVELS, type ConditionLevel } from '../../../domain/hives/hive-condition';
+import { useTranslation } from '../../text/use-translation';
 import { ChipGroup } from '../../ui/chip';
 import { ConditionMark } from '../../ui/hexagon';
 import type { HiveOverview } from '../hives/queries';

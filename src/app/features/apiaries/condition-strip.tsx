@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 import { groupByKey } from '../../../domain/collections';
 import { CONDITION_LEVELS } from '../../../domain/hives/hive-condition';
+import { useTranslation } from '../../text/use-translation';
 import { ConditionPaths } from '../../ui/hexagon';
 import { Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../text/use-translation';
 import { Button } from '../../ui/button';
 import { CardList } from '../../ui/card';
 import { useFormatter } from '../../ui/formatter';

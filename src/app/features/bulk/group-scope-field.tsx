@@ -1,5 +1,5 @@
 import type { Control, FieldPathByValue } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../text/use-translation';
 import { CheckboxField } from '../../ui/form/choice-field';
 import { HivePickerField } from '../hives/picker/hive-picker';
 import type { GroupInputs } from './group-form';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { toCalendarDay } from '../../../domain/calendar-day';
 import type { RecordValues, Share } from '../../../domain/records/registry';
 import { findRecordIssues } from '../../../domain/records/validation';
@@ -8,6 +7,7 @@ import type { FormSource } from '../../data/form-source';
 import { loadFormSource } from '../../data/form-source';
 import type { Reader } from '../../data/reader';
 import { useStoreSnapshot } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { FormScreen } from '../../ui/form/form-screen';
 import { useDraftForm } from '../../ui/form/use-draft-form';
 import { useStableIds } from '../../ui/form/use-stable-ids';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useAccount, useDevice } from '../../data/contexts';
 import { saveHiveSelection } from '../../data/hive-selection';
+import { useTranslation } from '../../text/use-translation';
 import type { AppNavigation } from '../../ui/navigation';
 
 export type SelectionRouteName = 'TreatmentForm' | 'TreatmentEndForm' | 'FeedingForm' | 'MoveForm' | 'HiveTasksForm';

@@ -1,9 +1,9 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { groupByKey, indexById } from '../../../domain/collections';
 import { getQueenColor } from '../../../domain/hives/queen-color';
 import type { Hive } from '../../../domain/records/registry';
 import { DEATH_CAUSES, QUEEN_MARKS } from '../../../domain/records/tables/colony-events';
+import { useTranslation } from '../../text/use-translation';
 import { CheckboxField, ChoiceField } from '../../ui/form/choice-field';
 import { SelectField, toChoices } from '../../ui/form/select-field';
 import { TextField } from '../../ui/form/text-field';

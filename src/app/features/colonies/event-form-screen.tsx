@@ -1,11 +1,11 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { isEndEvent } from '../../../domain/health/colony-life';
 import type { ColonyEvent } from '../../../domain/records/registry';
 import { findRecordIssues } from '../../../domain/records/validation';
 import { useAccount } from '../../data/contexts';
 import { useStoreSnapshot } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { ChoiceField } from '../../ui/form/choice-field';

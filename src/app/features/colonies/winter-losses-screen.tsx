@@ -1,5 +1,4 @@
 import Snowflake from 'lucide-react-native/icons/snowflake';
-import { useTranslation } from 'react-i18next';
 import type { CalendarDay } from '../../../domain/calendar-day';
 import { toCalendarDay } from '../../../domain/calendar-day';
 import { indexById } from '../../../domain/collections';
@@ -11,13 +10,15 @@ import { loadHiveHistory } from '../../data/hive-history';
 import type { Reader } from '../../data/reader';
 import { useNow } from '../../data/use-now';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Badge } from '../../ui/banner';
 import { Card } from '../../ui/card';
 import { BarRow } from '../../ui/chart/bar-row';
 import { EmptyState } from '../../ui/empty-state';
 import { useFormatter } from '../../ui/formatter';
 import { Row } from '../../ui/layout';
-import { FallbackScreen, ListScreen } from '../../ui/screen';
+import { ListScreen } from '../../ui/list-screen';
+import { FallbackScreen } from '../../ui/screen';
 import { Heading, Text } from '../../ui/text';
 
 async function loadWinterLosses(reader: Reader, today: CalendarDay) {

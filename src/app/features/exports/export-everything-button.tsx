@@ -1,6 +1,5 @@
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ARCHIVE_MIME_TYPE, ARCHIVE_PATH, getArchiveFileName } from '../../../domain/archive/format';
 import { toCalendarDay } from '../../../domain/calendar-day';
 import { ARCHIVE_TRANSFER_TIMEOUT_MS } from '../../../domain/imports/limits';
@@ -8,6 +7,7 @@ import { getLocalTimeZone } from '../../../domain/time-zone';
 import { requestDownloadUrl } from '../../data/api/signed-download';
 import { useAccount } from '../../data/contexts';
 import { loadUnsentWork } from '../../data/sync/unsent-work';
+import { useTranslation } from '../../text/use-translation';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { useFormatter } from '../../ui/formatter';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { groupByKey } from '../../../domain/collections';
 import { sortNewestFirst } from '../../../domain/harvests/register';
 import { getSeason } from '../../../domain/harvests/yields';
 import { sumFeedings } from '../../../domain/health/feed-totals';
 import type { Feeding } from '../../../domain/records/registry';
+import { useTranslation } from '../../text/use-translation';
 import { Card } from '../../ui/card';
 import { Row, Stack } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';

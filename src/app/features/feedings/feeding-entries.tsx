@@ -1,6 +1,6 @@
 import Milk from 'lucide-react-native/icons/milk';
-import { useTranslation } from 'react-i18next';
 import type { Feeding } from '../../../domain/records/registry';
+import { useTranslation } from '../../text/use-translation';
 import { Text } from '../../ui/text';
 import { RecordCard } from '../hives/record-card';
 import { getSortInstant } from '../hives/sort-instant';

@@ -1,5 +1,4 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { toCalendarDay } from '../../../domain/calendar-day';
 import { sumFeedings, USUAL_FEED_UNITS } from '../../../domain/health/feed-totals';
 import { roundToDecimals } from '../../../domain/numbers';
@@ -7,6 +6,7 @@ import type { Feeding } from '../../../domain/records/registry';
 import { FEED_KINDS, FEED_UNITS } from '../../../domain/records/tables/feedings';
 import type { Reader } from '../../data/reader';
 import { useStoreSnapshot } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { ChoiceField } from '../../ui/form/choice-field';
 import { DayField } from '../../ui/form/date-field';
 import { DeleteButton, FormScreen } from '../../ui/form/form-screen';

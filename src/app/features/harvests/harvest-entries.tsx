@@ -1,9 +1,9 @@
 import Droplet from 'lucide-react-native/icons/droplet';
-import { useTranslation } from 'react-i18next';
 import { getGrams, getHiveGrams, type Harvest } from '../../../domain/harvests/yields';
 import type { HarvestConflict } from '../../../domain/health/harvest-conflicts';
 import { TreatmentIndex } from '../../../domain/health/harvest-conflicts';
 import { loadRecordNames } from '../../data/record-names';
+import { useTranslation } from '../../text/use-translation';
 import { Badge } from '../../ui/banner';
 import { useFormatter } from '../../ui/formatter';
 import { Row } from '../../ui/layout';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getHoneyTypeName } from '../../../domain/harvests/honey-types';
 import { estimateLitres, toKilograms } from '../../../domain/harvests/yields';
+import { useTranslation } from '../../text/use-translation';
 import { useFormatter } from '../../ui/formatter';
 
 /** From this weight on, the last decimal is noise. */

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { HiveCondition } from '../../../domain/hives/hive-condition';
+import { useTranslation } from '../../text/use-translation';
 import { ConditionMark } from '../../ui/hexagon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';

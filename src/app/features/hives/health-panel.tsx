@@ -1,6 +1,5 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { CalendarDay } from '../../../domain/calendar-day';
 import { addCalendarDays } from '../../../domain/calendar-day';
 import { sortNewestFirst } from '../../../domain/harvests/register';
@@ -8,6 +7,7 @@ import { VARROA_MEASURES } from '../../../domain/health/varroa';
 import { loadProfile } from '../../data/profile';
 import type { Reader } from '../../data/reader';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Stack } from '../../ui/layout';

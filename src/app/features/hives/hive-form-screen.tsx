@@ -1,11 +1,11 @@
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { toCalendarDay } from '../../../domain/calendar-day';
 import type { Hive } from '../../../domain/records/registry';
 import { HIVE_STATUSES } from '../../../domain/records/tables/hives';
 import { useAccount } from '../../data/contexts';
 import { useStoreSnapshot } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { ChipGroup } from '../../ui/chip';

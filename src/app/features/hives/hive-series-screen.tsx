@@ -1,10 +1,10 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { findSeriesIssues, type HiveSeries, listSeriesNames } from '../../../domain/hives/hive-series';
 import type { Hive } from '../../../domain/records/registry';
 import { type Draft, findDraft } from '../../data/drafts';
 import type { Reader } from '../../data/reader';
 import { useStoreSnapshot } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { ChoiceField } from '../../ui/form/choice-field';
 import { FormScreen } from '../../ui/form/form-screen';
 import { NumberField } from '../../ui/form/number-field';

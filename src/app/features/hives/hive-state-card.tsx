@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../../domain/strings';
+import { useTranslation } from '../../text/use-translation';
 import { Card } from '../../ui/card';
 import { useFormatter } from '../../ui/formatter';
 import { Row, Stack } from '../../ui/layout';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getQueenColor } from '../../../domain/hives/queen-color';
 import type { Hive } from '../../../domain/records/registry';
+import { useTranslation } from '../../text/use-translation';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createThemedStyles, QUEEN_MARK_COLORS } from '../../ui/theme';

@@ -1,9 +1,9 @@
 import { CommonActions } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { CalendarDay } from '../../../domain/calendar-day';
 import type { RecordOf } from '../../../domain/records/registry';
+import { useTranslation } from '../../text/use-translation';
 import { useFormatter } from '../../ui/formatter';
 import type { Glyph } from '../../ui/icon';
 import { FormRoutesContext, useAppNavigation } from '../../ui/navigation';

@@ -1,15 +1,16 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import { useTranslation } from 'react-i18next';
 import { MIN_COLONIES_FOR_SHORTCUTS } from '../../../domain/limits';
 import { useNow } from '../../data/use-now';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Button, IconButton } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
+import { ListScreen } from '../../ui/list-screen';
 import { useAppNavigation } from '../../ui/navigation';
-import { FallbackScreen, ListScreen } from '../../ui/screen';
+import { FallbackScreen } from '../../ui/screen';
 import { ApiaryCard } from '../apiaries/apiary-card';
 import { countColonies } from '../apiaries/condition-strip';
 import { listApiaryOverviews } from '../apiaries/queries';

@@ -1,6 +1,5 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   type ColumnMapping,
   DEFAULT_SCORE_SCALE,
@@ -13,6 +12,7 @@ import {
 } from '../../../domain/imports/protocol';
 import type { ScoreName } from '../../../domain/records/tables/visits';
 import { joinDetails } from '../../../domain/strings';
+import { useTranslation } from '../../text/use-translation';
 import { Badge } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { CardList } from '../../ui/card';

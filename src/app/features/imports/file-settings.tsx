@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   DATE_ORDERS,
   DECIMAL_MARKS,
@@ -6,6 +5,7 @@ import {
   type ImportField,
   type TablePreview,
 } from '../../../domain/imports/protocol';
+import { useTranslation } from '../../text/use-translation';
 import { CardList } from '../../ui/card';
 import { Select } from '../../ui/form/select-field';
 import { Stack } from '../../ui/layout';

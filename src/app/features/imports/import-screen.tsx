@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { isId } from '../../../domain/id';
+import { useTranslation } from '../../text/use-translation';
 import type { ScreenProps } from '../../ui/navigation';
 import { Screen } from '../../ui/screen';
 import { LoadingState } from './loading-state';

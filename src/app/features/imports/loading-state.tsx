@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { ApiError } from '../../data/api/http';
+import { useTranslation } from '../../text/use-translation';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { describeRequestError } from '../../ui/describe-request-error';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MAX_NAME_LENGTH } from '../../../domain/limits';
 import { compareNames, foldText } from '../../../domain/strings';
 import type { Reader } from '../../data/reader';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Button } from '../../ui/button';
 import { ChipGroup } from '../../ui/chip';
 import { TextBox } from '../../ui/form/text-box';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { IMPORT_KINDS, type ImportPreview, type SampleRecord } from '../../../domain/imports/protocol';
 import { SCORE_NAMES, SCORE_VALUES } from '../../../domain/records/tables/visits';
 import { joinDetails } from '../../../domain/strings';
+import { useTranslation } from '../../text/use-translation';
 import { Badge, Banner } from '../../ui/banner';
 import { Card, CardList } from '../../ui/card';
 import { useFormatter } from '../../ui/formatter';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import type { ImportDetail, ImportProblem } from '../../../domain/imports/protocol';
 import { joinDetails } from '../../../domain/strings';
+import { useTranslation } from '../../text/use-translation';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { ListRow } from '../../ui/list-row';

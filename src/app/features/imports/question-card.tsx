@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { ImportField, ImportQuestion, TablePreview } from '../../../domain/imports/protocol';
+import { useTranslation } from '../../text/use-translation';
 import { Badge } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card, CardList } from '../../ui/card';

@@ -1,12 +1,13 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ImportChoices, ImportSummary } from '../../../domain/imports/protocol';
+import { useTranslation } from '../../text/use-translation';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { describeRequestError } from '../../ui/describe-request-error';
 import { Stack } from '../../ui/layout';
-import { ListScreen, Screen } from '../../ui/screen';
+import { ListScreen } from '../../ui/list-screen';
+import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { ColumnRow, ColumnSheet } from './columns';
 import { FileSettings } from './file-settings';

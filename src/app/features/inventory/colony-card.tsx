@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { ColonyStock } from '../../../domain/inventory/stock';
+import { useTranslation } from '../../text/use-translation';
 import { Card, Section } from '../../ui/card';
 import { useFormatter } from '../../ui/formatter';
 import { Row, Stack } from '../../ui/layout';

@@ -1,6 +1,6 @@
 import PillBottle from 'lucide-react-native/icons/pill-bottle';
 import Snowflake from 'lucide-react-native/icons/snowflake';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../text/use-translation';
 import { CardList } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { useAppNavigation } from '../../ui/navigation';

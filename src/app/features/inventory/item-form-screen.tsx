@@ -1,5 +1,4 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { InventoryItem } from '../../../domain/inventory/stock';
 import type { Apiary } from '../../../domain/records/registry';
 import { INVENTORY_CATEGORIES, INVENTORY_CONDITIONS } from '../../../domain/records/tables/inventory-items';
@@ -7,6 +6,7 @@ import { sortByName } from '../../../domain/strings';
 import { type FormSource, loadFormSource } from '../../data/form-source';
 import type { Reader } from '../../data/reader';
 import { useStoreSnapshot } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Button } from '../../ui/button';
 import { ChoiceField } from '../../ui/form/choice-field';
 import { DeleteButton, FormScreen } from '../../ui/form/form-screen';

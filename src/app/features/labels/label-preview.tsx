@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { buildHiveQrCode } from '../../../domain/hives/hive-label';
 import type { Apiary, Hive } from '../../../domain/records/registry';
 import { useDevice } from '../../data/contexts';
+import { useTranslation } from '../../text/use-translation';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';

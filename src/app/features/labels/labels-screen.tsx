@@ -1,11 +1,11 @@
 import Printer from 'lucide-react-native/icons/printer';
-import { useTranslation } from 'react-i18next';
 import { getLabelFileName, LABEL_SHEET_PATH, LABELS_PER_PAGE } from '../../../domain/hives/hive-label';
 import { sortByName } from '../../../domain/strings';
 import { requestDownloadUrl } from '../../data/api/signed-download';
 import { useAccount, useIsOnline } from '../../data/contexts';
 import type { Reader } from '../../data/reader';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
@@ -25,12 +25,12 @@ async function loadLabelSelection(reader: Reader, { hiveId, apiaryId = '' }: Rou
 }
 
 export function LabelsScreen({ route }: ScreenProps<'Labels'>) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const account = useAccount();
   const isOnline = useIsOnline();
   const selection = useStoreQuery(loadLabelSelection, route.params);
   const pdfExport = useExportFile(async ({ name, target }: { name: string; target: object }) => {
-    const request = { ...target, appOrigin: account.api.serverUrl, language: i18n.language };
+    const request = { ...target, appOrigin: account.api.serverUrl, language };
     const uri = await requestDownloadUrl(account, LABEL_SHEET_PATH, request);
     return { fileName: getLabelFileName(name), mimeType: 'application/pdf', content: { uri } };
   });

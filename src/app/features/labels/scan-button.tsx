@@ -1,5 +1,5 @@
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../text/use-translation';
 import { IconButton } from '../../ui/button';
 import { useAppNavigation } from '../../ui/navigation';
 

@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
-import { useTranslation } from 'react-i18next';
 import { compareCalendarDays } from '../../../domain/calendar-day';
 import { groupByKey } from '../../../domain/collections';
 import { getGrams } from '../../../domain/harvests/yields';
@@ -9,13 +8,14 @@ import type { Lot } from '../../../domain/records/registry';
 import { compareNames } from '../../../domain/strings';
 import type { Reader } from '../../data/reader';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Badge } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { CardList } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { ListRow } from '../../ui/list-row';
+import { ListScreen } from '../../ui/list-screen';
 import type { ScreenProps } from '../../ui/navigation';
-import { ListScreen } from '../../ui/screen';
 import { useLotFormatter } from './use-lot-formatter';
 
 type ListedLot = Lot & { remainingGrams: number };

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { exceedsMoistureLimit, getMoistureLimit } from '../../../domain/lots/lot-rules';
 import type { Lot } from '../../../domain/records/registry';
+import { useTranslation } from '../../text/use-translation';
 import { Banner } from '../../ui/banner';
 import { useFormatter } from '../../ui/formatter';
 

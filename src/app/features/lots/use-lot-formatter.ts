@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { Harvest } from '../../../domain/harvests/yields';
 import { getJarUnit } from '../../../domain/lots/jar-sizes';
 import type { JarQuantity } from '../../../domain/lots/stock';
+import { useTranslation } from '../../text/use-translation';
 import { useFormatter } from '../../ui/formatter';
 import { useHoneyFormatter } from '../harvests/use-honey-formatter';
 

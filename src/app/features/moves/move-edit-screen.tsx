@@ -1,6 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { HiveHistory } from '../../../domain/hives/hive-history';
 import type { HiveMove } from '../../../domain/hives/hive-location';
 import { planMoves } from '../../../domain/hives/move-plan';
@@ -10,6 +9,7 @@ import { type FormSource, loadFormSource } from '../../data/form-source';
 import { loadHiveHistory } from '../../data/hive-history';
 import type { Reader } from '../../data/reader';
 import { useStoreSnapshot } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Button } from '../../ui/button';
 import type { Choice } from '../../ui/chip';
 import { InstantField } from '../../ui/form/date-field';

@@ -1,8 +1,8 @@
 import Truck from 'lucide-react-native/icons/truck';
-import { useTranslation } from 'react-i18next';
 import type { RecordNames } from '../../../domain/harvests/register';
 import type { Move } from '../../../domain/records/registry';
 import { loadRecordNames } from '../../data/record-names';
+import { useTranslation } from '../../text/use-translation';
 import { useFormatter } from '../../ui/formatter';
 import { useAppNavigation } from '../../ui/navigation';
 import { Text } from '../../ui/text';

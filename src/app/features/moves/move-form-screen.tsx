@@ -1,10 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { planMoves } from '../../../domain/hives/move-plan';
 import type { Apiary } from '../../../domain/records/registry';
 import { useAccount } from '../../data/contexts';
 import { useStoreQuery, useStoreSnapshot } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { InstantField } from '../../ui/form/date-field';

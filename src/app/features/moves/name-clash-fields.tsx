@@ -1,10 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { NameClash } from '../../../domain/hives/move-plan';
 import { MAX_NAME_LENGTH } from '../../../domain/limits';
 import type { ValidationIssue } from '../../../domain/records/declaration';
+import { useTranslation } from '../../text/use-translation';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { TextBox } from '../../ui/form/text-box';

@@ -1,12 +1,11 @@
 import { useLinkTo } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
-import type { Language } from '../../../domain/language';
 import { describeReminderTargets, getReminderPath, type Reminder } from '../../../domain/notifications/reminders';
 import { useAccount, useObservableValue } from '../../data/contexts';
 import { useNow } from '../../data/use-now';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { IconButton } from '../../ui/button';
 import { CardList, Section } from '../../ui/card';
 import { useFormatter } from '../../ui/formatter';
@@ -16,7 +15,7 @@ import { dismissReminder, isReminderDue, listUndismissedReminders } from './quer
 const MAX_VISIBLE_REMINDERS = 3;
 
 function ReminderRow({ reminder }: { reminder: Reminder }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const { store } = useAccount();
   const { formatRelativeDate } = useFormatter();
   const linkTo = useLinkTo();
@@ -25,9 +24,7 @@ function ReminderRow({ reminder }: { reminder: Reminder }) {
     <ListRow
       icon={BellRing}
       title={task.title}
-      subtitle={[formatRelativeDate(task.dueAt), ...describeReminderTargets(reminder, i18n.language as Language)].join(
-        ' · ',
-      )}
+      subtitle={[formatRelativeDate(task.dueAt), ...describeReminderTargets(reminder, language)].join(' · ')}
       onPress={() => linkTo(getReminderPath(reminder))}
       trailingControl={
         <IconButton

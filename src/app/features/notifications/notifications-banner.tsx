@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { useAccount, useDevice, useObservableValue } from '../../data/contexts';
 import { listReminders } from '../../data/notifications/reminder-queries';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 

@@ -1,9 +1,9 @@
 import ImageIcon from 'lucide-react-native/icons/image';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 import { useAccount } from '../../data/contexts';
+import { useTranslation } from '../../text/use-translation';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Row, Stack } from '../../ui/layout';

@@ -1,5 +1,4 @@
 import Bell from 'lucide-react-native/icons/bell';
-import { useTranslation } from 'react-i18next';
 import { toCalendarDay } from '../../../domain/calendar-day';
 import type { Task } from '../../../domain/records/registry';
 import { buildDeclarationTaskEdits, findDeclarationTask } from '../../../domain/registers/declaration-task';
@@ -7,6 +6,7 @@ import { getDueDay } from '../../../domain/tasks/schedule';
 import { useAccount } from '../../data/contexts';
 import type { Reader } from '../../data/reader';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Button } from '../../ui/button';
 import { CardList } from '../../ui/card';
 import { useFormatter } from '../../ui/formatter';

@@ -1,12 +1,12 @@
 import Landmark from 'lucide-react-native/icons/landmark';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type CalendarDay, isCalendarDay, toCalendarDay } from '../../../domain/calendar-day';
 import { type ApiaryCensus, buildColonyCensus, type ColonyCensus } from '../../../domain/registers/colony-census';
 import { loadHiveHistory } from '../../data/hive-history';
 import type { Reader } from '../../data/reader';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Badge, Banner } from '../../ui/banner';
 import { Card, CardList } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
@@ -14,8 +14,8 @@ import { DayPicker } from '../../ui/form/date-field';
 import { GroupHeading } from '../../ui/group-heading';
 import { Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
+import { ListScreen } from '../../ui/list-screen';
 import { useAppNavigation } from '../../ui/navigation';
-import { ListScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { DeclarationReminder } from './declaration-reminder';
 

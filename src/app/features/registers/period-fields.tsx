@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { buildYearPeriod, type RegisterPeriod } from '../../../domain/registers/register-request';
+import { useTranslation } from '../../text/use-translation';
 import { ChipGroup } from '../../ui/chip';
 import { DayField } from '../../ui/form/date-field';
 import { FieldFrame } from '../../ui/form/field-frame';

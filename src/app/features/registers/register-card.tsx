@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import Printer from 'lucide-react-native/icons/printer';
 import type { UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import {
   getRegisterFileName,
   REGISTER_PATHS,
@@ -13,6 +12,7 @@ import type { Account } from '../../data/account';
 import { requestDownloadUrl } from '../../data/api/signed-download';
 import { useAccount, useIsOnline } from '../../data/contexts';
 import { loadUnsentWork } from '../../data/sync/unsent-work';
+import { useTranslation } from '../../text/use-translation';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';

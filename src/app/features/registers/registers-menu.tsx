@@ -1,7 +1,7 @@
 import BookText from 'lucide-react-native/icons/book-text';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Tag from 'lucide-react-native/icons/tag';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../text/use-translation';
 import { MenuButton } from '../../ui/menu-button';
 import { useAppNavigation } from '../../ui/navigation';
 import { ActionList, type SheetAction } from '../../ui/sheet';

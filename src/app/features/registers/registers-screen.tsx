@@ -1,11 +1,11 @@
 import Landmark from 'lucide-react-native/icons/landmark';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useTranslation } from 'react-i18next';
 import { buildYearPeriod, findPeriodIssues } from '../../../domain/registers/register-request';
 import { joinDetails } from '../../../domain/strings';
 import { useIsOnline } from '../../data/contexts';
 import { loadProfile } from '../../data/profile';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Banner } from '../../ui/banner';
 import { CardList } from '../../ui/card';
 import { useValidatedForm } from '../../ui/form/use-validated-form';

@@ -1,9 +1,9 @@
 import type { ParseKeys } from 'i18next';
 import { memo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SCORE_NAMES } from '../../../domain/records/tables/visits';
 import type { AnswerName, VisitAnswers } from '../../../domain/visits/visit-summary';
+import { useTranslation } from '../../text/use-translation';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createThemedStyles, RADIUS, SPACE, TARGET } from '../../ui/theme';

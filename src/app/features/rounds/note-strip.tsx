@@ -1,5 +1,5 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../text/use-translation';
 import { useFormatter } from '../../ui/formatter';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';

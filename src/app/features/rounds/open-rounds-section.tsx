@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { indexById } from '../../../domain/collections';
 import type { Round } from '../../../domain/rounds/round';
 import type { Reader } from '../../data/reader';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Stack } from '../../ui/layout';

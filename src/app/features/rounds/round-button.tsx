@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { Reader } from '../../data/reader';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Button } from '../../ui/button';
 import { useAppNavigation } from '../../ui/navigation';
 import { listOpenRounds } from './stored-rounds';

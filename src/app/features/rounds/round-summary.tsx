@@ -1,14 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import type { Round } from '../../../domain/rounds/round';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Button } from '../../ui/button';
 import { Card, CardList } from '../../ui/card';
 import { GroupHeading } from '../../ui/group-heading';
 import { Row, Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
+import { ListScreen } from '../../ui/list-screen';
 import { useAppNavigation } from '../../ui/navigation';
 import { ProgressBar } from '../../ui/progress-bar';
-import { FallbackScreen, ListScreen } from '../../ui/screen';
+import { FallbackScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
 import { useDoubleTapGuard } from '../../ui/use-double-tap-guard';

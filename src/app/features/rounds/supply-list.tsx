@@ -1,5 +1,4 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import { useTranslation } from 'react-i18next';
 import { addCalendarDays, toCalendarDay } from '../../../domain/calendar-day';
 import type { Apiary } from '../../../domain/records/registry';
 import type { Supply } from '../../../domain/rounds/supplies';
@@ -7,6 +6,7 @@ import { buildRecreateTaskEdit } from '../../../domain/tasks/task-edits';
 import { canCreateRecord } from '../../data/form-source';
 import { useNow } from '../../data/use-now';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Button } from '../../ui/button';
 import { CardList, Section } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';

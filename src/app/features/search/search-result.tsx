@@ -1,11 +1,11 @@
 import { CommonActions } from '@react-navigation/native';
-import { Fragment, useContext } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Fragment, memo, useContext } from 'react';
 import type { RecordKey, TableName } from '../../../domain/records/registry';
 import { buildExcerpt, type SearchDocument } from '../../../domain/search/matching';
 import { loadAccess } from '../../data/access';
 import { useAccount } from '../../data/contexts';
 import type { Reader } from '../../data/reader';
+import { useTranslation } from '../../text/use-translation';
 import { CardList } from '../../ui/card';
 import { useFormatter } from '../../ui/formatter';
 import { ListRow } from '../../ui/list-row';
@@ -45,7 +45,13 @@ function Excerpt({ text, terms }: { text: string; terms: string[] }) {
   );
 }
 
-export function SearchResult({ document, terms }: { document: SearchDocument; terms: string[] }) {
+export const SearchResult = memo(function SearchResult({
+  document,
+  terms,
+}: {
+  document: SearchDocument;
+  terms: string[];
+}) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const { store } = useAccount();
@@ -73,4 +79,4 @@ export function SearchResult({ document, terms }: { document: SearchDocument; te
       </ListRow>
     </CardList>
   );
-}
+});

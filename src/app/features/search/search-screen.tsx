@@ -1,15 +1,15 @@
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MAX_LINE_LENGTH } from '../../../domain/limits';
 import { formatRecordKey } from '../../../domain/records/registry';
 import { parseSearchTerms, searchDocuments } from '../../../domain/search/matching';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { EmptyState } from '../../ui/empty-state';
 import { TextBox } from '../../ui/form/text-box';
+import { ListScreen } from '../../ui/list-screen';
 import type { ScreenProps } from '../../ui/navigation';
-import { ListScreen } from '../../ui/screen';
 import { ScanButton } from '../labels/scan-button';
 import { loadSearchIndex } from './search-index';
 import { SearchResult } from './search-result';
@@ -31,7 +31,8 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>) {
     <ListScreen
       title={t('search.title')}
       actions={<ScanButton />}
-      header={
+      resetKey={terms.join(' ')}
+      toolbar={
         <TextBox
           label={t('search.label')}
           hint={results.length > 0 ? t('search.resultCount', { count: results.length }) : undefined}

@@ -1,9 +1,9 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { useTranslation } from 'react-i18next';
 import { groupByKey } from '../../../domain/collections';
 import { sortByName } from '../../../domain/strings';
 import { useNow } from '../../data/use-now';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Button } from '../../ui/button';
 import { CardList, Section } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';

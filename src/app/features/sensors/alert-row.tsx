@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { describeAlert } from '../../../domain/sensors/alert-text';
+import { useTranslation } from '../../text/use-translation';
 import { Button } from '../../ui/button';
 import { useFormatter } from '../../ui/formatter';
 import { ConditionMark } from '../../ui/hexagon';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { INSIDE_RANGE_C } from '../../../domain/sensors/temperature-rules';
 import {
   DEFAULT_DROP_THRESHOLD_KG,
@@ -9,6 +8,7 @@ import { findDraft } from '../../data/drafts';
 import { type FormSource, loadFormSource } from '../../data/form-source';
 import type { Reader } from '../../data/reader';
 import { useStoreSnapshot } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Card } from '../../ui/card';
 import { CheckboxField } from '../../ui/form/choice-field';
 import { FormScreen } from '../../ui/form/form-screen';

@@ -1,11 +1,12 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { useTranslation } from 'react-i18next';
 import { useNow } from '../../data/use-now';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Button } from '../../ui/button';
 import { CardList } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
-import { FallbackScreen, ListScreen } from '../../ui/screen';
+import { ListScreen } from '../../ui/list-screen';
+import { FallbackScreen } from '../../ui/screen';
 import { listActiveAlerts } from './alert-queries';
 import { AlertRow, useAcknowledgeAlerts } from './alert-row';
 

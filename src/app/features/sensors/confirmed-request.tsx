@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Account } from '../../data/account';
+import { useTranslation } from '../../text/use-translation';
 import { Banner } from '../../ui/banner';
 import { Button, type ButtonProps } from '../../ui/button';
 import { describeRequestError } from '../../ui/describe-request-error';

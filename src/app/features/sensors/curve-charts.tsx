@@ -1,11 +1,11 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { SeriesPoint } from '../../../domain/sensors/reading-series';
 import { DAY_MS } from '../../../domain/time';
 import type { Unit } from '../../../domain/units';
 import type { Reader } from '../../data/reader';
 import type { Curves } from '../../data/reading-curves';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
 import { Chart } from '../../ui/chart/chart';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import type { RecordOf } from '../../../domain/records/registry';
 import { isSensorOffline, type Reading } from '../../../domain/sensors/reading';
 import { loadSyncHorizon } from '../../data/sync/sync-state';
 import { useNow } from '../../data/use-now';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Banner } from '../../ui/banner';
 import { useFormatter } from '../../ui/formatter';
 import { Row, Stack } from '../../ui/layout';

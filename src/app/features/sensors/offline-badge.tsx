@@ -1,5 +1,5 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../text/use-translation';
 import { Badge } from '../../ui/banner';
 
 export function SensorOfflineBadge() {

@@ -1,10 +1,10 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { RecordOf } from '../../../domain/records/registry';
 import type { ScaleCredentials } from '../../../domain/sensors/pairing';
 import { useDevice } from '../../data/contexts';
+import { useTranslation } from '../../text/use-translation';
 import { Section } from '../../ui/card';
 import { ChipGroup } from '../../ui/chip';
 import { FieldFrame } from '../../ui/form/field-frame';

@@ -1,9 +1,9 @@
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { RecordOf } from '../../../domain/records/registry';
 import { isOwnScale } from '../../../domain/sensors/pairing';
+import { useTranslation } from '../../text/use-translation';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';

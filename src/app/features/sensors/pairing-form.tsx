@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { ValidationIssue } from '../../../domain/records/declaration';
 import {
   normalizeSerial,
@@ -7,6 +6,7 @@ import {
   SERIAL_PATTERN,
 } from '../../../domain/sensors/pairing';
 import { useAccount } from '../../data/contexts';
+import { useTranslation } from '../../text/use-translation';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';

@@ -1,8 +1,8 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useTranslation } from 'react-i18next';
 import { HOUR_MS } from '../../../domain/time';
 import { type CurvePeriod, PERIOD_DURATIONS_MS, PERIOD_NAMES } from '../../data/reading-curves';
+import { useTranslation } from '../../text/use-translation';
 import { IconButton } from '../../ui/button';
 import { ChipGroup } from '../../ui/chip';
 import { useFormatter } from '../../ui/formatter';

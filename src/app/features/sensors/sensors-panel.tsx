@@ -1,11 +1,11 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Weight from 'lucide-react-native/icons/weight';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import type { CurvePeriod } from '../../data/reading-curves';
 import { useNow } from '../../data/use-now';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card, CardList, Section } from '../../ui/card';

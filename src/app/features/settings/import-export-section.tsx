@@ -1,5 +1,5 @@
 import FileUp from 'lucide-react-native/icons/file-up';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../text/use-translation';
 import { CardList, Section } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { useAppNavigation } from '../../ui/navigation';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
-import { LANGUAGES, selectLanguage } from '../../../domain/language';
+import { LANGUAGES } from '../../../domain/language';
 import { TEMPERATURE_UNITS } from '../../../domain/units';
 import { useAccount } from '../../data/contexts';
 import type { Profile } from '../../data/profile';
+import { useTranslation } from '../../text/use-translation';
 import { Card, Section } from '../../ui/card';
 import { Checkbox } from '../../ui/checkbox';
 import { ChipGroup, type ChoiceProps } from '../../ui/chip';
@@ -29,7 +29,7 @@ function LabelledChoice<Value>(props: ChoiceProps<Value>) {
 }
 
 export function DisplaySection({ profile }: { profile: Profile }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const savePreference = useSavePreference();
   return (
     <Section title={t('settings.display')}>
@@ -37,7 +37,7 @@ export function DisplaySection({ profile }: { profile: Profile }) {
         <LabelledChoice
           label={t('settings.language')}
           choices={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
-          value={selectLanguage([i18n.language])}
+          value={language}
           onChange={(locale) => savePreference({ locale })}
         />
         <LabelledChoice

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../data/contexts';
 import type { FormSource } from '../../data/form-source';
 import { loadProfileFormSource } from '../../data/profile';
 import { useStoreSnapshot } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { FormScreen } from '../../ui/form/form-screen';
 import { TextField } from '../../ui/form/text-field';
 import { useRecordForm } from '../../ui/form/use-record-form';

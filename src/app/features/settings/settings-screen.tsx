@@ -1,9 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../data/contexts';
 import { loadProfile } from '../../data/profile';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { CardList, Section } from '../../ui/card';
 import { Columns } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';

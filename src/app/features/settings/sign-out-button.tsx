@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import LogOut from 'lucide-react-native/icons/log-out';
-import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../data/contexts';
 import { syncBeforeSignOut } from '../../data/sync/final-sync';
+import { useTranslation } from '../../text/use-translation';
 import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';

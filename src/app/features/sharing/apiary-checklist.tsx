@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Apiary } from '../../../domain/records/registry';
+import { useTranslation } from '../../text/use-translation';
 import { Chip } from '../../ui/chip';
 import { FieldFrame } from '../../ui/form/field-frame';
 import { Row } from '../../ui/layout';

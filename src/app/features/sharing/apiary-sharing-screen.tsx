@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import type { ScreenProps } from '../../ui/navigation';
 import { FallbackScreen, Screen } from '../../ui/screen';
 import { MemberList } from './member-list';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { groupByKey } from '../../../domain/collections';
 import type { Share } from '../../../domain/records/registry';
 import { compareNames } from '../../../domain/strings';
 import type { Account } from '../../data/account';
 import type { Reader } from '../../data/reader';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card, Section } from '../../ui/card';

@@ -1,7 +1,7 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Share } from '../../../domain/records/registry';
+import { useTranslation } from '../../text/use-translation';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { describeRequestError } from '../../ui/describe-request-error';

@@ -1,10 +1,10 @@
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { MemberRole } from '../../../domain/access/grants';
 import type { Share } from '../../../domain/records/registry';
 import { getShareTarget } from '../../../domain/sharing/invitation';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Checkbox } from '../../ui/checkbox';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { MemberRole } from '../../../domain/access/grants';
 import { SHARE_ROLES } from '../../../domain/records/tables/shares';
 import type { ShareTarget } from '../../../domain/sharing/invitation';
+import { useTranslation } from '../../text/use-translation';
 import { ChipGroup } from '../../ui/chip';
 import { FieldFrame } from '../../ui/form/field-frame';
 

@@ -1,8 +1,8 @@
 import Users from 'lucide-react-native/icons/users';
-import { useTranslation } from 'react-i18next';
 import type { Apiary } from '../../../domain/records/registry';
 import { findOwnerName } from '../../data/owner-name';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Badge } from '../../ui/banner';
 import { Row } from '../../ui/layout';
 

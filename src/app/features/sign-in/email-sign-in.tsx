@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { SignInResponse } from '../../../domain/account';
 import { parseEmail, parseSignInCode, SignInInputError } from '../../../domain/sign-in-input';
+import { useTranslation } from '../../text/use-translation';
 import { Button } from '../../ui/button';
 import { TextBox } from '../../ui/form/text-box';
 import { Row, Stack } from '../../ui/layout';

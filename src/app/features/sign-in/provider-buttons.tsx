@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ProviderSignInResponse } from '../../../domain/identity';
 import { isRequestError } from '../../data/api/http';
 import { useDevice } from '../../data/contexts';
 import { useServerConfig } from '../../data/use-server-config';
 import type { SignInProvider } from '../../sign-in-provider';
+import { useTranslation } from '../../text/use-translation';
 import { Banner } from '../../ui/banner';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';

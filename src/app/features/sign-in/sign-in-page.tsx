@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { SignInResponse } from '../../../domain/account';
 import { useAccount, useSessionStore } from '../../data/contexts';
+import { useTranslation } from '../../text/use-translation';
 import { Banner } from '../../ui/banner';
 import { Logo } from '../../ui/hexagon';
 import { Stack } from '../../ui/layout';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { SignInClient } from '../../data/api/sign-in';
 import { useDevice, useSessionStore } from '../../data/contexts';
+import { useTranslation } from '../../text/use-translation';
 
 export function useSignInClient(): SignInClient {
-  const { i18n } = useTranslation();
-  return new SignInClient(useDevice(), i18n.language, useSessionStore().getValue()?.user);
+  const { language } = useTranslation();
+  return new SignInClient(useDevice(), language, useSessionStore().getValue()?.user);
 }

@@ -1,6 +1,5 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { toCalendarDay } from '../../../domain/calendar-day';
 import type { Suggestion } from '../../../domain/health/suggestions';
 import { buildSuggestedTaskEdit } from '../../../domain/health/suggestions';
@@ -8,6 +7,7 @@ import type { Task } from '../../../domain/records/registry';
 import { useAccount } from '../../data/contexts';
 import { useNow } from '../../data/use-now';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Button, IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';

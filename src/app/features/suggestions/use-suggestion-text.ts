@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { CalendarDay } from '../../../domain/calendar-day';
 import { getStartOfDay } from '../../../domain/calendar-day';
 import type { Suggestion } from '../../../domain/health/suggestions';
+import { useTranslation } from '../../text/use-translation';
 import { useFormatter } from '../../ui/formatter';
 
 /** Returns a function that gives a suggestion's task title, its reason and its due date in the user's words. */

@@ -1,9 +1,10 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import { useTranslation } from 'react-i18next';
 import { listRejectedGroups } from '../../data/rejected-groups';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { EmptyState } from '../../ui/empty-state';
-import { FallbackScreen, ListScreen } from '../../ui/screen';
+import { ListScreen } from '../../ui/list-screen';
+import { FallbackScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { RejectedCard } from './rejected-card';
 

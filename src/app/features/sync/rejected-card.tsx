@@ -2,7 +2,6 @@ import { CommonActions } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import { useContext, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { decodeRow } from '../../../domain/records/row';
 import { joinDetails } from '../../../domain/strings';
 import { useAccount, useDevice } from '../../data/contexts';
@@ -16,6 +15,7 @@ import {
 } from '../../data/rejected-changes';
 import type { RejectedGroup } from '../../data/rejected-groups';
 import type { ExportedFile, PhotoFileStore } from '../../device';
+import { useTranslation } from '../../text/use-translation';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';

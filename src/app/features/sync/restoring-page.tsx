@@ -1,6 +1,6 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import { useTranslation } from 'react-i18next';
 import { useAccount, useObservableValue } from '../../data/contexts';
+import { useTranslation } from '../../text/use-translation';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { ProgressBar } from '../../ui/progress-bar';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { DELETED_PHOTO_RETENTION_DAYS } from '../../../domain/photos';
 import { useAccount, useObservableValue, useSessionStore } from '../../data/contexts';
 import { loadUnsentWork } from '../../data/sync/unsent-work';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { useAppNavigation } from '../../ui/navigation';

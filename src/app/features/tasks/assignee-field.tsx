@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { Share } from '../../../domain/records/registry';
 import { indexUserNames } from '../../../domain/tasks/assignees';
 import { useAccount } from '../../data/contexts';
+import { useTranslation } from '../../text/use-translation';
 import { SelectField } from '../../ui/form/select-field';
 import type { TaskForm } from './task-form-data';
 

@@ -1,5 +1,4 @@
 import CalendarArrowUp from 'lucide-react-native/icons/calendar-arrow-up';
-import { useTranslation } from 'react-i18next';
 import { joinNames } from '../../../domain/harvests/register';
 import { ICALENDAR_MIME_TYPE } from '../../../domain/icalendar';
 import type { Task } from '../../../domain/records/registry';
@@ -9,6 +8,7 @@ import { useAccount } from '../../data/contexts';
 import type { Reader } from '../../data/reader';
 import { loadRecordNames } from '../../data/record-names';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Button } from '../../ui/button';
 import { useExportFile } from '../../ui/use-export-file';
 

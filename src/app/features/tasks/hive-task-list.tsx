@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Reader } from '../../data/reader';
 import { useNow } from '../../data/use-now';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { CardList } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { useIsWideLayout } from '../../ui/theme';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { toCalendarDay } from '../../../domain/calendar-day';
 import type { Task } from '../../../domain/records/registry';
 import { getDueDay, postponeSchedule } from '../../../domain/tasks/schedule';
+import { useTranslation } from '../../text/use-translation';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { useFormatter } from '../../ui/formatter';

@@ -1,10 +1,10 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { addCalendarDays, isCalendarDay, toCalendarDay } from '../../../domain/calendar-day';
 import { TASK_REPEATS } from '../../../domain/records/tables/tasks';
 import { getDefaultRemindAt, getDueDay, getDueTime, setDueDay, setDueTime } from '../../../domain/tasks/schedule';
 import { useAccount, useDevice } from '../../data/contexts';
 import { useNow } from '../../data/use-now';
+import { useTranslation } from '../../text/use-translation';
 import { Checkbox } from '../../ui/checkbox';
 import { ChoiceField } from '../../ui/form/choice-field';
 import { DayPicker, InstantField } from '../../ui/form/date-field';

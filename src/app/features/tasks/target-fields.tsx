@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { Apiary } from '../../../domain/records/registry';
 import { listAssigneeIds } from '../../../domain/tasks/assignees';
+import { useTranslation } from '../../text/use-translation';
 import { Select, toChoices } from '../../ui/form/select-field';
 import { setFormValues } from '../../ui/form/set-form-values';
 import { AssigneeField } from './assignee-field';

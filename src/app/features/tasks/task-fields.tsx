@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import type { PropsWithChildren } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { Task } from '../../../domain/records/registry';
 import { TASK_TYPES } from '../../../domain/records/tables/tasks';
+import { useTranslation } from '../../text/use-translation';
 import { ChoiceField } from '../../ui/form/choice-field';
 import { TextField } from '../../ui/form/text-field';
 import { DueField, ReminderFields, RepeatFields } from './schedule-fields';

@@ -1,5 +1,4 @@
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { TASK_TYPES } from '../../../domain/records/tables/tasks';
 import { sortByName } from '../../../domain/strings';
 import { indexUserNames } from '../../../domain/tasks/assignees';
@@ -7,6 +6,7 @@ import { DEFAULT_TASK_FILTER, STATUS_FILTERS, type TaskFilter } from '../../../d
 import { useAccount } from '../../data/contexts';
 import type { Reader } from '../../data/reader';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Button } from '../../ui/button';
 import type { Choice } from '../../ui/chip';
 import { Select, toChoices } from '../../ui/form/select-field';

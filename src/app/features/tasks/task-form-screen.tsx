@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useStoreSnapshot } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { FormScreen } from '../../ui/form/form-screen';
 import { useRecordForm } from '../../ui/form/use-record-form';
 import type { ScreenProps } from '../../ui/navigation';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { Task } from '../../../domain/records/registry';
 import { useAccount } from '../../data/contexts';
 import { loadTaskStatusEdits } from '../../data/task-status';
+import { useTranslation } from '../../text/use-translation';
 import type { NextStep } from '../../ui/undo-bar';
 import { useSaveEdits } from '../../ui/use-save-edits';
 import { isTreatmentToRecord, useRecordTreatment } from './use-record-treatment';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { getStartOfDay } from '../../../domain/calendar-day';
 import { joinDetails } from '../../../domain/strings';
 import { isTaskOverdue } from '../../../domain/tasks/overdue';
+import { useTranslation } from '../../text/use-translation';
 import { useFormatter } from '../../ui/formatter';
 import type { TaskEntry } from './queries';
 

@@ -1,20 +1,13 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
-import type { Harvest } from '../../../domain/harvests/yields';
-import type { HarvestConflict } from '../../../domain/health/harvest-conflicts';
-import { TreatmentIndex } from '../../../domain/health/harvest-conflicts';
+import type { HarvestConflict, HarvestOrigin } from '../../../domain/health/harvest-conflicts';
 import type { Hive } from '../../../domain/records/registry';
 import { sortByName } from '../../../domain/strings';
-import type { Reader } from '../../data/reader';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Badge, Banner } from '../../ui/banner';
+import { listHarvestConflicts } from './queries';
 
 const MAX_NAMED_HIVES = 5;
-
-export async function loadTreatmentIndex(reader: Reader): Promise<TreatmentIndex> {
-  const [treatments, harvests] = await Promise.all([reader.listRecords('treatments'), reader.listRecords('harvests')]);
-  return new TreatmentIndex(treatments, harvests);
-}
 
 export function ConflictBadges({ conflicts }: { conflicts: readonly HarvestConflict[] }) {
   const { t } = useTranslation();
@@ -28,15 +21,24 @@ export function ConflictBadges({ conflicts }: { conflicts: readonly HarvestConfl
   ));
 }
 
+function useHarvestConflicts({ date, hiveIds }: HarvestOrigin): HarvestConflict[] {
+  return useStoreQuery(listHarvestConflicts, { date, hiveIds }) ?? [];
+}
+
+/** Runs its own query, so that a list reads only the treatments of the rows that it shows. */
+export function HarvestConflictBadges({ harvest }: { harvest: HarvestOrigin }) {
+  return <ConflictBadges conflicts={useHarvestConflicts(harvest)} />;
+}
+
 interface ConflictBannerProps {
-  harvest: Pick<Harvest, 'date' | 'hiveIds'>;
+  harvest: HarvestOrigin;
   hivesById: ReadonlyMap<string, Hive>;
 }
 
 /** Warns in the harvest form. It never blocks: the harvest happened, and the register must hold it. */
 export function ConflictBanner({ harvest, hivesById }: ConflictBannerProps) {
   const { t } = useTranslation();
-  const conflicts = useStoreQuery(loadTreatmentIndex)?.listConflicts(harvest) ?? [];
+  const conflicts = useHarvestConflicts(harvest);
   const [worstConflict] = conflicts;
   if (!worstConflict) return null;
 

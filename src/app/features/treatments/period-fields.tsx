@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { addCalendarDays, isCalendarDay, toCalendarDay } from '../../../domain/calendar-day';
 import { findUsualProduct } from '../../../domain/health/treatment-products';
 import { countDaysBetween } from '../../../domain/tasks/schedule';
+import { useTranslation } from '../../text/use-translation';
 import { DayField } from '../../ui/form/date-field';
 import { setFormValues } from '../../ui/form/set-form-values';
 import type { TreatmentForm } from './treatment-form-data';

@@ -1,8 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { findUsualProduct } from '../../../domain/health/treatment-products';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Select } from '../../ui/form/select-field';

@@ -1,6 +1,6 @@
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { USUAL_PRODUCTS } from '../../../domain/health/treatment-products';
+import { useTranslation } from '../../text/use-translation';
 import { ChipGroup } from '../../ui/chip';
 import { TextBox } from '../../ui/form/text-box';
 import { type FieldProps, useField } from '../../ui/form/use-field';

@@ -1,6 +1,5 @@
 import type { Control } from 'react-hook-form';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { toCalendarDay } from '../../../domain/calendar-day';
 import { findUsualProduct } from '../../../domain/health/treatment-products';
 import type { RecordValues, Treatment } from '../../../domain/records/registry';
@@ -11,6 +10,7 @@ import type { FormSource } from '../../data/form-source';
 import { loadFormSource } from '../../data/form-source';
 import type { Reader } from '../../data/reader';
 import { useStoreQuery, useStoreSnapshot } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Banner } from '../../ui/banner';
 import { Section } from '../../ui/card';
 import { ChoiceField } from '../../ui/form/choice-field';

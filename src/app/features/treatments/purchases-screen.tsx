@@ -1,20 +1,21 @@
 import PillBottle from 'lucide-react-native/icons/pill-bottle';
 import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
 import { toCalendarDay } from '../../../domain/calendar-day';
 import type { TreatmentPurchase } from '../../../domain/records/registry';
 import { joinDetails } from '../../../domain/strings';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Badge } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { CardList } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { useFormatter } from '../../ui/formatter';
 import { ListRow } from '../../ui/list-row';
+import { ListScreen } from '../../ui/list-screen';
 import type { ScreenProps } from '../../ui/navigation';
 import { useAppNavigation } from '../../ui/navigation';
-import { FallbackScreen, ListScreen } from '../../ui/screen';
+import { FallbackScreen } from '../../ui/screen';
 import { listPurchases } from './queries';
 import { useFormatQuantity } from './use-format-quantity';
 

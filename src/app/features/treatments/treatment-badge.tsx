@@ -1,6 +1,6 @@
 import Pill from 'lucide-react-native/icons/pill';
-import { useTranslation } from 'react-i18next';
 import type { Treatment } from '../../../domain/records/registry';
+import { useTranslation } from '../../text/use-translation';
 import { Badge } from '../../ui/banner';
 
 /** `treatments` are those that run in one hive. */

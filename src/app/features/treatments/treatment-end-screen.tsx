@@ -1,6 +1,5 @@
 import Pill from 'lucide-react-native/icons/pill';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { CalendarDay } from '../../../domain/calendar-day';
 import { toCalendarDay } from '../../../domain/calendar-day';
 import { groupByKey } from '../../../domain/collections';
@@ -11,6 +10,7 @@ import { joinDetails } from '../../../domain/strings';
 import { useAccount } from '../../data/contexts';
 import type { Reader } from '../../data/reader';
 import { useStoreSnapshot } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { EmptyState } from '../../ui/empty-state';
 import { DayField } from '../../ui/form/date-field';
 import { FormScreen } from '../../ui/form/form-screen';

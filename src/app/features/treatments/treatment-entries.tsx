@@ -1,7 +1,7 @@
 import Pill from 'lucide-react-native/icons/pill';
-import { useTranslation } from 'react-i18next';
 import type { Treatment } from '../../../domain/records/registry';
 import { joinDetails } from '../../../domain/strings';
+import { useTranslation } from '../../text/use-translation';
 import { Badge } from '../../ui/banner';
 import { useFormatter } from '../../ui/formatter';
 import { Text } from '../../ui/text';

@@ -1,5 +1,4 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { deriveTreatmentEnd } from '../../../domain/health/treatment-period';
 import { containsAmitraz } from '../../../domain/health/treatment-products';
 import type { RecordKey } from '../../../domain/records/registry';
@@ -7,6 +6,7 @@ import { DOSE_UNITS } from '../../../domain/records/tables/treatment-purchases';
 import { useAccount } from '../../data/contexts';
 import type { Reader } from '../../data/reader';
 import { useStoreQuery, useStoreSnapshot } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { ChoiceField } from '../../ui/form/choice-field';

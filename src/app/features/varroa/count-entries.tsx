@@ -1,8 +1,8 @@
 import Bug from 'lucide-react-native/icons/bug';
-import { useTranslation } from 'react-i18next';
 import type { VarroaThresholds } from '../../../domain/health/varroa';
 import type { VarroaCount } from '../../../domain/records/registry';
 import { loadProfile } from '../../data/profile';
+import { useTranslation } from '../../text/use-translation';
 import { Text } from '../../ui/text';
 import { RecordCard } from '../hives/record-card';
 import { getSortInstant } from '../hives/sort-instant';

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { CalendarDay } from '../../../domain/calendar-day';
 import { isCalendarDay, toCalendarDay } from '../../../domain/calendar-day';
 import { sortNewestFirst } from '../../../domain/harvests/register';
@@ -13,6 +12,7 @@ import { loadFormSource } from '../../data/form-source';
 import { loadProfile } from '../../data/profile';
 import type { Reader } from '../../data/reader';
 import { useStoreSnapshot } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Card } from '../../ui/card';
 import { ChoiceField } from '../../ui/form/choice-field';
 import { DayField } from '../../ui/form/date-field';

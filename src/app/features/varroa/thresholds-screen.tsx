@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { THRESHOLD_FIELDS, VARROA_MEASURES } from '../../../domain/health/varroa';
 import { createValues } from '../../../domain/records/row';
 import { VARROA_PHASES } from '../../../domain/records/tables/varroa-counts';
 import type { FormSource } from '../../data/form-source';
 import { loadProfileFormSource } from '../../data/profile';
 import { useStoreSnapshot } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Section } from '../../ui/card';
 import { FormScreen } from '../../ui/form/form-screen';
 import { NumberField } from '../../ui/form/number-field';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { getStartOfDay } from '../../../domain/calendar-day';
 import type { VarroaMeasure, VarroaThresholds } from '../../../domain/health/varroa';
 import { assessVarroaCount } from '../../../domain/health/varroa';
 import type { Treatment, VarroaCount } from '../../../domain/records/registry';
 import { DAY_MS } from '../../../domain/time';
+import { useTranslation } from '../../text/use-translation';
 import { Card } from '../../ui/card';
 import { Chart } from '../../ui/chart/chart';
 import { buildTimeAxis } from '../../ui/chart/time-axis';

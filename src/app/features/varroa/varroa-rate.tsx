@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
 import type { VarroaResult, VarroaThresholds } from '../../../domain/health/varroa';
 import { assessVarroaCount } from '../../../domain/health/varroa';
+import { useTranslation } from '../../text/use-translation';
 import { Badge } from '../../ui/banner';
 import { useFormatter } from '../../ui/formatter';
 import { Stack } from '../../ui/layout';

@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { addCalendarDays, toCalendarDay } from '../../../domain/calendar-day';
 import { FOLLOW_UP_DAY_COUNTS, FOLLOW_UP_TYPES } from '../../../domain/tasks/follow-up';
 import { useAccount } from '../../data/contexts';
+import { useTranslation } from '../../text/use-translation';
 import { CheckboxField, ChoiceField } from '../../ui/form/choice-field';
 import { DayField } from '../../ui/form/date-field';
 import { TextField } from '../../ui/form/text-field';

@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { Photo } from '../../../domain/records/registry';
 import { useAccount } from '../../data/contexts';
 import { getPhotoFileName } from '../../data/photo-file-names';
+import { useTranslation } from '../../text/use-translation';
 import { Banner } from '../../ui/banner';
 import { InstantField } from '../../ui/form/date-field';
 import { DeleteButton } from '../../ui/form/form-screen';

@@ -1,10 +1,10 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { toCalendarDay } from '../../../domain/calendar-day';
 import type { SuggestionKind } from '../../../domain/health/suggestions';
 import { ID_LENGTH } from '../../../domain/id';
 import { useAccount } from '../../data/contexts';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Checkbox } from '../../ui/checkbox';
 import { FieldFrame } from '../../ui/form/field-frame';
 import { setFormValues } from '../../ui/form/set-form-values';

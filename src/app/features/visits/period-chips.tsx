@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../text/use-translation';
 import { ChipGroup } from '../../ui/chip';
 
 /** Chooses between the last year of a hive's charts and all of its years. */

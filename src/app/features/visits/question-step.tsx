@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { AnswerName } from '../../../domain/visits/visit-summary';
+import { useTranslation } from '../../text/use-translation';
 import { Badge } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Stack } from '../../ui/layout';

@@ -1,11 +1,11 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Visit } from '../../../domain/records/registry';
 import { SCORE_NAMES, SCORE_VALUES, type ScoreName } from '../../../domain/records/tables/visits';
 import { DAY_MS } from '../../../domain/time';
 import type { Reader } from '../../data/reader';
 import { useStoreQuery } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Card } from '../../ui/card';
 import { Chart } from '../../ui/chart/chart';
 import type { ChartAxis } from '../../ui/chart/chart-types';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SCORE_NAMES, SCORE_VALUES } from '../../../domain/records/tables/visits';
 import type { VisitAnswers } from '../../../domain/visits/visit-summary';
+import { useTranslation } from '../../text/use-translation';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { toCalendarDay } from '../../../domain/calendar-day';
 import type { SuggestionKind } from '../../../domain/health/suggestions';
 import { buildSuggestedTaskEdit } from '../../../domain/health/suggestions';
@@ -19,6 +18,7 @@ import { getPhotoFileName } from '../../data/photo-file-names';
 import type { Reader } from '../../data/reader';
 import { loadTaskStatusEdits } from '../../data/task-status';
 import { loadVisitSummaries } from '../../data/visit-summaries';
+import { useTranslation } from '../../text/use-translation';
 import type { DraftForm } from '../../ui/form/use-draft-form';
 import { type RecordFormOptions, useRecordForm } from '../../ui/form/use-record-form';
 import { useStableIds } from '../../ui/form/use-stable-ids';

@@ -1,10 +1,10 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Crown from 'lucide-react-native/icons/crown';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
 import { groupByKey } from '../../../domain/collections';
 import type { Photo, Visit } from '../../../domain/records/registry';
 import { SCORE_NAMES } from '../../../domain/records/tables/visits';
+import { useTranslation } from '../../text/use-translation';
 import { Badge } from '../../ui/banner';
 import { useFormatter } from '../../ui/formatter';
 import { Row } from '../../ui/layout';

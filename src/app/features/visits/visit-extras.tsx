@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import type { Visit } from '../../../domain/records/registry';
 import { DISEASE_SIGNS } from '../../../domain/records/tables/visits';
+import { useTranslation } from '../../text/use-translation';
 import type { Tone } from '../../ui/banner';
 import { Chip } from '../../ui/chip';
 import { FieldFrame } from '../../ui/form/field-frame';

@@ -1,10 +1,10 @@
 import { useIsMutating } from '@tanstack/react-query';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { toCalendarDay } from '../../../domain/calendar-day';
 import { ANSWER_NAMES } from '../../../domain/visits/visit-summary';
 import { useStoreSnapshot } from '../../data/use-store-query';
+import { useTranslation } from '../../text/use-translation';
 import { Button, IconButton } from '../../ui/button';
 import { FormScreen } from '../../ui/form/form-screen';
 import { useFormatter } from '../../ui/formatter';

@@ -29,8 +29,7 @@ export interface ChartMarkers {
 
 export interface ChartAxis {
   domain: [min: number, max: number];
-  /** Without them, the chart chooses round values. */
-  tickValues?: number[];
+  tickValues: number[];
   formatTick(value: number): string;
   /** For the readout of the touched point, with the unit. */
   formatValue(value: number): string;

@@ -1,16 +1,19 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, View } from 'react-native';
+import { useTranslation } from '../../text/use-translation';
 import { IconButton } from '../button';
 import { Row, Stack } from '../layout';
 import { createLazyComponent } from '../lazy-component';
 import { Text } from '../text';
 import { type ColorName, createThemedStyles, useColors } from '../theme';
 import { type ChartMarkers, type ChartProps, type ChartSeries, PLOT_PADDING } from './chart-types';
+import { createPlotScale } from './plot-scale';
 
-const VictoryPlot = createLazyComponent(async () => (await import('./victory-plot')).VictoryPlot);
+const VictoryPlot = createLazyComponent(
+  async () => (await import(/* webpackChunkName: 'charts' */ './victory-plot')).VictoryPlot,
+);
 
 function listMeasuredXValues(series: ChartSeries[]): number[] {
   const xValues = series
@@ -57,11 +60,10 @@ export function Chart({ title, series, markers: allMarkers, xAxis, yAxis, height
   const selectedIndex =
     chosenX !== undefined && xValues.includes(chosenX) ? xValues.indexOf(chosenX) : xValues.length - 1;
   const selectedX = xValues[selectedIndex];
-  const [minX, maxX] = xAxis.domain;
-  const pixelsPerUnit = (width - PLOT_PADDING.left - PLOT_PADDING.right) / (maxX - minX);
+  const { scaleX, invertX } = createPlotScale(xAxis, yAxis, width, height);
 
   function selectTouchedPoint({ nativeEvent }: GestureResponderEvent): void {
-    const touchedX = minX + (nativeEvent.locationX - PLOT_PADDING.left) / pixelsPerUnit;
+    const touchedX = invertX(nativeEvent.locationX);
     const getDistance = (x: number) => Math.abs(x - touchedX);
     setChosenX(
       xValues.reduce((nearest, x) => (getDistance(x) < getDistance(nearest) ? x : nearest), Number.POSITIVE_INFINITY),
@@ -89,9 +91,7 @@ export function Chart({ title, series, markers: allMarkers, xAxis, yAxis, height
       >
         {width > 0 && (
           <View aria-hidden style={styles.plot}>
-            {selectedX !== undefined && (
-              <View style={[styles.cursor, { left: PLOT_PADDING.left + (selectedX - minX) * pixelsPerUnit }]} />
-            )}
+            {selectedX !== undefined && <View style={[styles.cursor, { left: scaleX(selectedX) }]} />}
             <VictoryPlot series={series} markers={markers} xAxis={xAxis} yAxis={yAxis} width={width} height={height} />
           </View>
         )}

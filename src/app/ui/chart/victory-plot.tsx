@@ -1,24 +1,20 @@
 import { memo } from 'react';
-import { Platform } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { VictoryAxis, VictoryBar, VictoryLine } from 'victory-native';
+import { VictoryBar, VictoryLine } from 'victory-native';
 import { useColors } from '../theme';
-import { type ChartAxis, type ChartPoint, type ChartProps, type ChartSeries, PLOT_PADDING } from './chart-types';
+import { type ChartPoint, type ChartProps, type ChartSeries, PLOT_PADDING } from './chart-types';
+import { PlotAxes } from './plot-axes';
+import { createPlotScale, type PlotScale } from './plot-scale';
 
-const TICK_FONT_FAMILY = Platform.select({
-  ios: 'System',
-  android: 'sans-serif',
-  default: '-apple-system, "Segoe UI", Roboto, sans-serif',
-});
 const MAX_BAR_WIDTH = 28;
 const MARK_RADIUS = 3.5;
 
 type VictoryPlotProps = Omit<ChartProps, 'title'> & { width: number; height: number };
 
 /** Measured between the closest two bars, so that a missing bar does not widen the others. */
-function getBarWidth(points: ChartPoint[], pixelsPerUnit: number): number {
-  const intervals = points.map(({ x }, index) => x - (points[index - 1]?.x ?? Number.NEGATIVE_INFINITY));
-  return Math.max(1, Math.min(MAX_BAR_WIDTH, 0.7 * Math.min(...intervals) * pixelsPerUnit));
+function getBarWidth(points: ChartPoint[], { scaleX }: PlotScale): number {
+  const intervals = points.map(({ x }, index) => scaleX(x) - scaleX(points[index - 1]?.x ?? Number.NEGATIVE_INFINITY));
+  return Math.max(1, Math.min(MAX_BAR_WIDTH, 0.7 * Math.min(...intervals)));
 }
 
 /** A point between two gaps has no line to show it. */
@@ -26,10 +22,6 @@ function listMarkedPoints({ kind, points }: ChartSeries): ChartPoint[] {
   const hasValue = (index: number) => typeof points[index]?.y === 'number';
   const isMarked = (index: number) => kind === 'markedLine' || (!hasValue(index - 1) && !hasValue(index + 1));
   return kind === 'bar' ? [] : points.filter((_, index) => hasValue(index) && isMarked(index));
-}
-
-function getAxisFraction({ domain: [min, max] }: ChartAxis, value: number): number {
-  return (value - min) / (max - min);
 }
 
 /** The only module that imports victory-native. `Chart` loads it on first use. */
@@ -49,40 +41,17 @@ export const VictoryPlot = memo(function VictoryPlot({
     padding: PLOT_PADDING,
     domain: { x: xAxis.domain, y: yAxis.domain },
   };
-  const tickLabels = { fill: colors.muted, fontSize: 13, fontFamily: TICK_FONT_FAMILY, padding: 6 };
-  const plotWidth = width - PLOT_PADDING.left - PLOT_PADDING.right;
-  const plotHeight = height - PLOT_PADDING.top - PLOT_PADDING.bottom;
+  const scale = createPlotScale(xAxis, yAxis, width, height);
 
   /** The marks of a series share one path. VictoryScatter would mount a native view for each. */
   function buildMarkPath({ x, y }: ChartPoint): string {
-    const centerX = PLOT_PADDING.left + plotWidth * getAxisFraction(xAxis, x);
-    const centerY = PLOT_PADDING.top + plotHeight * (1 - getAxisFraction(yAxis, Number(y)));
     const halfCircle = `a${MARK_RADIUS} ${MARK_RADIUS} 0 1 0`;
-    return `M${centerX - MARK_RADIUS} ${centerY}${halfCircle} ${2 * MARK_RADIUS} 0${halfCircle} ${-2 * MARK_RADIUS} 0`;
+    return `M${scale.scaleX(x) - MARK_RADIUS} ${scale.scaleY(Number(y))}${halfCircle} ${2 * MARK_RADIUS} 0${halfCircle} ${-2 * MARK_RADIUS} 0`;
   }
 
   return (
     <Svg width={width} height={height}>
-      <VictoryAxis
-        {...frame}
-        dependentAxis
-        tickValues={yAxis.tickValues}
-        tickFormat={(value: number) => yAxis.formatTick(value)}
-        style={{
-          axis: { stroke: 'none' },
-          grid: { stroke: ({ tick }) => (tick === 0 ? colors.outline : colors.line) },
-          tickLabels,
-        }}
-      />
-      <VictoryAxis
-        {...frame}
-        // Victory would otherwise draw it at zero, across negative values.
-        offsetY={PLOT_PADDING.bottom}
-        orientation="bottom"
-        tickValues={xAxis.tickValues}
-        tickFormat={(value: number) => xAxis.formatTick(value)}
-        style={{ axis: { stroke: colors.outline }, ticks: { stroke: colors.outline, size: 4 }, tickLabels }}
-      />
+      <PlotAxes xAxis={xAxis} yAxis={yAxis} scale={scale} />
       {markers.map(({ label, color, axis, values }) => {
         const data = values.flatMap((value) => [
           ...(axis === 'x' ? yAxis.domain.map((y) => ({ x: value, y })) : xAxis.domain.map((x) => ({ x, y: value }))),
@@ -98,7 +67,7 @@ export const VictoryPlot = memo(function VictoryPlot({
             key={label}
             {...frame}
             data={points}
-            barWidth={getBarWidth(points, plotWidth / (xAxis.domain[1] - xAxis.domain[0]))}
+            barWidth={getBarWidth(points, scale)}
             style={{ data: { fill: ({ datum }) => colors[datum.y < 0 ? negativeColor : color] } }}
           />
         ) : (

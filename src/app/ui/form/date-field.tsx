@@ -1,6 +1,5 @@
 import type { PropsWithChildren } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   addCalendarDays,
@@ -12,6 +11,7 @@ import {
   toCalendarDay,
 } from '../../../domain/calendar-day';
 import { useDevice } from '../../data/contexts';
+import { useTranslation } from '../../text/use-translation';
 import { ChipGroup, type Choice } from '../chip';
 import { Row } from '../layout';
 import { FieldFrame, type FieldFrameProps } from './field-frame';

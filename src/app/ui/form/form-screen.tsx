@@ -1,8 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { PropsWithChildren } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { RecordKey } from '../../../domain/records/registry';
+import { useTranslation } from '../../text/use-translation';
 import { Banner } from '../banner';
 import { Button } from '../button';
 import { Screen, type ScreenFrameProps } from '../screen';

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type PropsWithChildren, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../text/use-translation';
 import { Button } from '../button';
 
 /** Hides rare fields behind "More". Pass `isInitiallyOpen` when they may hold values: on an edit, or with a draft. */

@@ -1,8 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { foldText } from '../../../domain/strings';
+import { useTranslation } from '../../text/use-translation';
 import { ChipGroup, type Choice, type ChoiceProps } from '../chip';
 import { Icon } from '../icon';
 import { Row } from '../layout';

@@ -1,6 +1,6 @@
 import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { IssueCode } from '../../../domain/records/declaration';
+import { useTranslation } from '../../text/use-translation';
 
 export interface FieldProps<Values extends FieldValues, Value> {
   control: Control<Values>;

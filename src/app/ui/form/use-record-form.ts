@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { ValidationIssue } from '../../../domain/records/declaration';
 import type { RecordValues, TableName } from '../../../domain/records/registry';
 import { createValues } from '../../../domain/records/row';
@@ -7,6 +6,7 @@ import type { AnyEdit } from '../../../domain/sync/merge';
 import type { Draft } from '../../data/drafts';
 import type { FormSource } from '../../data/form-source';
 import type { Batch } from '../../data/local/local-database';
+import { useTranslation } from '../../text/use-translation';
 import { type DraftForm, type DraftFormOptions, pickChangedValues, useDraftForm } from './use-draft-form';
 import { useStableIds } from './use-stable-ids';
 

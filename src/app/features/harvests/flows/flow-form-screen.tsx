@@ -1,10 +1,10 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { addCalendarDays, isCalendarDay, toCalendarDay } from '../../../../domain/calendar-day';
 import { getSeason } from '../../../../domain/harvests/yields';
 import { type FormSource, loadFormSource } from '../../../data/form-source';
 import type { Reader } from '../../../data/reader';
 import { useStoreSnapshot } from '../../../data/use-store-query';
+import { useTranslation } from '../../../text/use-translation';
 import { ChipGroup } from '../../../ui/chip';
 import { DayField } from '../../../ui/form/date-field';
 import { DeleteButton, FormScreen } from '../../../ui/form/form-screen';

@@ -1,18 +1,18 @@
 import Flower from 'lucide-react-native/icons/flower-2';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 import { compareCalendarDays } from '../../../../domain/calendar-day';
 import type { HoneyFlow } from '../../../../domain/harvests/honey-flows';
 import { sumGramsByFlow } from '../../../../domain/harvests/yields';
 import type { Reader } from '../../../data/reader';
 import { useStoreQuery } from '../../../data/use-store-query';
+import { useTranslation } from '../../../text/use-translation';
 import { Button } from '../../../ui/button';
 import { CardList } from '../../../ui/card';
 import { EmptyState } from '../../../ui/empty-state';
 import { useFormatter } from '../../../ui/formatter';
 import { ListRow } from '../../../ui/list-row';
+import { ListScreen } from '../../../ui/list-screen';
 import type { ScreenProps } from '../../../ui/navigation';
-import { ListScreen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { useHoneyFormatter } from '../use-honey-formatter';
 

@@ -1,10 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { getGrams, sumGrams } from '../../../../domain/harvests/yields';
 import { createValues } from '../../../../domain/records/row';
 import { useStoreSnapshot } from '../../../data/use-store-query';
+import { useTranslation } from '../../../text/use-translation';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { DayField } from '../../../ui/form/date-field';

@@ -1,8 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { getHoneyTypeKey } from '../../../../domain/harvests/honey-types';
+import { useTranslation } from '../../../text/use-translation';
 import { Button } from '../../../ui/button';
 import { ChipGroup } from '../../../ui/chip';
 import { FieldFrame } from '../../../ui/form/field-frame';

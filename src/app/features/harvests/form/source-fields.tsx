@@ -1,11 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { sortByLikelihood } from '../../../../domain/harvests/honey-flows';
 import { getHoneyTypeKey } from '../../../../domain/harvests/honey-types';
 import type { Reader } from '../../../data/reader';
 import { useStoreQuery } from '../../../data/use-store-query';
+import { useTranslation } from '../../../text/use-translation';
 import { Button } from '../../../ui/button';
 import { ChoiceField } from '../../../ui/form/choice-field';
 import { SelectField, toChoices } from '../../../ui/form/select-field';

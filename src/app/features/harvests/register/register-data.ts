@@ -1,6 +1,5 @@
 import { indexById } from '../../../../domain/collections';
 import { groupBySeason, type RecordNames, type SeasonGroup } from '../../../../domain/harvests/register';
-import { TreatmentIndex } from '../../../../domain/health/harvest-conflicts';
 import type { Hive } from '../../../../domain/records/registry';
 import { type Access, loadAccess } from '../../../data/access';
 import type { Reader } from '../../../data/reader';
@@ -14,19 +13,17 @@ export interface Register {
   names: RecordNames;
   hivesById: Map<string, Hive>;
   access: Access;
-  treatmentIndex: TreatmentIndex;
   canAddHarvest: boolean;
 }
 
 export type SeasonFilter = number | 'all';
 
 export async function loadRegister(reader: Reader): Promise<Register> {
-  const [harvests, hives, names, access, treatments] = await Promise.all([
+  const [harvests, hives, names, access] = await Promise.all([
     reader.listRecords('harvests'),
     reader.listWithDeleted('hives'),
     loadRecordNames(reader, ['apiaries', 'hives', 'honey_flows']),
     loadAccess(reader),
-    reader.listRecords('treatments'),
   ]);
   return {
     ownSeasons: groupBySeason(harvests.filter((harvest) => harvest.ownerId === reader.userId)),
@@ -34,7 +31,6 @@ export async function loadRegister(reader: Reader): Promise<Register> {
     names,
     hivesById: indexById(hives),
     access,
-    treatmentIndex: new TreatmentIndex(treatments, harvests),
     canAddHarvest: hives.some((hive) => !hive.deleted && access.canRecordOnHive(hive)),
   };
 }

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { joinNames } from '../../../../domain/harvests/register';
 import { getGrams, type Harvest, listHarvestApiaryIds } from '../../../../domain/harvests/yields';
 import { joinDetails } from '../../../../domain/strings';
+import { useTranslation } from '../../../text/use-translation';
 import { Card } from '../../../ui/card';
 import { BarRow } from '../../../ui/chart/bar-row';
 import { useFormatter } from '../../../ui/formatter';
@@ -10,7 +10,7 @@ import { Row, Stack } from '../../../ui/layout';
 import { useAppNavigation } from '../../../ui/navigation';
 import { Heading, Text } from '../../../ui/text';
 import { SPACE } from '../../../ui/theme';
-import { ConflictBadges } from '../../treatments/harvest-flags';
+import { HarvestConflictBadges } from '../../treatments/harvest-flags';
 import { useHoneyFormatter } from '../use-honey-formatter';
 import type { Register } from './register-data';
 import type { HeadingItem, RegisterItem } from './register-items';
@@ -37,13 +37,7 @@ function HeadingRow({ item: { level, title, detail, grams } }: { item: HeadingIt
   );
 }
 
-function HarvestRow({
-  harvest,
-  register: { names, access, treatmentIndex },
-}: {
-  harvest: Harvest;
-  register: Register;
-}) {
+function HarvestRow({ harvest, register: { names, access } }: { harvest: Harvest; register: Register }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDay } = useFormatter();
@@ -74,7 +68,7 @@ function HarvestRow({
         <Text variant="caption" color="muted">
           {lines.filter(Boolean).join('\n')}
         </Text>
-        <ConflictBadges conflicts={treatmentIndex.listConflicts(harvest)} />
+        <HarvestConflictBadges harvest={harvest} />
         {notes ? (
           <Text variant="caption" numberOfLines={2}>
             {notes}

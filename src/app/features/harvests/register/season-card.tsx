@@ -1,10 +1,10 @@
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getMeanHiveGrams, groupByHoneyType, type SeasonGroup } from '../../../../domain/harvests/register';
 import { sumGrams } from '../../../../domain/harvests/yields';
 import { joinDetails } from '../../../../domain/strings';
+import { useTranslation } from '../../../text/use-translation';
 import { Badge } from '../../../ui/banner';
 import { Card } from '../../../ui/card';
 import { BarRow } from '../../../ui/chart/bar-row';

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
+import { useTranslation } from '../../../text/use-translation';
 import { Button } from '../../../ui/button';
 import { TextBox } from '../../../ui/form/text-box';
 import { Stack } from '../../../ui/layout';

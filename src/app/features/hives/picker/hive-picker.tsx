@@ -1,7 +1,7 @@
 import Hexagon from 'lucide-react-native/icons/hexagon';
 import { useMemo, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../text/use-translation';
 import { CardList } from '../../../ui/card';
 import { FieldFrame, type FieldFrameProps } from '../../../ui/form/field-frame';
 import { type FieldProps, useField } from '../../../ui/form/use-field';

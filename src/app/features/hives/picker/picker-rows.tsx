@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getDisplayStatus } from '../../../../domain/hives/hive-condition';
+import { useTranslation } from '../../../text/use-translation';
 import { Checkbox } from '../../../ui/checkbox';
 import { Chip } from '../../../ui/chip';
 import { Row } from '../../../ui/layout';

@@ -4,7 +4,7 @@ import { computeLotStock } from '../../../../domain/lots/stock';
 import { listLotOrigins, traceTreatments } from '../../../../domain/lots/trace';
 import type { Reader } from '../../../data/reader';
 import { loadRecordNames } from '../../../data/record-names';
-import { loadTreatmentIndex } from '../../treatments/harvest-flags';
+import { loadTreatmentIndex } from '../../treatments/queries';
 
 export async function loadLotDetail(reader: Reader, lotId: string) {
   const lots = await reader.listRecords('lots');

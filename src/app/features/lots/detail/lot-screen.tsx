@@ -1,12 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { useStoreQuery } from '../../../data/use-store-query';
+import { useTranslation } from '../../../text/use-translation';
 import { Button } from '../../../ui/button';
 import { CardList } from '../../../ui/card';
 import { GroupHeading } from '../../../ui/group-heading';
 import { Row, Stack } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
+import { ListScreen } from '../../../ui/list-screen';
 import { type ScreenProps, useAppNavigation } from '../../../ui/navigation';
-import { FallbackScreen, ListScreen } from '../../../ui/screen';
+import { FallbackScreen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { useLotFormatter } from '../use-lot-formatter';
 import { type LotDetail, loadLotDetail } from './lot-detail';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { getGrams } from '../../../../domain/harvests/yields';
 import { getMoistureLimit } from '../../../../domain/lots/lot-rules';
+import { useTranslation } from '../../../text/use-translation';
 import { Badge, Banner } from '../../../ui/banner';
 import { Card } from '../../../ui/card';
 import { useFormatter } from '../../../ui/formatter';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { joinNames } from '../../../../domain/harvests/register';
 import { getGrams, listHarvestApiaryIds, sumGrams } from '../../../../domain/harvests/yields';
 import { getDeliveredJars, sumDeliveredGrams, sumJarGrams } from '../../../../domain/lots/stock';
 import type { TracedTreatment } from '../../../../domain/lots/trace';
 import type { Delivery, JarRun } from '../../../../domain/records/registry';
 import { joinDetails } from '../../../../domain/strings';
+import { useTranslation } from '../../../text/use-translation';
 import { useAppNavigation } from '../../../ui/navigation';
 import { useLotFormatter } from '../use-lot-formatter';
 import type { LotDetail } from './lot-detail';

@@ -1,11 +1,11 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { toCalendarDay } from '../../../../domain/calendar-day';
 import { sortNewestFirst } from '../../../../domain/harvests/register';
 import { findLotEntryIssues } from '../../../../domain/lots/lot-rules';
 import { loadFormSource } from '../../../data/form-source';
 import type { Reader } from '../../../data/reader';
 import { useStoreSnapshot } from '../../../data/use-store-query';
+import { useTranslation } from '../../../text/use-translation';
 import { ChipGroup } from '../../../ui/chip';
 import { ChoiceField } from '../../../ui/form/choice-field';
 import { DayField } from '../../../ui/form/date-field';

@@ -1,12 +1,12 @@
 import Droplet from 'lucide-react-native/icons/droplet';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { joinNames } from '../../../../domain/harvests/register';
 import { getGrams, listHarvestApiaryIds } from '../../../../domain/harvests/yields';
 import type { AvailableHarvest } from '../../../../domain/lots/proposals';
 import { joinDetails } from '../../../../domain/strings';
+import { useTranslation } from '../../../text/use-translation';
 import { Button } from '../../../ui/button';
 import { Checkbox } from '../../../ui/checkbox';
 import { FieldFrame } from '../../../ui/form/field-frame';

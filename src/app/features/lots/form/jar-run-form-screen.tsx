@@ -1,5 +1,4 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { isCalendarDay, toCalendarDay } from '../../../../domain/calendar-day';
 import { sortNewestFirst } from '../../../../domain/harvests/register';
 import { getJarUnit } from '../../../../domain/lots/jar-sizes';
@@ -11,6 +10,7 @@ import { loadFormSource } from '../../../data/form-source';
 import { loadProfile } from '../../../data/profile';
 import type { Reader } from '../../../data/reader';
 import { useStoreSnapshot } from '../../../data/use-store-query';
+import { useTranslation } from '../../../text/use-translation';
 import { ChipGroup } from '../../../ui/chip';
 import { DayField } from '../../../ui/form/date-field';
 import { DeleteButton, FormScreen } from '../../../ui/form/form-screen';

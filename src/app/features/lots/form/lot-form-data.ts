@@ -5,7 +5,7 @@ import { BLENDED_HONEY_TYPE, listAvailableHarvests, proposeLotLabel } from '../.
 import { loadFormSource } from '../../../data/form-source';
 import type { Reader } from '../../../data/reader';
 import { loadRecordNames } from '../../../data/record-names';
-import { loadTreatmentIndex } from '../../treatments/harvest-flags';
+import { loadTreatmentIndex } from '../../treatments/queries';
 
 export async function loadLotForm(reader: Reader, id: string | undefined) {
   const [lots, ownHarvests, names, treatmentIndex] = await Promise.all([

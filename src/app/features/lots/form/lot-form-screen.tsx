@@ -1,10 +1,10 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { type CalendarDay, isCalendarDay } from '../../../../domain/calendar-day';
 import { findLotIssues, getMoistureLimit } from '../../../../domain/lots/lot-rules';
 import { proposeLotContent, proposeLotLabel } from '../../../../domain/lots/proposals';
 import type { RecordValues } from '../../../../domain/records/registry';
 import { useStoreSnapshot } from '../../../data/use-store-query';
+import { useTranslation } from '../../../text/use-translation';
 import { DayField } from '../../../ui/form/date-field';
 import { FormScreen } from '../../../ui/form/form-screen';
 import { NumberField } from '../../../ui/form/number-field';
