@@ -1,10 +1,10 @@
-import { fillField, getScreen, pressButton, signIn } from './support/actions';
+import { fillField, getScreen, openApp, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('a new apiary with a pin lists its new hive', { tag: '@check02' }, async ({ page, context, user }) => {
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ latitude: 45.5, longitude: 4.25 });
-  await signIn(page, user);
+  await openApp(page, user);
   await pressButton(page, 'Add your first apiary');
   await fillField(page, 'Name', 'Orchard');
   await pressButton(page, 'Use my position');
@@ -19,7 +19,7 @@ test('a new apiary with a pin lists its new hive', { tag: '@check02' }, async ({
 
 test('the pin can be placed by hand when location is denied', async ({ page, context, user }) => {
   await context.grantPermissions([]);
-  await signIn(page, user, '/apiaries/edit');
+  await openApp(page, user, '/apiaries/edit');
   await pressButton(page, 'Use my position');
   await expect(getScreen(page)).toContainText('Location is turned off');
   await page.getByRole('region', { name: 'Map' }).click();
@@ -27,7 +27,7 @@ test('the pin can be placed by hand when location is denied', async ({ page, con
 });
 
 test('the apiary form shows each error at its field', async ({ page, user }) => {
-  await signIn(page, user, '/apiaries/edit');
+  await openApp(page, user, '/apiaries/edit');
   await fillField(page, 'Coordinates', 'behind the barn');
   await pressButton(page, 'Save');
   await expect(page.getByRole('alert')).toHaveText(['This is required.', /^Enter a latitude and a longitude/]);
@@ -35,7 +35,7 @@ test('the apiary form shows each error at its field', async ({ page, user }) => 
 
 test('an apiary that holds a hive cannot be deleted', { tag: '@check10' }, async ({ page, user }) => {
   const { apiaryId } = await user.createApiary();
-  await signIn(page, user, `/apiaries/${apiaryId}`);
+  await openApp(page, user, `/apiaries/${apiaryId}`);
   await pressButton(page, 'Apiary actions');
   await pressButton(page, 'Delete apiary');
   await expect(page.getByRole('alert')).toContainText('it still holds 1 hive');
@@ -43,7 +43,7 @@ test('an apiary that holds a hive cannot be deleted', { tag: '@check10' }, async
 
 test('the deletion of an empty apiary can be undone', async ({ page, user }) => {
   const { apiaryId } = await user.createApiary('Orchard', []);
-  await signIn(page, user, `/apiaries/${apiaryId}`);
+  await openApp(page, user, `/apiaries/${apiaryId}`);
   await pressButton(page, 'Apiary actions');
   await pressButton(page, 'Delete apiary');
   await expect(getScreen(page)).toContainText('Add your first apiary');
@@ -53,7 +53,7 @@ test('the deletion of an empty apiary can be undone', async ({ page, user }) => 
 
 test('hives 1 to 40 are added at once', async ({ page, user }) => {
   const { apiaryId } = await user.createApiary('Orchard', []);
-  await signIn(page, user, `/apiaries/${apiaryId}`);
+  await openApp(page, user, `/apiaries/${apiaryId}`);
   await pressButton(page, 'Add a hive');
   await pressButton(page, 'Add several hives');
   await fillField(page, 'To number', '40');
@@ -63,7 +63,7 @@ test('hives 1 to 40 are added at once', async ({ page, user }) => {
 
 test('a hive name in use is refused, whatever its case', async ({ page, user }) => {
   const { apiaryId } = await user.createApiary();
-  await signIn(page, user, `/hives/edit?apiaryId=${apiaryId}`);
+  await openApp(page, user, `/hives/edit?apiaryId=${apiaryId}`);
   await fillField(page, 'Name or number', ' h1 ');
   await pressButton(page, 'Save');
   await expect(page.getByRole('alert')).toHaveText('This apiary already has a hive with that name.');
@@ -71,7 +71,7 @@ test('a hive name in use is refused, whatever its case', async ({ page, user }) 
 
 test('a new hive can take the name of a deleted one', async ({ page, user }) => {
   const { apiaryId } = await user.createApiary();
-  await signIn(page, user, `/apiaries/${apiaryId}`);
+  await openApp(page, user, `/apiaries/${apiaryId}`);
   await pressButton(page, 'H1 Never visited');
   await pressButton(page, 'Edit hive');
   await pressButton(page, 'Delete hive');

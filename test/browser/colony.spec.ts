@@ -1,4 +1,4 @@
-import { chooseOption, fillField, getScreen, goOffline, pressButton, selectTab, signIn } from './support/actions';
+import { chooseOption, fillField, getScreen, goOffline, openApp, pressButton, selectTab } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 async function openAddForm(page, name) {
@@ -9,7 +9,7 @@ async function openAddForm(page, name) {
 test.describe('a colony', { tag: '@colony' }, () => {
   test('splitting H1 into N1 links both timelines, and adds one colony', async ({ page, user }) => {
     const { hiveId } = await user.createApiary();
-    await signIn(page, user, `/hives/${hiveId}`);
+    await openApp(page, user, `/hives/${hiveId}`);
     await goOffline(page);
     await openAddForm(page, /^Queen, split/);
     await chooseOption(page, 'Split');
@@ -26,7 +26,7 @@ test.describe('a colony', { tag: '@colony' }, () => {
 
   test('a new queen shows her marking, and links to her mother', async ({ page, user }) => {
     const { hiveId } = await user.createApiary('Orchard', ['H1', 'H2']);
-    await signIn(page, user, `/hives/${hiveId}`);
+    await openApp(page, user, `/hives/${hiveId}`);
     await openAddForm(page, /^Queen, split/);
     await chooseOption(page, 'Unmarked');
     await chooseOption(page, 'H2');
@@ -39,7 +39,7 @@ test.describe('a colony', { tag: '@colony' }, () => {
   test('a death in February is a winter loss, with its cause', async ({ page, user }) => {
     const { hiveId } = await user.createApiary('Orchard', ['H1', 'H2', 'H3', 'H4']);
     const year = new Date().getFullYear() - 1;
-    await signIn(page, user, `/colony-events/edit?hiveId=${hiveId}`);
+    await openApp(page, user, `/colony-events/edit?hiveId=${hiveId}`);
     await chooseOption(page, 'Death');
     await chooseOption(page, 'Starvation');
     await page.getByLabel('Date', { exact: true }).fill(`${year}-02-10`);
@@ -55,7 +55,7 @@ test.describe('a colony', { tag: '@colony' }, () => {
     const { hiveId } = await user.createApiary();
     await user.saveRecord('treatments', { hiveId, product: 'Apivar', startOn: '2024-08-15' });
     await user.saveRecord('tasks', { hiveId, title: 'Feed', dueAt: Date.now() });
-    await signIn(page, user, `/hives/edit?id=${hiveId}`);
+    await openApp(page, user, `/hives/edit?id=${hiveId}`);
     await chooseOption(page, 'Dead');
     await page.getByLabel('Ended on').fill('2024-09-20');
     await pressButton(page, 'Save');
@@ -65,7 +65,7 @@ test.describe('a colony', { tag: '@colony' }, () => {
 
   test('deleting a merge brings the colony back', async ({ page, user }) => {
     const { hiveId } = await user.createApiary('Orchard', ['H1', 'H2']);
-    await signIn(page, user, `/hives/${hiveId}`);
+    await openApp(page, user, `/hives/${hiveId}`);
     await openAddForm(page, /^Queen, split/);
     await chooseOption(page, 'Merge');
     await chooseOption(page, 'H2');
@@ -78,7 +78,7 @@ test.describe('a colony', { tag: '@colony' }, () => {
 
   test('a count over its threshold suggests a treatment, until the threshold is raised', async ({ page, user }) => {
     const { hiveId } = await user.createApiary();
-    await signIn(page, user, `/hives/${hiveId}`);
+    await openApp(page, user, `/hives/${hiveId}`);
     await openAddForm(page, 'Varroa count');
     await chooseOption(page, 'Sugar roll');
     await fillField(page, 'Mites counted', '12');
@@ -100,7 +100,7 @@ test.describe('a colony', { tag: '@colony' }, () => {
   }) => {
     const { hiveId } = await user.createApiary();
     await user.saveRecord('visits', { hiveId, at: Date.now(), reserves: 1, swarming: 'queenCells' });
-    await signIn(page, user, `/hives/${hiveId}`);
+    await openApp(page, user, `/hives/${hiveId}`);
     await pressButton(page, /^Edit the visit/);
     for (const name of ['Super added', 'Hornets', 'Signs of disease', 'Chalkbrood', /^Feed/])
       await page.getByRole('checkbox', { name }).check();
@@ -116,7 +116,7 @@ test.describe('a colony', { tag: '@colony' }, () => {
   test('a feeding of two hives is corrected on both, and totalled apart from fondant', async ({ page, user }) => {
     const { apiaryId, hiveId } = await user.createApiary('Orchard', ['H1', 'H2']);
     await user.saveRecord('feedings', { hiveId, date: '2024-02-01', kind: 'fondant', amount: 2, unit: 'kg' });
-    await signIn(page, user, `/feedings/edit?apiaryId=${apiaryId}`);
+    await openApp(page, user, `/feedings/edit?apiaryId=${apiaryId}`);
     await chooseOption(page, 'ml');
     await fillField(page, 'Amount per hive (ml)', '50');
     await page.getByLabel('Date', { exact: true }).fill('2024-04-01');

@@ -1,6 +1,7 @@
-import { fillField, getScreen, pressButton, signIn, waitUntilSynced } from './support/actions';
+import { fillField, getScreen, openApp, pressButton, waitUntilSynced } from './support/actions';
 import { test as baseTest, expect } from './support/fixtures';
 import { getNextReleaseScript, startReleaseProxy } from './support/release-proxy';
+import { storeSecret } from './support/secrets';
 import { installServiceWorker } from './support/service-worker';
 
 const test = baseTest.extend({
@@ -21,7 +22,7 @@ function updateServiceWorker(page) {
 
 test('a new version takes over without losing a draft', async ({ page, user, releaseProxy }) => {
   test.slow();
-  await signIn(page, user, `${releaseProxy.url}/apiaries/edit`);
+  await openApp(page, user, `${releaseProxy.url}/apiaries/edit`);
   await installServiceWorker(page);
   await fillField(page, 'Name', 'Heath');
 
@@ -36,7 +37,7 @@ test('a new version takes over without losing a draft', async ({ page, user, rel
 });
 
 test('a save that the storage refuses says so, and can be repeated', async ({ page, user, pageErrors }) => {
-  await signIn(page, user, '/apiaries/edit');
+  await openApp(page, user, '/apiaries/edit');
   await fillField(page, 'Name', 'Heath');
   const originalCommit = await page.evaluateHandle(() => IDBTransaction.prototype.commit);
   await page.evaluate(() => Reflect.set(IDBTransaction.prototype, 'commit', IDBTransaction.prototype.abort));
@@ -51,14 +52,8 @@ test('a save that the storage refuses says so, and can be repeated', async ({ pa
 });
 
 test("a rolled-back version says that the newer one's records are safe", async ({ page, user, pageErrors }) => {
-  await signIn(page, user);
-  await page.evaluate(async (versionKey) => {
-    const request = indexedDB.open('hivelog_secrets');
-    await new Promise((resolve) => request.addEventListener('success', resolve));
-    const transaction = request.result.transaction('secrets', 'readwrite');
-    transaction.objectStore('secrets').put('1000', versionKey);
-    await new Promise((resolve) => transaction.addEventListener('complete', resolve));
-  }, `schemaVersion.hivelog_${user.id}`);
+  await openApp(page, user);
+  await page.evaluate(storeSecret, [`schemaVersion.hivelog_${user.id}`, '1000']);
   await page.reload();
   await expect(page.getByText('They are safe on this device')).toBeVisible();
   expect(pageErrors.splice(0).filter((error) => !error.includes('schema version is 1000'))).toEqual([]);

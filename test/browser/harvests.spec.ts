@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { ApiUser } from '../support/api-user';
 import { shareWith } from '../support/sharing';
-import { chooseOption, fillField, getScreen, goOffline, pressButton, selectTab, signIn } from './support/actions';
+import { chooseOption, fillField, getScreen, goOffline, openApp, pressButton, selectTab } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const HARVEST = { scope: 'apiary', date: '2025-07-15', honeyType: 'chestnut', weightKg: 30 };
@@ -11,7 +11,7 @@ const getBar = (page, label) => page.getByRole('group', { name: label });
 
 test("an apiary's 30 kg gives each of its two hives 15 kg", { tag: '@check05' }, async ({ page, user }) => {
   await user.createApiary('Orchard', ['H1', 'H2']);
-  await signIn(page, user, '/harvests');
+  await openApp(page, user, '/harvests');
   await goOffline(page);
   await pressButton(page, 'Record a harvest');
   await chooseOption(page, 'Apiary');
@@ -25,7 +25,7 @@ test("an apiary's 30 kg gives each of its two hives 15 kg", { tag: '@check05' },
 test("a correction from the timeline changes the hive's part", async ({ page, user }) => {
   const { apiaryId, hiveId } = await user.createApiary('Orchard', ['H1', 'H2']);
   await user.saveRecord('harvests', { ...HARVEST, apiaryId, weightKg: 300 });
-  await signIn(page, user, `/hives/${hiveId}`);
+  await openApp(page, user, `/hives/${hiveId}`);
   await pressButton(page, 'Edit the harvest of 15 Jul 2025');
   await fillField(page, 'Weight (kg)', '30');
   await pressButton(page, 'Save');
@@ -36,7 +36,7 @@ test('an edit keeps the hives that have since died or been deleted', async ({ pa
   const { apiaryId, hiveIds } = await user.createApiary('Orchard', ['H1', 'H2', 'H3']);
   const harvestId = await user.saveRecord('harvests', { ...HARVEST, apiaryId, hiveIds });
   await user.pushRows('hives', { id: hiveIds[0], status: 'dead' }, { id: hiveIds[1], deleted: true });
-  await signIn(page, user, `/harvests/edit?id=${harvestId}`);
+  await openApp(page, user, `/harvests/edit?id=${harvestId}`);
   await fillDate(page, 'Date', '2025-07-16');
   await pressButton(page, 'Save');
   await expect
@@ -47,7 +47,7 @@ test('an edit keeps the hives that have since died or been deleted', async ({ pa
 test("a dead hive's harvest is refused until it is dated before the end", async ({ page, user }) => {
   const { hiveId } = await user.createApiary();
   await user.saveRecord('hives', { status: 'dead', endedOn: '2025-08-01' }, hiveId);
-  await signIn(page, user, `/harvests/edit?hiveId=${hiveId}`);
+  await openApp(page, user, `/harvests/edit?hiveId=${hiveId}`);
   await fillField(page, 'Weight (kg)', '8');
   await fillDate(page, 'Date', '2025-08-01');
   await pressButton(page, 'Save');
@@ -58,7 +58,7 @@ test("a dead hive's harvest is refused until it is dated before the end", async 
 
 test('a new honey flow takes two weighings that exceed 500 kg together', async ({ page, user }) => {
   const { apiaryId } = await user.createApiary('Orchard', ['H1', 'H2']);
-  await signIn(page, user, `/harvests/edit?apiaryId=${apiaryId}`);
+  await openApp(page, user, `/harvests/edit?apiaryId=${apiaryId}`);
   await chooseOption(page, 'Honey flow');
   await pressButton(page, 'New honey flow');
   await fillField(page, 'Name', 'Plateau');
@@ -75,7 +75,7 @@ test('a new honey flow takes two weighings that exceed 500 kg together', async (
 
 test('two taps on Save store one harvest', async ({ page, user }) => {
   const { hiveId } = await user.createApiary();
-  await signIn(page, user, `/harvests/edit?hiveId=${hiveId}`);
+  await openApp(page, user, `/harvests/edit?hiveId=${hiveId}`);
   await fillField(page, 'Weight (kg)', '7');
   await page.getByRole('button', { name: 'Save', exact: true }).evaluate(async (button) => {
     button.click();
@@ -89,7 +89,7 @@ test('two taps on Save store one harvest', async ({ page, user }) => {
 test('a weight in pounds does not drift when saved again', async ({ page, user }) => {
   await user.createApiary();
   await user.saveRecord('profiles', { weightUnit: 'lb' }, user.id);
-  await signIn(page, user, '/harvests');
+  await openApp(page, user, '/harvests');
   await pressButton(page, 'Record a harvest');
   await fillField(page, 'Weight (lb)', '33.3');
   await pressButton(page, 'Save');
@@ -103,7 +103,7 @@ test('a weight in pounds does not drift when saved again', async ({ page, user }
 test('Save stays in view at 360×640 with the keyboard open', async ({ page, user }) => {
   const keyboardHeight = 300;
   await user.createApiary('Orchard', ['H1', 'H2']);
-  await signIn(page, user, '/harvests/edit');
+  await openApp(page, user, '/harvests/edit');
   // The page asks browsers to resize its content for the keyboard.
   await page.setViewportSize({ width: 360, height: 640 - keyboardHeight });
   const weightField = page.getByRole('textbox', { name: 'Weight (kg)' });
@@ -117,7 +117,7 @@ test("a viewer sees the shared hive's part, with nothing to add or edit", async 
   const { apiaryId, hiveId } = await owner.createApiary('Orchard', ['H1', 'H2']);
   await owner.saveRecord('harvests', { ...HARVEST, apiaryId });
   await shareWith(owner, user, { hiveId }, 'viewer');
-  await signIn(page, user, '/harvests');
+  await openApp(page, user, '/harvests');
   await expect(getBar(page, /^H\d/)).toHaveText([/^H1.*15\skg$/]);
   await expect(getScreen(page).getByRole('button', { name: /^(?!Honey flows$|Lots and registers$)/ })).toHaveCount(0);
 });
@@ -128,7 +128,7 @@ test.describe('in French', () => {
   test('12,5, a note that starts with = and a warning reach the CSV file offline', async ({ page, user }) => {
     const { hiveId } = await user.createApiary('Verger', ['H1', 'H2']);
     await user.saveRecord('treatments', { hiveId, product: 'MAQS', startOn: '2025-07-10', endOn: '2025-07-17' });
-    await signIn(page, user, '/harvests');
+    await openApp(page, user, '/harvests');
     await goOffline(page);
     await pressButton(page, 'Noter une récolte');
     await fillField(page, 'Poids (kg)', '12,5');
@@ -151,7 +151,7 @@ for (const timezoneId of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
 
     test('a harvest on 31 December keeps its day and season', async ({ page, user }) => {
       await user.createApiary();
-      await signIn(page, user, '/harvests');
+      await openApp(page, user, '/harvests');
       await pressButton(page, 'Record a harvest');
       await fillField(page, 'Weight (kg)', '5');
       await fillDate(page, 'Date', '2025-12-31');

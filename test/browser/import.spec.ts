@@ -1,4 +1,4 @@
-import { chooseOption, fillField, getScreen, goOffline, pressButton, signIn } from './support/actions';
+import { chooseOption, fillField, getScreen, goOffline, openApp, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 async function chooseFile(page, file) {
@@ -14,7 +14,7 @@ const expectHeading = (page, name) =>
 test.describe('import', { tag: '@import' }, () => {
   test('a keeper answers a question, corrects a column and imports', async ({ page, user }) => {
     const { hiveId } = await user.createApiary();
-    await signIn(page, user, '/settings/import');
+    await openApp(page, user, '/settings/import');
     await chooseCsv(page, 'Carnet\nDate;Ruche;Faim;Cadres de couvain\n03/04/2024;H1;10;6\nhier;H1;2;5');
     await expect(page.getByRole('button', { name: 'Import', exact: true })).toBeDisabled({ timeout: 30_000 });
     await chooseOption(page, 'Day first');
@@ -35,7 +35,7 @@ test.describe('import', { tag: '@import' }, () => {
   });
 
   test('an import shows on Home, until it is undone from the history', async ({ page, user }) => {
-    await signIn(page, user, '/settings/import');
+    await openApp(page, user, '/settings/import');
     await chooseCsv(page, 'Date,Hive,Honey (kg)\n2024-07-21,H1,12');
     await page.getByRole('button', { name: /^Apiary Not chosen/ }).click();
     await fillField(page, 'Name', 'Hillside');
@@ -55,10 +55,10 @@ test.describe('import', { tag: '@import' }, () => {
 
   test('the export offered before account deletion fills another account', async ({ page, user, secondDevice }) => {
     await user.createApiary('Orchard', ['H1', 'H2']);
-    await signIn(page, user, '/settings/delete-account');
+    await openApp(page, user, '/settings/delete-account');
     const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, 'Export everything')]);
 
-    await signIn(secondDevice, { serverUrl: user.serverUrl, email: `copy-${user.email}` }, '/settings/import');
+    await openApp(secondDevice, { serverUrl: user.serverUrl, email: `copy-${user.email}` }, '/settings/import');
     await chooseFile(secondDevice, await download.path());
     await expect(getScreen(secondDevice)).toContainText(/Hivelog export\s*2 hives/);
     await pressButton(secondDevice, 'Import');
@@ -66,7 +66,7 @@ test.describe('import', { tag: '@import' }, () => {
   });
 
   test('offline, choosing a file says that it needs a connection', async ({ page, user }) => {
-    await signIn(page, user, '/settings/import');
+    await openApp(page, user, '/settings/import');
     await goOffline(page);
     await chooseCsv(page, 'Date,Hive\n2024-05-21,H1');
     await expect(getScreen(page).getByRole('alert')).toContainText('This needs a connection');

@@ -1,11 +1,11 @@
 import { ApiUser } from '../support/api-user';
 import { shareWith } from '../support/sharing';
-import { chooseOption, fillField, getScreen, pressButton, signIn } from './support/actions';
+import { chooseOption, fillField, getScreen, openApp, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('a quantity of −1 is rejected at its field until it is corrected', { tag: '@check12' }, async ({ page, user }) => {
   const { apiaryId } = await user.createApiary();
-  await signIn(page, user, '/inventory');
+  await openApp(page, user, '/inventory');
   await pressButton(page, 'Add equipment');
   for (const option of ['Supers', 'New', 'Orchard']) await chooseOption(page, option);
   await fillField(page, 'Quantity', '-1');
@@ -28,7 +28,7 @@ test("colonies are the user's own living hives, nuclei included", async ({ page,
   await user.saveRecord('hives', { apiaryId, name: 'H4', deleted: true });
   const otherOwner = await ApiUser.signIn(user.serverUrl);
   await shareWith(otherOwner, user, { hiveId: (await otherOwner.createApiary()).hiveId }, 'editor');
-  await signIn(page, user, '/inventory');
+  await openApp(page, user, '/inventory');
   await expect(getScreen(page)).toContainText(/3\s*living colonies/);
   await expect(getScreen(page).getByRole('listitem')).toHaveText([/Dadant\s*2/, /Nucleus\s*1/]);
 });

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { renderSVG } from 'uqr';
 import { createId } from '../../src/server/create-id';
 import { extractPdfText } from '../support/pdf';
-import { getScreen, goOffline, pressButton, signIn } from './support/actions';
+import { getScreen, goOffline, openApp, pressButton } from './support/actions';
 import { installFakeCamera, isCameraActive, setCameraImage } from './support/fake-camera';
 import { expect, test } from './support/fixtures';
 
@@ -15,7 +15,7 @@ const showQrCode = (page, text) =>
 
 test("an apiary's labels download as a PDF", async ({ page, user }) => {
   const { apiaryId } = await user.createApiary('Orchard', ['H1', 'H2']);
-  await signIn(page, user, `/apiaries/${apiaryId}`);
+  await openApp(page, user, `/apiaries/${apiaryId}`);
   await pressButton(page, /actions/i);
   await pressButton(page, 'QR labels');
   const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, 'Get the PDF')]);
@@ -27,7 +27,7 @@ test("an apiary's labels download as a PDF", async ({ page, user }) => {
 test('a first scan, offline, opens the hive and releases the camera', async ({ page, user }) => {
   const { hiveIds } = await user.createApiary('Orchard', ['H1', 'H2']);
   await installFakeCamera(page);
-  await signIn(page, user, `/labels?hiveId=${hiveIds[1]}`);
+  await openApp(page, user, `/labels?hiveId=${hiveIds[1]}`);
   const labelImage = await page.getByRole('img', { name: 'Preview of the label of H2' }).screenshot();
   await goOffline(page);
   await page.goto('/');
@@ -40,7 +40,7 @@ test('a first scan, offline, opens the hive and releases the camera', async ({ p
 
 test('the scanner explains a code that it cannot open, and keeps scanning', async ({ page, user, baseURL }) => {
   await installFakeCamera(page);
-  await signIn(page, user, '/scan');
+  await openApp(page, user, '/scan');
   await showQrCode(page, 'https://shop.example.org/frames');
   await expect(getScreen(page)).toContainText('This code is not a Hivelog label.');
   await showQrCode(page, `${baseURL}/hives/${createId()}`);
@@ -51,6 +51,6 @@ test('a denied camera is explained', async ({ page, user }) => {
   await page.addInitScript(() => {
     navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('Denied', 'NotAllowedError'));
   });
-  await signIn(page, user, '/scan');
+  await openApp(page, user, '/scan');
   await expect(getScreen(page)).toContainText('Allow the camera for Hivelog');
 });

@@ -1,14 +1,14 @@
 import { DAY_MS } from '../../src/domain/time';
 import { ApiUser } from '../support/api-user';
 import { shareWith } from '../support/sharing';
-import { chooseOption, fillField, getScreen, pressButton, signIn } from './support/actions';
+import { chooseOption, fillField, getScreen, openApp, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('the status filter finds the urgent hive among twelve', async ({ page, user }) => {
   const names = Array.from({ length: 12 }, (_, index) => `H${index + 1}`);
   const { apiaryId, hiveIds } = await user.createApiary('Orchard', names);
   await user.saveRecord('visits', { hiveId: hiveIds[10], at: Date.now(), reserves: 1 });
-  await signIn(page, user, `/apiaries/${apiaryId}`);
+  await openApp(page, user, `/apiaries/${apiaryId}`);
   await chooseOption(page, '1 urgent');
   await expect(page.getByRole('button', { name: /^H\d/ })).toHaveText([/^H11/]);
 });
@@ -19,7 +19,7 @@ test('on a laptop, a task on every hive is assigned to the editor of the apiary'
   await editor.saveRecord('profiles', { displayName: 'Camille' }, editor.id);
   await shareWith(user, editor, { apiaryId });
   await page.setViewportSize({ width: 1280, height: 800 });
-  await signIn(page, user, `/apiaries/${apiaryId}`);
+  await openApp(page, user, `/apiaries/${apiaryId}`);
   for (const name of ['Several hives at once', 'Plan a task']) await pressButton(page, name);
   await chooseOption(page, 'Camille');
   await pressButton(page, 'Save');
@@ -29,7 +29,7 @@ test('on a laptop, a task on every hive is assigned to the editor of the apiary'
 test("a hive's overdue task is completed on the hive's screen", async ({ page, user }) => {
   const { hiveId } = await user.createApiary();
   await user.saveRecord('tasks', { hiveId, title: 'Feed', dueAt: Date.now() - DAY_MS });
-  await signIn(page, user, `/hives/${hiveId}`);
+  await openApp(page, user, `/hives/${hiveId}`);
   await getScreen(page).getByRole('checkbox', { name: 'Feed, H1' }).click();
   await expect.poll(() => user.pullRows('tasks')).toMatchObject([{ status: 'done' }]);
 });
@@ -44,7 +44,7 @@ test('the lot form warns before treated honey is blended', { tag: '@registers' }
     honeyType: 'lime',
     weightKg: 9,
   });
-  await signIn(page, user, '/lots/edit');
+  await openApp(page, user, '/lots/edit');
   await pressButton(page, 'Choose harvests');
   await page.getByRole('dialog').getByRole('checkbox').click();
   await pressButton(page, 'Close');
@@ -54,7 +54,7 @@ test('the lot form warns before treated honey is blended', { tag: '@registers' }
 test('saving a treatment scrolls to the missing unit on a small phone', async ({ page, user }) => {
   const { apiaryId } = await user.createApiary('Orchard', ['H1', 'H2']);
   await page.setViewportSize({ width: 360, height: 640 });
-  await signIn(page, user, `/treatments/edit?apiaryId=${apiaryId}`);
+  await openApp(page, user, `/treatments/edit?apiaryId=${apiaryId}`);
   await fillField(page, /^Dose/, '30');
   await fillField(page, 'Product', 'Syrup mix');
   await pressButton(page, 'Save');

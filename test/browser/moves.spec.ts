@@ -1,10 +1,10 @@
-import { chooseOption, fillField, getScreen, goOffline, pressButton, signIn } from './support/actions';
+import { chooseOption, fillField, getScreen, goOffline, openApp, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('a moved hive is listed in its new apiary, with a Move entry', { tag: '@check07' }, async ({ page, user }) => {
   const { apiaryId } = await user.createApiary('Orchard', ['H1', 'H2']);
   await user.createApiary('Heath', []);
-  await signIn(page, user, `/apiaries/${apiaryId}`);
+  await openApp(page, user, `/apiaries/${apiaryId}`);
   await goOffline(page);
   await pressButton(page, 'Apiary actions');
   await pressButton(page, 'Move hives');
@@ -21,7 +21,7 @@ test('a moved hive is listed in its new apiary, with a Move entry', { tag: '@che
 test('a clashing name gets a proposal, which Undo reverts with the move', async ({ page, user }) => {
   const { hiveId } = await user.createApiary('Orchard', ['H1']);
   await user.createApiary('Heath', ['H1']);
-  await signIn(page, user, `/hives/${hiveId}`);
+  await openApp(page, user, `/hives/${hiveId}`);
   await pressButton(page, 'Add');
   await pressButton(page, 'Move this hive');
   await chooseOption(page, 'Heath');
@@ -37,7 +37,7 @@ test('a move is corrected, then deleted, from the timeline', async ({ page, user
   const { apiaryId: toApiaryId } = await user.createApiary('Heath', []);
   await user.createApiary('Woods', []);
   await user.saveRecord('moves', { hiveId, fromApiaryId, toApiaryId, at: Date.parse('2025-06-01T19:00Z') });
-  await signIn(page, user, `/hives/${hiveId}`);
+  await openApp(page, user, `/hives/${hiveId}`);
   await pressButton(page, 'Edit the move of 1 Jun 2025');
   await chooseOption(page, 'Woods');
   await pressButton(page, 'Save');
@@ -52,7 +52,7 @@ test('hives found by search in a large apiary move to an apiary added from the f
     'Orchard',
     Array.from({ length: 200 }, (_, index) => `H${index + 1}`),
   );
-  await signIn(page, user, `/moves/new?apiaryId=${apiaryId}`);
+  await openApp(page, user, `/moves/new?apiaryId=${apiaryId}`);
   await pressButton(page, /^200 hives/);
   await page.getByRole('checkbox', { name: 'Orchard' }).uncheck();
   await fillField(page, 'Find a hive or an apiary', 'h19');

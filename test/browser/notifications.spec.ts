@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time';
-import { getScreen, goOffline, pressButton, signIn, triggerSync } from './support/actions';
+import { getScreen, goOffline, openApp, pressButton, triggerSync } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { installServiceWorker } from './support/service-worker';
 
@@ -66,7 +66,7 @@ test.describe('with the permission', () => {
   test('a reminder is shown offline, and its later push does not bring it back', async ({ page, user }) => {
     const reminder = await createReminder(user, Date.now() + HOUR_MS);
     await page.clock.install();
-    await signIn(page, user);
+    await openApp(page, user);
     // The schedule is refilled before each pull.
     await Promise.all([page.waitForResponse('**/sync/pull'), triggerSync(page)]);
     const worker = await getWorker(page);
@@ -86,7 +86,7 @@ test.describe('with the permission', () => {
   });
 
   test('an urgent push replaces the quiet one that has the same key', async ({ page, user }) => {
-    await signIn(page, user);
+    await openApp(page, user);
     const worker = await getWorker(page);
     await deliverPush(worker, { ...ALERT, isUrgent: false });
     await expect.poll(() => listNotifications(worker)).toMatchObject([{ silent: true }]);
@@ -96,7 +96,7 @@ test.describe('with the permission', () => {
 
   test('a tap while the app is closed opens it at the task', async ({ page, user }) => {
     const reminder = await createReminder(user, Date.now() + HOUR_MS);
-    await signIn(page, user);
+    await openApp(page, user);
     const worker = await getWorker(page);
     await page.goto('/dev');
     await deliverPush(worker, reminder);
@@ -107,7 +107,7 @@ test.describe('with the permission', () => {
   });
 
   test('signing out dismisses the notifications', async ({ page, user }) => {
-    await signIn(page, user, '/settings');
+    await openApp(page, user, '/settings');
     const worker = await getWorker(page);
     await deliverPush(worker, ALERT);
     await expect.poll(() => listNotifications(worker)).toHaveLength(1);
@@ -118,7 +118,7 @@ test.describe('with the permission', () => {
 
 test('the first reminder asks for the permission, and Tasks explains a refusal', async ({ page, user }) => {
   await stubPermission(page, 'default', 'denied');
-  await signIn(page, user, '/tasks');
+  await openApp(page, user, '/tasks');
   await expect(getScreen(page).getByText('Nothing planned')).toBeVisible();
   await expect(getScreen(page).getByText(/^Notifications are/)).toBeHidden();
 
@@ -131,7 +131,7 @@ test('the first reminder asks for the permission, and Tasks explains a refusal',
 
 test('Settings offers to turn notifications on until they are', async ({ page, user }) => {
   await stubPermission(page, 'default', 'granted');
-  await signIn(page, user, '/settings');
+  await openApp(page, user, '/settings');
   await pressButton(page, 'Turn on notifications');
   await expect(getScreen(page).getByText(/^Notifications are/)).toBeHidden();
 });
@@ -140,7 +140,7 @@ test('without the permission, Home shows a due reminder until it is dismissed', 
   await createReminder(user, Date.now() + HOUR_MS);
   await stubPermission(page, 'denied');
   await page.clock.install();
-  await signIn(page, user);
+  await openApp(page, user);
   const heading = getScreen(page).getByRole('heading', { name: 'Reminders' });
   await expect(getScreen(page).getByText('Orchard')).toBeVisible();
   await expect(heading).toBeHidden();

@@ -1,8 +1,8 @@
-import { addPhotos, fillField, getScreen, goOffline, pressButton, selectTab, signIn } from './support/actions';
+import { addPhotos, fillField, getScreen, goOffline, openApp, pressButton, selectTab, signIn } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 async function saveApiaryOffline(page, user) {
-  await signIn(page, user, '/apiaries/edit');
+  await openApp(page, user, '/apiaries/edit');
   await goOffline(page);
   await fillField(page, 'Name', 'Heath');
   await pressButton(page, 'Save');
@@ -29,7 +29,7 @@ test("a second tab takes over without losing the first one's unsent record", asy
 
 test("the browser's Back button follows the screens", async ({ page, user }) => {
   await user.createApiary();
-  await signIn(page, user);
+  await openApp(page, user);
   await pressButton(page, /^Orchard/);
   await pressButton(page, 'H1 Never visited');
   await page.waitForURL('**/hives/*');
@@ -49,7 +49,7 @@ test('a second device receives apiaries, visits and photos', { tag: '@check11' }
   user,
 }) => {
   const { hiveId } = await user.createApiary();
-  await signIn(page, user, `/visits/edit?hiveId=${hiveId}`);
+  await openApp(page, user, `/visits/edit?hiveId=${hiveId}`);
   await selectTab(page, 'Notes and photos');
   await fillField(page, 'Notes', 'Recorded on the old phone');
   await addPhotos(page, 1);

@@ -7,9 +7,9 @@ import {
   getScreen,
   goOffline,
   goOnline,
+  openApp,
   pressButton,
   selectTab,
-  signIn,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 
@@ -32,7 +32,7 @@ async function downloadByButton(page, buttonName) {
 test.describe('lots', { tag: '@registers' }, () => {
   test('a second lot takes the rest of a harvest and the next number, offline', async ({ page, user }) => {
     await createLot(user);
-    await signIn(page, user, '/harvests');
+    await openApp(page, user, '/harvests');
     await goOffline(page);
     await pressButton(page, 'Lots and registers');
     await pressButton(page, /^Lots Lot numbers/);
@@ -52,7 +52,7 @@ test.describe('lots', { tag: '@registers' }, () => {
   });
 
   test('a typed lot number stays when the extraction date changes', async ({ page, user }) => {
-    await signIn(page, user, '/lots/edit');
+    await openApp(page, user, '/lots/edit');
     await fillField(page, 'Lot number', 'SPRING');
     await fillDate(page, 'Extraction date', '2024-07-03');
     await expect(page.getByLabel('Best before')).toHaveValue('2026-07-03');
@@ -61,7 +61,7 @@ test.describe('lots', { tag: '@registers' }, () => {
 
   test('jar runs and deliveries reduce what is left', async ({ page, user }) => {
     const { lotId } = await createLot(user);
-    await signIn(page, user, `/lots/${lotId}`);
+    await openApp(page, user, `/lots/${lotId}`);
     await pressButton(page, 'Fill jars');
     await fillField(page, 'Number of jars', '20');
     await pressButton(page, 'Save');
@@ -82,7 +82,7 @@ test.describe('lots', { tag: '@registers' }, () => {
       startOn: '2023-08-10',
       endOn: '2023-10-19',
     });
-    await signIn(page, user, '/search');
+    await openApp(page, user, '/search');
     await getScreen(page).locator('input').fill('l2024-01');
     await pressButton(page, /^L2024-01/);
     await expect(page.getByRole('button', { name: 'Orchard H1, H2' })).toBeVisible();
@@ -93,7 +93,7 @@ test.describe('lots', { tag: '@registers' }, () => {
 test.describe('registers', { tag: '@registers' }, () => {
   test("the PDF holds the chosen period and the keeper's details just typed", async ({ page, user }) => {
     await createLot(user);
-    await signIn(page, user, '/registers');
+    await openApp(page, user, '/registers');
     await chooseOption(page, 'Other dates');
     await fillDate(page, 'From', '2024-07-01');
     await pressButton(page, /^Keeper’s details/);
@@ -104,7 +104,7 @@ test.describe('registers', { tag: '@registers' }, () => {
   });
 
   test('a register warns of a change that could not be sent', async ({ page, user }) => {
-    await signIn(page, user, '/registers');
+    await openApp(page, user, '/registers');
     await page.context().route('**/sync/push', (route) => route.abort());
     await pressButton(page, /^Keeper’s details/);
     await fillField(page, 'SIRET', '987');
@@ -117,7 +117,7 @@ test.describe('registers', { tag: '@registers' }, () => {
 
   test('the declaration and its task work offline, unlike a PDF', async ({ page, user }) => {
     await user.createApiary('Orchard', ['H1', 'H2']);
-    await signIn(page, user, '/registers');
+    await openApp(page, user, '/registers');
     await goOffline(page);
     await expect(getScreen(page)).toContainText('This needs a connection');
     await pressButton(page, /^Yearly declaration/);
@@ -134,7 +134,7 @@ test.describe('registers', { tag: '@registers' }, () => {
     const { hiveId } = await user.createApiary();
     await user.saveRecord('tasks', { hiveId, title: 'Feed, then weigh', ...buildDue('2100-05-01') });
     await user.saveRecord('tasks', { title: 'Finished', status: 'done', ...buildDue('2100-05-01') });
-    await signIn(page, user, '/tasks');
+    await openApp(page, user, '/tasks');
     await goOffline(page);
     await selectTab(page, 'Calendar');
     const calendar = String(await downloadByButton(page, 'Export to my calendar'));

@@ -3,7 +3,7 @@ import { MIN_COLONIES_FOR_SHORTCUTS } from '../../src/domain/limits';
 import { DAY_MS } from '../../src/domain/time';
 import { ApiUser } from '../support/api-user';
 import { shareWith } from '../support/sharing';
-import { chooseOption, fillField, getScreen, goOffline, goOnline, pressButton, signIn } from './support/actions';
+import { chooseOption, fillField, getScreen, goOffline, goOnline, openApp, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const LAST_ANSWERS = { population: 4, brood: 4, reserves: 3, aggressiveness: 2, swarming: 'none', queenSeen: true };
@@ -34,7 +34,7 @@ async function createVisitedApiary(user, hiveCount) {
 /** Resolves to the hives' ids. */
 async function startRound(page, user, hiveCount) {
   const { apiaryId, hiveIds } = await createVisitedApiary(user, hiveCount);
-  await signIn(page, user, `/apiaries/${apiaryId}`);
+  await openApp(page, user, `/apiaries/${apiaryId}`);
   if (hiveCount < MIN_COLONIES_FOR_SHORTCUTS) await pressButton(page, 'Apiary actions');
   await pressButton(page, 'Start a round');
   await expectTitle(page, 'H1');
@@ -60,7 +60,7 @@ test.describe('a round', { tag: '@round' }, () => {
     const taskId = await user.saveRecord('tasks', { hiveId: hiveIds[0], title: 'Feed', dueAt: Date.now() - DAY_MS });
     await user.saveRecord('tasks', { hiveId: hiveIds[0], title: 'Requeen', dueAt: Date.now() + 7 * DAY_MS });
     await user.saveRecord('tasks', { hiveId: hiveIds[1], title: 'Add a super', dueAt: Date.now() - DAY_MS });
-    await signIn(page, user, `/apiaries/${apiaryId}/round`);
+    await openApp(page, user, `/apiaries/${apiaryId}/round`);
     await expect(page.getByRole('checkbox')).toHaveText(['Feed']);
     await page.getByRole('checkbox').click();
     await expect(page.getByRole('checkbox')).toBeChecked();
@@ -192,7 +192,7 @@ test.describe('a round', { tag: '@round' }, () => {
     const owner = await ApiUser.signIn(baseURL);
     const { apiaryId } = await createVisitedApiary(owner, 2);
     await shareWith(owner, user, { apiaryId }, 'viewer');
-    await signIn(page, user, `/apiaries/${apiaryId}/round`);
+    await openApp(page, user, `/apiaries/${apiaryId}/round`);
     await expectTitle(page, 'Not available');
   });
 });

@@ -3,7 +3,7 @@ import { ApiUser } from '../support/api-user';
 import { buildCurve, buildSwarm } from '../support/curves';
 import { TestScale } from '../support/scales';
 import { shareWith } from '../support/sharing';
-import { fillField, getScreen, goOffline, goOnline, pressButton, signIn, triggerSync } from './support/actions';
+import { fillField, getScreen, goOffline, goOnline, openApp, pressButton, triggerSync } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const listPushes = async (user) => (await user.sendRequest('GET', `/dev/pushes?userId=${user.id}`)).body;
@@ -28,7 +28,7 @@ test('a paired scale that loses 3 kg raises a swarm alert and an urgent push', {
 }) => {
   const { hiveId } = await user.createApiary();
   const scale = await TestScale.registerScale(user.serverUrl);
-  await signIn(page, user, `/hives/${hiveId}`);
+  await openApp(page, user, `/hives/${hiveId}`);
   await pressButton(page, 'Add');
   await expect(page.getByRole('tab', { name: 'Sensors' })).toHaveCount(0);
   await pressButton(page, 'Pair a scale');
@@ -46,7 +46,7 @@ test('a paired scale that loses 3 kg raises a swarm alert and an urgent push', {
 
 test('a wrong code is explained, and what was typed stays', async ({ page, user }) => {
   const { hiveId } = await user.createApiary();
-  await signIn(page, user, `/hives/${hiveId}/scale`);
+  await openApp(page, user, `/hives/${hiveId}/scale`);
   await submitPairing(page, hiveId, '123456');
   await expect(page.getByRole('alert')).toContainText('Check the serial number and the code');
   await expect(page.getByRole('textbox', { name: 'Serial number' })).toHaveValue(hiveId);
@@ -54,7 +54,7 @@ test('a wrong code is explained, and what was typed stays', async ({ page, user 
 
 test('offline, the last curves show and an alert can be acknowledged and muted', async ({ page, user }) => {
   const { hiveId } = await createHiveWithReadings(user, buildSwarm(Date.now()));
-  await signIn(page, user, `/hives/${hiveId}?tab=sensors`);
+  await openApp(page, user, `/hives/${hiveId}?tab=sensors`);
   const weightChart = page.getByRole('group', { name: 'Weight (kg)' });
   await expect(weightChart).toBeVisible();
   await goOffline(page);
@@ -77,7 +77,7 @@ test('offline, the last curves show and an alert can be acknowledged and muted',
 test('Home groups quiet alerts by apiary', async ({ page, user }) => {
   const noon = (Math.floor(Date.now() / DAY_MS) - 0.5) * DAY_MS;
   await createHiveWithReadings(user, buildCurve(noon, [28, 40, 40]));
-  await signIn(page, user);
+  await openApp(page, user);
   await pressButton(page, /^Orchard: 2 quiet alerts/);
   await pressButton(page, 'Mark all as seen');
   await expect(getScreen(page).getByText('All quiet')).toBeVisible();
@@ -87,7 +87,7 @@ test('a viewer sees an offline sensor and its alert, without any control', async
   const { hiveId } = await createHiveWithReadings(user, buildSwarm(Date.now() - 13 * HOUR_MS));
   const viewer = await ApiUser.signIn(user.serverUrl);
   await shareWith(user, viewer, { hiveId }, 'viewer');
-  await signIn(page, viewer, `/hives/${hiveId}?tab=sensors`);
+  await openApp(page, viewer, `/hives/${hiveId}?tab=sensors`);
   await expect(getScreen(page).getByText('Sensor offline')).toBeVisible();
   await expect(getScreen(page).getByText('Likely a swarm.')).toBeVisible();
   await expect(page.getByRole('button', { name: /^(Got it|Alert settings|Scale)/ })).toHaveCount(0);
@@ -95,7 +95,7 @@ test('a viewer sees an offline sensor and its alert, without any control', async
 
 test("a keeper's own scale gets a key that works until it is unpaired", async ({ page, user }) => {
   const { hiveId } = await user.createApiary();
-  await signIn(page, user, `/hives/${hiveId}/scale`);
+  await openApp(page, user, `/hives/${hiveId}/scale`);
   await pressButton(page, 'Add my own scale');
   const serial = await page.getByRole('heading', { name: /^OWN-/ }).innerText();
   const scale = new TestScale(
@@ -115,7 +115,7 @@ test("a keeper's own scale gets a key that works until it is unpaired", async ({
 
 test('a scale moves to another hive', async ({ page, user }) => {
   const { hiveId, hiveIds, scale } = await createHiveWithReadings(user, { at: Date.now(), weightKg: 40 });
-  await signIn(page, user, `/hives/${hiveId}/scale`);
+  await openApp(page, user, `/hives/${hiveId}/scale`);
   await pressButton(page, 'Move to another hive');
   await page.getByRole('radio', { name: /^H2/ }).click();
   await pressButton(page, 'Move the scale');

@@ -1,9 +1,9 @@
-import { chooseOption, signIn, triggerSync } from './support/actions';
+import { chooseOption, openApp, triggerSync } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('language and units follow to a second device', async ({ page, secondDevice, user }) => {
-  await signIn(page, user, '/settings');
-  await signIn(secondDevice, user, '/settings');
+  await openApp(page, user, '/settings');
+  await openApp(secondDevice, user, '/settings');
   for (const option of ['Pounds', '°F', 'Français']) await chooseOption(page, option);
   await expect
     .poll(() => user.pullRows('profiles'))

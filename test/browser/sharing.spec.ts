@@ -7,9 +7,9 @@ import {
   getScreen,
   goOffline,
   goOnline,
+  openApp,
   pressButton,
   selectTab,
-  signIn,
   triggerSync,
 } from './support/actions';
 import { test as baseTest, expect } from './support/fixtures';
@@ -48,7 +48,7 @@ test('a viewer who accepts sees the hive, and no add or edit control', { tag: '@
     honeyType: 'lime',
     weightKg: 9,
   });
-  await signIn(page, owner, `/hives/${hiveId}`);
+  await openApp(page, owner, `/hives/${hiveId}`);
   await selectTab(page, 'Sharing');
   await pressButton(page, 'Share this hive');
   await fillField(page, 'Email', member.email);
@@ -56,7 +56,7 @@ test('a viewer who accepts sees the hive, and no add or edit control', { tag: '@
   await pressButton(page, 'Send invitation');
   await expect(page.getByRole('button', { name: /^Ben/ })).toContainText('Invited');
 
-  await signIn(viewerPage, member);
+  await openApp(viewerPage, member);
   await expect(getScreen(viewerPage)).toContainText('Anna invites you to the hive H1');
   await pressButton(viewerPage, 'Accept');
   await pressButton(viewerPage, /^Orchard.*Shared by Anna/);
@@ -78,7 +78,7 @@ test('a viewer opens no form by its address', { tag: '@check09' }, async ({ page
   const visitId = await owner.saveRecord('visits', { hiveId, at: 1 });
   const taskId = await owner.saveRecord('tasks', { hiveId, title: 'Feed', dueAt: 1 });
   await shareWith(owner, member, { apiaryId }, 'viewer');
-  await signIn(page, member);
+  await openApp(page, member);
   const paths = [
     `/apiaries/edit?id=${apiaryId}`,
     `/apiaries/${apiaryId}/add-hives`,
@@ -109,7 +109,7 @@ test('an owner and an editor work offline on one hive, and both keep everything'
   const { hiveId } = await owner.createApiary();
   await shareWith(owner, member, { hiveId }, 'editor');
   async function workOffline(userPage, user, notes, fieldLabel, fieldValue) {
-    await signIn(userPage, user, `/hives/${hiveId}`);
+    await openApp(userPage, user, `/hives/${hiveId}`);
     await goOffline(userPage);
     await pressButton(userPage, 'Edit hive');
     await fillField(userPage, fieldLabel, fieldValue);
@@ -134,7 +134,7 @@ test('an owner and an editor work offline on one hive, and both keep everything'
 });
 
 test('the form says when an email has no account', async ({ page, owner }) => {
-  await signIn(page, owner, `/share?hiveId=${(await owner.createApiary()).hiveId}`);
+  await openApp(page, owner, `/share?hiveId=${(await owner.createApiary()).hiveId}`);
   await fillField(page, 'Email', createEmail());
   await pressButton(page, 'Send invitation');
   await expect(getScreen(page).getByRole('alert')).toHaveText('No account with that email');
@@ -143,14 +143,14 @@ test('the form says when an email has no account', async ({ page, owner }) => {
 test('several apiaries are shared and accepted at once', async ({ page, secondDevice, owner, member }) => {
   const { apiaryId } = await owner.createApiary();
   for (const name of ['Heath', 'Forest']) await owner.createApiary(name);
-  await signIn(page, owner, `/apiaries/${apiaryId}/sharing`);
+  await openApp(page, owner, `/apiaries/${apiaryId}/sharing`);
   await pressButton(page, 'Share this apiary');
   await fillField(page, 'Email', member.email);
   await page.getByRole('checkbox', { name: 'Heath' }).click();
   await pressButton(page, 'Send invitation');
   await page.getByText('Invitation sent').waitFor();
 
-  await signIn(secondDevice, member);
+  await openApp(secondDevice, member);
   await pressButton(secondDevice, 'Accept');
   await expect(secondDevice.getByRole('button', { name: /Shared by Anna/ })).toHaveText([/^Heath/, /^Orchard/]);
 });
@@ -159,7 +159,7 @@ test('an owner changes a role, then removes the member everywhere', async ({ pag
   const { apiaryId, hiveId } = await owner.createApiary();
   await shareWith(owner, member, { apiaryId }, 'editor');
   await shareWith(owner, member, { apiaryId: (await owner.createApiary('Heath')).apiaryId }, 'viewer');
-  await signIn(page, owner, `/hives/${hiveId}?tab=sharing`);
+  await openApp(page, owner, `/hives/${hiveId}?tab=sharing`);
   await pressButton(page, /^Ben.*Through the apiary Orchard/);
   await chooseOption(page, 'Viewer');
   await expect.poll(() => member.pullRows('shares')).toMatchObject([{ role: 'viewer' }, { role: 'viewer' }]);
@@ -174,7 +174,7 @@ test('a member leaves one hive and declines another', async ({ page, owner, memb
   const { hiveIds } = await owner.createApiary('Orchard', ['H1', 'H2']);
   await shareWith(owner, member, { hiveId: hiveIds[0] });
   await inviteMember(owner, member, { hiveId: hiveIds[1] });
-  await signIn(page, member, `/hives/${hiveIds[0]}?tab=sharing`);
+  await openApp(page, member, `/hives/${hiveIds[0]}?tab=sharing`);
   await pressButton(page, 'Leave H1');
   await pressButton(page, 'Yes, leave');
   await pressButton(page, 'Decline');
@@ -185,7 +185,7 @@ test('a member leaves one hive and declines another', async ({ page, owner, memb
 test('a revoked editor finds their visit under "Not saved", and can send it later', async ({ page, owner, member }) => {
   const { hiveId } = await owner.createApiary();
   const shareId = await shareWith(owner, member, { hiveId });
-  await signIn(page, member, `/hives/${hiveId}`);
+  await openApp(page, member, `/hives/${hiveId}`);
   await goOffline(page);
   await startNote(page, 'Two queen cells');
   await addPhotos(page, 1);

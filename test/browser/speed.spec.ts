@@ -1,4 +1,4 @@
-import { fillField, getScreen, pressButton, selectTab, signIn } from './support/actions';
+import { fillField, getScreen, openApp, pressButton, selectTab } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const FIRST_LOAD_BUDGET_BYTES = 400_000;
@@ -18,7 +18,7 @@ test('the sign-in page stays within the JavaScript budget', async ({ page }) => 
 
 test('a tab that was hidden during a save shows the change', async ({ page, user }) => {
   await user.createApiary();
-  await signIn(page, user);
+  await openApp(page, user);
   await selectTab(page, 'Tasks');
   await pressButton(page, 'Add a task');
   await fillField(page, 'Title', 'Order jars');

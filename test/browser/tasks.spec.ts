@@ -9,9 +9,9 @@ import {
   getScreen,
   goOffline,
   goOnline,
+  openApp,
   pressButton,
   selectTab,
-  signIn,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 
@@ -23,7 +23,7 @@ test('a treatment due yesterday is overdue on Home until it is done', { tag: '@c
   const { hiveId } = await user.createApiary();
   await createOverdueTask(user, { hiveId, type: 'treatment', title: 'Remove strips' });
   await user.saveRecord('tasks', { title: 'Order jars', dueAt: Date.now() + 3 * DAY_MS });
-  await signIn(page, user);
+  await openApp(page, user);
   await expect(getTaskRow(page, 'Remove strips')).toContainText('Overdue');
   await expect(getTaskRow(page, 'Order jars')).toBeHidden();
 
@@ -36,7 +36,7 @@ test('a treatment due yesterday is overdue on Home until it is done', { tag: '@c
 
 test('a double tap completes one task, which Undo brings back', async ({ page, user }) => {
   for (const title of ['First', 'Second']) await createOverdueTask(user, { title });
-  await signIn(page, user);
+  await openApp(page, user);
   await expect(page.getByRole('checkbox')).toHaveCount(2);
   await getCheckbox(page, 'First').dblclick();
   await expect(page.getByRole('checkbox')).toHaveCount(1);
@@ -49,7 +49,7 @@ test('Home shows five of 300 due tasks and leads to the others', async ({ page, 
   for (let index = 0; index < 300; index += 1)
     changeSet.addRecord('tasks', { title: `Task ${index}`, dueAt: Date.now() - DAY_MS });
   await user.pushChangeSet(changeSet);
-  await signIn(page, user);
+  await openApp(page, user);
   await expect(page.getByRole('checkbox')).toHaveCount(5);
   await pressButton(page, '295 more tasks due');
   await expect(getScreen(page).getByText('300 tasks')).toBeVisible();
@@ -57,7 +57,7 @@ test('Home shows five of 300 due tasks and leads to the others', async ({ page, 
 
 test('a weekly task planned offline on a hive comes back at 10:00 after the clock change', async ({ page, user }) => {
   const { hiveId } = await user.createApiary();
-  await signIn(page, user, `/hives/${hiveId}`);
+  await openApp(page, user, `/hives/${hiveId}`);
   await goOffline(page);
   await pressButton(page, 'Add');
   await pressButton(page, 'Task');
@@ -85,7 +85,7 @@ test('a weekly task planned offline on a hive comes back at 10:00 after the cloc
 test('a visit completes the task that it was opened from and plans its follow-up', async ({ page, user }) => {
   const { hiveId } = await user.createApiary();
   await createOverdueTask(user, { hiveId, type: 'visit', title: 'Look for eggs' });
-  await signIn(page, user, '/tasks');
+  await openApp(page, user, '/tasks');
   await pressButton(page, 'Visit H1');
   await selectTab(page, 'Notes and photos');
   await getCheckbox(page, 'Create a follow-up task').click();
@@ -104,7 +104,7 @@ test('filters by status, type and apiary combine', async ({ page, user }) => {
   await createOverdueTask(user, { title: 'Other status', hiveId, type: 'treatment' });
   await createOverdueTask(user, { title: 'Other type', hiveId, type: 'visit', status: 'done' });
   await createOverdueTask(user, { title: 'Other apiary', apiaryId, type: 'treatment', status: 'done' });
-  await signIn(page, user, '/tasks');
+  await openApp(page, user, '/tasks');
   await pressButton(page, 'Filters');
   for (const option of ['Done', 'Treatment', 'Orchard']) await chooseOption(page, option);
   await pressButton(page, 'Show 1 task');
@@ -114,7 +114,7 @@ test('filters by status, type and apiary combine', async ({ page, user }) => {
 test("the calendar is accessible and lists the chosen day's tasks", async ({ page, user }) => {
   await page.clock.install({ time: new Date('2026-05-31T12:00+02:00') });
   await user.saveRecord('tasks', { title: 'Add supers', dueAt: Date.parse('2026-06-15T00:30+02:00') });
-  await signIn(page, user, '/tasks');
+  await openApp(page, user, '/tasks');
   await selectTab(page, 'Calendar');
   await expect(getScreen(page).getByText('No tasks')).toBeVisible();
   await pressButton(page, 'Next month');
@@ -125,7 +125,7 @@ test("the calendar is accessible and lists the chosen day's tasks", async ({ pag
 
 test('a task can be edited, cancelled and deleted', async ({ page, user }) => {
   const taskId = await createOverdueTask(user, { title: 'Order jars' });
-  await signIn(page, user, `/tasks/${taskId}`);
+  await openApp(page, user, `/tasks/${taskId}`);
   await pressButton(page, 'Edit task');
   await fillField(page, 'Title', 'Order lids');
   await pressButton(page, 'Save');
@@ -142,7 +142,7 @@ test('an editor completes the task that the owner assigns to them', async ({ pag
   const editor = await ApiUser.signIn(user.serverUrl);
   await editor.saveRecord('profiles', { displayName: 'Camille' }, editor.id);
   await shareWith(user, editor, { apiaryId }, 'editor');
-  await signIn(page, user, `/apiaries/${apiaryId}`);
+  await openApp(page, user, `/apiaries/${apiaryId}`);
   await pressButton(page, /actions/i);
   await pressButton(page, 'Add a task');
   await fillField(page, 'Title', 'Add a super');
@@ -152,7 +152,7 @@ test('an editor completes the task that the owner assigns to them', async ({ pag
   await pressButton(page, 'Save');
   await expect.poll(() => editor.pullRows('tasks')).toMatchObject([{ assigneeId: editor.id }]);
 
-  await signIn(secondDevice, editor);
+  await openApp(secondDevice, editor);
   await expect(getTaskRow(secondDevice, 'Add a super')).toContainText('H7 · Orchard · For you');
   await getCheckbox(secondDevice, 'Add a super, H7').click();
   await expect.poll(() => user.pullRows('tasks')).toMatchObject([{ status: 'done' }]);
@@ -163,7 +163,7 @@ test('a viewer reads a task and has no way to change it', async ({ page, user })
   const taskId = await createOverdueTask(user, { hiveId, type: 'visit', title: 'Look for eggs' });
   const viewer = await ApiUser.signIn(user.serverUrl);
   await shareWith(user, viewer, { hiveId }, 'viewer');
-  await signIn(page, viewer, '/tasks');
+  await openApp(page, viewer, '/tasks');
   await expect(getTaskRow(page, 'Look for eggs')).toBeVisible();
   await expect(page.getByRole('checkbox')).toBeHidden();
   await getTaskRow(page, 'Look for eggs').click();

@@ -6,9 +6,9 @@ import {
   getScreen,
   goOffline,
   goOnline,
+  openApp,
   pressButton,
   selectTab,
-  signIn,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 
@@ -18,7 +18,7 @@ const pullLiveRows = async (user, table) => (await user.pullRows(table)).filter(
 test.describe('treatments', { tag: '@colony' }, () => {
   test('17 hives get 17 identical doses, and ending 15 leaves 2 with badge and reminder', async ({ page, user }) => {
     const { apiaryId } = await user.createApiary('Orchard', listHiveNames(17));
-    await signIn(page, user, `/apiaries/${apiaryId}`);
+    await openApp(page, user, `/apiaries/${apiaryId}`);
     await goOffline(page);
     await pressButton(page, 'Apiary actions');
     await pressButton(page, 'Several hives at once');
@@ -47,7 +47,7 @@ test.describe('treatments', { tag: '@colony' }, () => {
 
   test('a 70-day treatment moved to 15 August is due for removal on 24 October', async ({ page, user }) => {
     const { hiveId } = await user.createApiary();
-    await signIn(page, user, `/hives/${hiveId}`);
+    await openApp(page, user, `/hives/${hiveId}`);
     await pressButton(page, 'Add');
     await pressButton(page, 'Treatment');
     await chooseOption(page, 'Apivar');
@@ -59,7 +59,7 @@ test.describe('treatments', { tag: '@colony' }, () => {
 
   test('a purchase entered from a treatment is used by it, and so is its correction', async ({ page, user }) => {
     const { hiveId } = await user.createApiary();
-    await signIn(page, user, `/treatments/edit?hiveId=${hiveId}`);
+    await openApp(page, user, `/treatments/edit?hiveId=${hiveId}`);
     await pressButton(page, 'Add a purchase');
     await fillField(page, 'Batch number', 'A12');
     await chooseOption(page, 'Apiguard');
@@ -82,7 +82,7 @@ test.describe('treatments', { tag: '@colony' }, () => {
     user,
   }) => {
     const { apiaryId } = await user.createApiary('Orchard', listHiveNames(400));
-    await signIn(page, user, `/selection?apiaryId=${apiaryId}`);
+    await openApp(page, user, `/selection?apiaryId=${apiaryId}`);
     await pressButton(page, 'Plan a task');
     await chooseOption(page, 'Treatment');
     await pressButton(page, 'Save');
@@ -99,7 +99,7 @@ test.describe('treatments', { tag: '@colony' }, () => {
   }) => {
     const { apiaryId, hiveId } = await user.createApiary('Orchard', ['H1', 'H2']);
     await user.saveRecord('treatments', { hiveId, product: 'Apivar', startOn: '2024-08-15', withdrawalDays: 0 });
-    await signIn(page, user, `/harvests/edit?apiaryId=${apiaryId}`);
+    await openApp(page, user, `/harvests/edit?apiaryId=${apiaryId}`);
     await expect(page.getByRole('alert')).toHaveText(
       'H1: supers were on during Apivar (amitraz). This honey is not for sale.',
     );
@@ -114,7 +114,7 @@ test.describe('treatments', { tag: '@colony' }, () => {
     const { apiaryId, hiveId } = await owner.createApiary();
     const id = await owner.saveRecord('treatments', { hiveId, product: 'Apivar', startOn: '2024-08-15' });
     await shareWith(owner, user, { apiaryId }, 'viewer');
-    await signIn(page, user, `/hives/${hiveId}`);
+    await openApp(page, user, `/hives/${hiveId}`);
     await expect(page.getByRole('article')).toContainText('Withdrawal not recorded');
     await expect(page.getByRole('article').getByRole('button')).toHaveCount(0);
 

@@ -1,6 +1,6 @@
 import { ApiUser } from '../support/api-user';
 import { inviteMember } from '../support/sharing';
-import { getScreen, signIn } from './support/actions';
+import { getScreen, openApp } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 /** HTML, an entity, and i18next's interpolation and nesting syntax. */
@@ -9,7 +9,7 @@ const MARKUP = '<img src=x> &amp; {{count}} $t(sync.allSaved) $&';
 test('markup in names and notes shows as it was typed', async ({ page, user }) => {
   const { apiaryId, hiveId } = await user.createApiary(`A ${MARKUP}`, [`H ${MARKUP}`]);
   await user.saveRecord('visits', { hiveId, at: Date.now(), notes: `V ${MARKUP}` });
-  await signIn(page, user);
+  await openApp(page, user);
   await expect(getScreen(page)).toContainText(`A ${MARKUP}`);
   await page.goto(`/apiaries/${apiaryId}`);
   await expect(getScreen(page)).toContainText(`H ${MARKUP}`);
@@ -21,7 +21,7 @@ test("markup in another user's name and hive stays text inside a translated sent
   const owner = await ApiUser.signIn(user.serverUrl);
   await owner.saveRecord('profiles', { displayName: `O ${MARKUP}` }, owner.id);
   await inviteMember(owner, user, { hiveId: (await owner.createApiary('Orchard', [`H ${MARKUP}`])).hiveId });
-  await signIn(page, user);
+  await openApp(page, user);
   await expect(getScreen(page)).toContainText(`O ${MARKUP}`);
   await expect(getScreen(page)).toContainText(`H ${MARKUP}`);
 });

@@ -6,9 +6,9 @@ import {
   getScreen,
   goOffline,
   goOnline,
+  openApp,
   pressButton,
   selectTab,
-  signIn,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 
@@ -19,13 +19,13 @@ async function openNotesStep(page) {
 
 async function signInAtHive(page, user) {
   const { hiveId } = await user.createApiary();
-  await signIn(page, user, `/hives/${hiveId}`);
+  await openApp(page, user, `/hives/${hiveId}`);
   return hiveId;
 }
 
 test('all six answers are saved in nine taps from Home', async ({ page, user }) => {
   await user.createApiary();
-  await signIn(page, user);
+  await openApp(page, user);
   await pressButton(page, /^Orchard/);
   await pressButton(page, 'Visit H1');
   for (const answer of ['4 Strong', '3 Moderate', '2 Low', '1 Very gentle', 'Queen cells', 'Queen seen'])
@@ -165,7 +165,7 @@ test.describe('a stored visit', () => {
   test.beforeEach(async ({ page, user }) => {
     const { hiveId } = await user.createApiary();
     await user.saveRecord('visits', { hiveId, at: Date.UTC(2026, 4, 9, 12), reserves: 1 });
-    await signIn(page, user, `/hives/${hiveId}`);
+    await openApp(page, user, `/hives/${hiveId}`);
   });
 
   test('can be corrected', async ({ page }) => {

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
-import { readSignInCode } from '../../support/api-user';
+import { ApiUser, readSignInCode } from '../../support/api-user';
 import { createJpeg } from '../../support/jpeg';
+import { storeSecret } from './secrets';
 import { installServiceWorker } from './service-worker';
 
 /** The screen on top. Those beneath it stay in the document, so look for text inside this locator. */
@@ -11,6 +12,14 @@ export const chooseOption = (page, name) => page.getByRole('radio', { name, exac
 export const selectTab = (page, name) => page.getByRole('tab', { name }).click();
 export const fillField = (page, name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
 
+function waitForFirstScreen(page) {
+  return page
+    .getByRole('navigation')
+    .or(page.getByRole('button', { name: /^(Back|Retour)$/ }))
+    .first()
+    .waitFor();
+}
+
 /** Signs in through the screens, in either language, and waits for the screen at `path`. */
 export async function signIn(page, { email, serverUrl }, path = '/') {
   await page.goto(path);
@@ -20,11 +29,17 @@ export async function signIn(page, { email, serverUrl }, path = '/') {
   await codeField.waitFor();
   await codeField.fill(await readSignInCode(serverUrl, email));
   await page.keyboard.press('Enter');
-  await page
-    .getByRole('navigation')
-    .or(page.getByRole('button', { name: /^(Back|Retour)$/ }))
-    .first()
-    .waitFor();
+  await waitForFirstScreen(page);
+}
+
+/** Like `signIn`, without the sign-in screens: the device starts with a new session of its own. */
+export async function openApp(page, { email, serverUrl }, path = '/') {
+  const { session } = await ApiUser.signIn(serverUrl, email);
+  const storedSession = { ...session, storageName: `hivelog_${session.user.id}`, isEnded: false };
+  const initScript = await page.addInitScript(storeSecret, ['session', JSON.stringify(storedSession)]);
+  await page.goto(path);
+  await initScript.dispose();
+  await waitForFirstScreen(page);
 }
 
 /** Waits for the service worker first, so that the app still loads afterwards. */

@@ -2,11 +2,11 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 
-const NEXT_RELEASE_SUFFIX = '.next.js';
+const NEXT_RELEASE_DIRECTORY = 'assets-next/';
 
-/** Renames every hashed script and changes the precache's revisions, as a new build does. */
+/** Renames every hashed file and changes the precache's revisions, as a new build does. */
 function convertToNextRelease(text) {
-  return text.replace(/(\.[\da-f]{10}|\+")\.js\b/g, `$1${NEXT_RELEASE_SUFFIX}`).replace(/(revision"?: ?")/g, '$1next');
+  return text.replaceAll('assets/', NEXT_RELEASE_DIRECTORY).replace(/(revision"?: ?")/g, '$1next');
 }
 
 /** Serves the app at an address of its own. After `deployNextRelease`, the first release's scripts are gone. */
@@ -14,14 +14,13 @@ export async function startReleaseProxy(serverUrl) {
   let isDeployed = false;
   const proxy = createServer(async (request, response) => {
     const { method, url, headers } = request;
-    if (isDeployed && /^\/assets\/.*\.js$/.test(url) && !url.endsWith(NEXT_RELEASE_SUFFIX))
-      return response.writeHead(404).end();
+    if (isDeployed && url.startsWith('/assets/')) return response.writeHead(404).end();
 
     const forwardedHeaders = Object.entries(headers).filter(([name]) =>
       ['accept', 'authorization', 'content-type'].includes(name),
     );
     const body = method === 'GET' ? undefined : await buffer(request);
-    const upstream = await fetch(serverUrl + url.replace(NEXT_RELEASE_SUFFIX, '.js'), {
+    const upstream = await fetch(serverUrl + url.replace(NEXT_RELEASE_DIRECTORY, 'assets/'), {
       method,
       headers: forwardedHeaders,
       body,
@@ -30,7 +29,7 @@ export async function startReleaseProxy(serverUrl) {
     const content = Buffer.from(await upstream.arrayBuffer());
     response.writeHead(upstream.status, { 'content-type': contentType, 'cache-control': 'no-store' });
     response.end(
-      isDeployed && /javascript|html/.test(contentType) ? convertToNextRelease(content.toString()) : content,
+      isDeployed && /javascript|html|css/.test(contentType) ? convertToNextRelease(content.toString()) : content,
     );
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
@@ -47,4 +46,4 @@ export async function startReleaseProxy(serverUrl) {
   };
 }
 
-export const getNextReleaseScript = (page) => page.locator(`script[src$="${NEXT_RELEASE_SUFFIX}"]`).first();
+export const getNextReleaseScript = (page) => page.locator(`script[src*="${NEXT_RELEASE_DIRECTORY}"]`).first();
