@@ -1,6 +1,7 @@
 import type { Coordinates } from '../../src/domain/coordinates';
 import type { ServerContext } from '../../src/server/context';
 import { pushChanges } from '../../src/server/features/sync/push';
+import { PushBatcher } from '../../src/server/features/sync/push-batcher';
 import type { ChangeSet } from '../change-set';
 import type { SeededRandom } from '../random';
 
@@ -25,7 +26,7 @@ export interface DemoPlan {
 }
 
 export async function pushDemoRecords(context: ServerContext, userId: string, { changes }: ChangeSet): Promise<void> {
-  const { rejected, deferred } = await pushChanges(context, userId, changes);
+  const { rejected, deferred } = await pushChanges(new PushBatcher(context), userId, changes);
   const [failure] = [...rejected, ...deferred];
   if (failure) throw new Error(`A demo record was not stored: ${JSON.stringify(failure)}`);
 }

@@ -74,6 +74,17 @@ it('refuses a late write from a connection that has been replaced', async () => 
   expect(await listStoredNames()).toEqual(['Heath', 'Orchard']);
 });
 
+it('refuses that write even before the new connection has written', async () => {
+  await openLokiConnection(databaseName);
+  await expect(saveApiary(connection, 'Late')).rejects.toThrow('opened again');
+});
+
+it('opens a database on a disk that refuses writes', async () => {
+  vi.spyOn(console, 'warn').mockReturnValue();
+  await refuseWrites({ connection });
+  expect(await listStoredNames()).toEqual(['Heath']);
+});
+
 it('still saves after as many refused writes as typing a note causes', async () => {
   const allowWrites = await refuseWrites({ connection });
   for (let index = 0; index < 50; index += 1) await expect(saveApiary(connection, 'Refused')).rejects.toThrow();

@@ -95,6 +95,12 @@ export function listFields(table: TableName): readonly [name: string, field: Fie
   return FIELD_LISTS[table];
 }
 
+const FIELD_MAPS = mapValues(FIELD_LISTS, (fields) => new Map(fields));
+
+export function findField(table: TableName, name: string): Field | undefined {
+  return FIELD_MAPS[table].get(name);
+}
+
 interface ParentField {
   name: string;
   kind: Field['kind'];

@@ -50,12 +50,15 @@ export function decodeRow<Table extends TableName>(table: Table, row: Row): Reco
   return ROW_DECODERS.get(table)?.(row) as RecordOf<Table>;
 }
 
+/** Omits undefined values. Copies `values` whole, because V8 makes a slow hash table of an object built key by key. */
 export function encodeColumns(values: object): Columns {
-  const columns: Columns = {};
-  for (const [name, value] of Object.entries<Scalar | object | undefined>({ ...values })) {
-    if (value !== undefined) columns[name] = typeof value === 'object' && value ? JSON.stringify(value) : value;
+  const columns: Record<string, unknown> = { ...values };
+  for (const name of Object.keys(columns)) {
+    const value = columns[name];
+    if (value === undefined) delete columns[name];
+    else if (typeof value === 'object' && value !== null) columns[name] = JSON.stringify(value);
   }
-  return columns;
+  return columns as Columns;
 }
 
 /** Returns the table's own fields from `source`, with defaults for those that it lacks. Required fields may be null. */

@@ -17,6 +17,7 @@ const ISSUE_CODES: Record<string, IssueCode> = {
   'number.integer': 'notInteger',
   'number.max': 'tooLarge',
   'number.min': 'tooSmall',
+  'string.empty': 'required',
   'string.max': 'tooLong',
 };
 
@@ -43,8 +44,10 @@ const unknownFieldSchema = Joi.alternatives(
 
 function buildValueSchema(field: Field): Joi.Schema {
   switch (field.kind) {
-    case 'text':
-      return storableTextSchema.trim().max(field.max).empty('');
+    case 'text': {
+      const textSchema = storableTextSchema.trim().max(field.max);
+      return field.required ? textSchema : textSchema.allow('');
+    }
     case 'integer':
       return Joi.number().integer().min(field.min).max(field.max);
     case 'decimal':

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
 const MAX_BATCH_SIZE = 64;
-const MAX_CONCURRENT_BATCHES = 3;
+const MAX_CONCURRENT_BATCHES = 2;
 
 interface QueuedInput<Input, Output> {
   input: Input;

@@ -96,7 +96,8 @@ export class LocalDatabase {
     return toPromise((callback) => adapter.unsafeQueryRaw(buildQuery(table, filter), callback));
   }
 
-  countRows(table: AnyTableName): Promise<number> {
+  async countRows(table: AnyTableName): Promise<number> {
+    await this.connection.loadTable?.(table);
     return toPromise((callback) => this.connection.adapter.count(buildQuery(table, {}), callback));
   }
 

@@ -66,6 +66,8 @@ export const DATABASE_SCHEMA = {
       ...TABLE_NAMES.map((table) => tableSchema(buildTableSpec(table, SCHEMA_VERSION))),
       ...LOCAL_TABLE_NAMES.map((name) => tableSchema({ name, columns: [{ name: 'json', type: 'string' }] })),
     ],
+    // WatermelonDB would drop and rebuild every index of the database around each batch of 1,000 rows or more.
+    unsafeSql: (sql, kind) => (kind === 'setup' ? sql : ''),
   }),
   migrations: schemaMigrations({
     migrations: Array.from({ length: SCHEMA_VERSION - 1 }, (_, index) => index + 2).map((toVersion) => ({

@@ -1,3 +1,4 @@
+import { gunzipSync } from 'node:zlib';
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import { groupByKey } from '../../../domain/collections';
@@ -23,9 +24,10 @@ const PLANNING_TIMEOUT_MS = 2 * MINUTE_MS;
 const threadPool = new Piscina<PlanTask, PlanTaskResult>({
   minThreads: 0,
   maxThreads: THREAD_COUNT,
-  idleTimeout: 30 * SECOND_MS,
+  // An idle thread keeps the heap that its last file needed.
+  idleTimeout: SECOND_MS,
   atomics: 'disabled',
-  resourceLimits: { maxOldGenerationSizeMb: THREAD_HEAP_MEBIBYTES },
+  resourceLimits: { maxOldGenerationSizeMb: THREAD_HEAP_MEBIBYTES, maxYoungGenerationSizeMb: 12 },
 });
 /** A file is read into memory only once a thread is free for it. */
 const limitConcurrency = pLimit(THREAD_COUNT);
@@ -49,6 +51,10 @@ async function loadOwnedHives(db: Database, userId: string): Promise<OwnedHives>
   };
 }
 
+function* decompressBatches(compressedBatches: Uint8Array[]): Iterable<string> {
+  for (const bytes of compressedBatches) yield gunzipSync(bytes).toString();
+}
+
 async function runInThread(filename: string, task: PlanTask): Promise<UploadPlan> {
   const signal = AbortSignal.timeout(PLANNING_TIMEOUT_MS);
   const result = await threadPool.run(task, { filename, signal }).catch((error: NodeJS.ErrnoException) => {
@@ -59,7 +65,7 @@ async function runInThread(filename: string, task: PlanTask): Promise<UploadPlan
     );
   });
   if ('refusal' in result) throw new ImportRefusal(result.refusal.code, result.refusal.message);
-  return result;
+  return { preview: result.preview, batchBodies: decompressBatches(result.compressedBatches) };
 }
 
 /** @throws ImportRefusal */

@@ -27,9 +27,11 @@ export class AccountLocks {
     private readonly accounts: Map<string, LockedAccount>,
   ) {}
 
-  static async acquireLocks(client: pg.PoolClient, userIds: string[]): Promise<AccountLocks> {
-    const query = { name: 'lockAccounts', text: LOCK_ACCOUNTS_SQL, values: [userIds] };
-    const { rows } = await client.query<LockedAccount>(query);
+  static async acquireLocks(client: pg.PoolClient, userIds: string[], waitsForLocks: boolean): Promise<AccountLocks> {
+    const statement = waitsForLocks
+      ? { name: 'lockAccounts', text: LOCK_ACCOUNTS_SQL }
+      : { name: 'lockAccountsNowait', text: `${LOCK_ACCOUNTS_SQL} nowait` };
+    const { rows } = await client.query<LockedAccount>({ ...statement, values: [userIds] });
     return new AccountLocks(userIds, new Map(rows.map((account) => [account.id, account])));
   }
 

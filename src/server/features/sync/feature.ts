@@ -3,6 +3,7 @@ import { MAX_PUSH_BYTES } from '../../../domain/limits';
 import type { ServerFeature } from '../../context';
 import { pullChanges } from './pull';
 import { type PushedChanges, pushChanges } from './push';
+import { PushBatcher } from './push-batcher';
 
 const pullBody = Joi.object<{ lastPulledAt: number | null }>({
   lastPulledAt: Joi.number().integer().min(0).allow(null).default(null),
@@ -22,8 +23,9 @@ export const syncFeature: ServerFeature = {
       return reply.type('application/json').send(json);
     });
 
+    const batcher = new PushBatcher(context);
     userRouter.post('/sync/push', { bodyLimit: MAX_PUSH_BYTES, schema: { body: pushBody } }, (request) =>
-      pushChanges(context, request.caller.userId, request.body.changes, { isRecovery: request.body.isRecovery }),
+      pushChanges(batcher, request.caller.userId, request.body.changes, { isRecovery: request.body.isRecovery }),
     );
   },
 };

@@ -2,12 +2,8 @@ import { sumBy } from '../../../domain/collections';
 import { MAX_PUSH_RECORDS } from '../../../domain/limits';
 import { isTableName, TABLE_NAMES } from '../../../domain/records/registry';
 import type { PushResponse } from '../../../domain/sync/protocol';
-import type { ServerContext } from '../../context';
 import { HttpError } from '../../http/http-error';
-import { isInRecoveryPeriod } from './epochs';
-import { listRelatedKeys, PushProcessor } from './push-processor';
-import { runWrite } from './run-write';
-import type { WriteTransaction } from './write-transaction';
+import type { PushBatcher } from './push-batcher';
 
 interface PushedTable {
   created?: unknown[];
@@ -29,7 +25,7 @@ function listInputs({ created = [], updated = [], deleted = [] }: PushedTable = 
 
 /** Merges `changes` on behalf of `userId`, with every access check. Resolves after the commit. */
 export async function pushChanges(
-  context: ServerContext,
+  batcher: PushBatcher,
   userId: string,
   changes: PushedChanges,
   { isRecovery = false } = {},
@@ -40,13 +36,7 @@ export async function pushChanges(
   }
 
   const records = TABLE_NAMES.flatMap((table) => listInputs(changes[table]).map((input) => ({ table, input })));
-  async function mergeRecords(transaction: WriteTransaction) {
-    const caller = transaction.locks.findAccount(userId);
-    if (!caller) throw new HttpError(401, 'unauthorized', `Account ${userId} no longer exists.`);
-    const keepsAuthors = isRecovery && (await isInRecoveryPeriod(transaction.db, transaction.now));
-    return new PushProcessor(transaction, caller, context, { isRecovery, keepsAuthors }).processRecords(records);
-  }
-  const report = await runWrite(context, [userId], mergeRecords, records.flatMap(listRelatedKeys));
+  const report = await batcher.storePush({ userId, records, isRecovery });
 
   for (const table of Object.keys(changes).filter((name) => !isTableName(name))) {
     for (const { id } of listInputs(changes[table])) {

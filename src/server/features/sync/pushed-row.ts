@@ -1,7 +1,8 @@
+import { createObjectTemplate } from '../../../domain/collections';
 import { isId } from '../../../domain/id';
 import { MAX_UNKNOWN_FIELDS } from '../../../domain/limits';
 import type { Field } from '../../../domain/records/declaration';
-import { listFields, type TableName } from '../../../domain/records/registry';
+import { findField, listFields, TABLE_NAMES, type TableName } from '../../../domain/records/registry';
 import { encodeColumns, isJsonField, type Row } from '../../../domain/records/row';
 import { FIELD_NAME_PATTERN, ValidationError, validateFields } from '../../../domain/records/validation';
 import { isFieldName } from '../../../domain/sync/merge';
@@ -11,6 +12,10 @@ import { MINUTE_MS } from '../../../domain/time';
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 /** Above the number of columns that any valid record has. */
 const MAX_ENTRY_COUNT = 200;
+
+const FIELD_TEMPLATES = new Map(
+  TABLE_NAMES.map((table) => [table, createObjectTemplate(listFields(table).map(([name]) => name))]),
+);
 
 interface ServerClock {
   now: number;
@@ -77,16 +82,16 @@ export function isFutureStamp(stamp: number, now: number): boolean {
  */
 export function parsePushedRow(table: TableName, input: Record<string, unknown>, clock: ServerClock): Row {
   if (!isId(input.id)) return rejectField(table, 'id');
-  const columns = Object.entries(input);
-  if (columns.length > MAX_ENTRY_COUNT) throw new ValidationError(table, [{ field: '', code: 'tooMany' }]);
+  const names = Object.keys(input);
+  if (names.length > MAX_ENTRY_COUNT) throw new ValidationError(table, [{ field: '', code: 'tooMany' }]);
   const row: Row = { id: input.id, ...parseStamps(table, input, clock) };
-  for (const [name, value] of columns) {
-    if (!isFieldName(name)) continue;
+  for (const name of names) {
+    const field = findField(table, name);
+    if (!isFieldName(name) || field?.serverOwned) continue;
+    const value = input[name];
     const isScalar = value === null || typeof value !== 'object';
-    row[name] = isScalar && FIELD_NAME_PATTERN.test(name) ? (value as Row[string]) : rejectField(table, name);
-  }
-  for (const [name, field] of listFields(table)) {
-    if (field.serverOwned) delete row[name];
+    if (!isScalar || !(field || FIELD_NAME_PATTERN.test(name))) rejectField(table, name);
+    row[name] = value as Row[string];
   }
   return row;
 }
@@ -106,10 +111,15 @@ export function buildRecoveredRow(table: TableName, row: Row, input: Record<stri
 
 /** Returns `row` with normalized values and defaults. @throws ValidationError */
 export function validateRow(table: TableName, row: Row): Row {
-  const fields: Record<string, unknown> = Object.fromEntries(Object.entries(row).filter(([name]) => isFieldName(name)));
-  for (const [name, field] of listFields(table)) {
+  const fields: Record<string, unknown> = { ...FIELD_TEMPLATES.get(table) };
+  const metadata: Row = { id: row.id };
+  for (const name of Object.keys(row)) {
     const value = row[name];
-    if (isJsonField(field) && typeof value === 'string') fields[name] = parseJsonField(table, name, field, value);
+    const field = findField(table, name);
+    if (!isFieldName(name)) metadata[name] = value;
+    else if (field && isJsonField(field) && typeof value === 'string')
+      fields[name] = parseJsonField(table, name, field, value);
+    else fields[name] = value;
   }
-  return { ...row, ...encodeColumns(validateFields(table, fields)), id: row.id };
+  return Object.assign(encodeColumns(validateFields(table, fields)), metadata);
 }

@@ -4,37 +4,44 @@ import type { ServerContext } from '../../context';
 import { sendInOneWrite } from '../../db/connection';
 import { AccountLocks, MissingLockError } from './account-locks';
 import { selectRowsByKey } from './record-queries';
-import { loadSharingState } from './sharing-state';
+import { loadSharingStates } from './sharing-state';
 import { WriteTransaction } from './write-transaction';
 
-async function beginWrite(client: pg.PoolClient, userIds: string[], preloadedKeys: RecordKey[]) {
+interface WriteOptions {
+  /** Records that the work will read. They are fetched in the round trip that takes the locks. */
+  preloadedKeys?: RecordKey[];
+  /** When false, the write fails at once if another transaction holds one of the accounts. */
+  waitsForLocks?: boolean;
+}
+
+async function beginWrite(client: pg.PoolClient, userIds: string[], options: WriteOptions) {
+  const { preloadedKeys = [], waitsForLocks = true } = options;
   // Separate statements, because the reads need a snapshot that is taken after the locks are granted.
   const [, locks, states, preloadedRows] = await sendInOneWrite(client, () =>
     Promise.all([
       client.query('begin'),
-      AccountLocks.acquireLocks(client, userIds),
-      Promise.all(userIds.map(async (userId) => [userId, await loadSharingState(client, userId)] as const)),
+      AccountLocks.acquireLocks(client, userIds, waitsForLocks),
+      loadSharingStates(client, userIds),
       selectRowsByKey(client, preloadedKeys),
     ]),
   );
-  return new WriteTransaction(client, locks, new Map(states), preloadedRows);
+  return new WriteTransaction(client, locks, states, preloadedRows);
 }
 
 /**
  * Runs `work` in a transaction that holds the locks of `userIds` and of their members, then the write hooks, then
  * advances the feeds and commits. It restarts when another account turns out to be involved, so `work` must have no
  * effect outside the transaction.
- * @param preloadedKeys records that `work` will read, which are fetched in the round trip that takes the locks
  */
 export async function runWrite<Result>(
   context: ServerContext,
   userIds: string[],
   work: (transaction: WriteTransaction) => Promise<Result>,
-  preloadedKeys: RecordKey[] = [],
+  options: WriteOptions = {},
 ): Promise<Result> {
   const client = await context.pool.connect();
   try {
-    const transaction = await beginWrite(client, userIds, preloadedKeys);
+    const transaction = await beginWrite(client, userIds, options);
     const result = await work(transaction);
     for (const hooks of context.writeHooks) await hooks.beforeCommit?.(transaction);
     await transaction.commitChanges();
@@ -46,8 +53,7 @@ export async function runWrite<Result>(
       () => client.release(),
       (rollbackError: Error) => client.release(rollbackError),
     );
-    if (error instanceof MissingLockError)
-      return runWrite(context, [...userIds, ...error.userIds], work, preloadedKeys);
+    if (error instanceof MissingLockError) return runWrite(context, [...userIds, ...error.userIds], work, options);
     throw error;
   }
 }

@@ -1,5 +1,6 @@
 import { type Grants, resolveGrants, type ShareGrant } from '../../../domain/access/grants';
 import { getRowView } from '../../../domain/access/permissions';
+import { groupByKey } from '../../../domain/collections';
 import type { Hive, RecordOf, TableName } from '../../../domain/records/registry';
 import { decodeRow } from '../../../domain/records/row';
 import { HttpError } from '../../http/http-error';
@@ -15,22 +16,32 @@ export interface SharingState {
   hives: HivePosition[];
 }
 
-export async function loadSharingState(client: Queryable, ownerId: string): Promise<SharingState> {
-  const { rows: shares } = await client.query<ShareGrant>({
-    name: 'selectShares',
-    text: `select user_id as "userId", hive_id as "hiveId", apiary_id as "apiaryId", role, status
-           from shares where owner_id = $1 and status <> 'revoked'`,
-    values: [ownerId],
-  });
-  if (shares.length === 0) return { shares, hives: [] };
-
-  const { rows: hives } = await client.query<HivePosition>({
+async function selectHivePositions(client: Queryable, shares: ShareGrant[]): Promise<HivePosition[]> {
+  const { rows } = await client.query<HivePosition>({
     name: 'selectHivePositions',
     text: `select id, apiary_id as "apiaryId", (body->'deleted')::boolean as deleted
            from records where type = 'hives' and (id = any($1::text[]) or apiary_id = any($2::text[]))`,
     values: [shares.flatMap((share) => share.hiveId ?? []), shares.flatMap((share) => share.apiaryId ?? [])],
   });
-  return { shares, hives };
+  return rows;
+}
+
+/** Resolves to the state of each of `ownerIds`. */
+export async function loadSharingStates(client: Queryable, ownerIds: string[]): Promise<Map<string, SharingState>> {
+  const { rows } = await client.query<ShareGrant & { ownerId: string }>({
+    name: 'selectShares',
+    text: `select owner_id as "ownerId", user_id as "userId", hive_id as "hiveId", apiary_id as "apiaryId", role, status
+           from shares where owner_id = any($1::text[]) and status <> 'revoked'`,
+    values: [ownerIds],
+  });
+  const states = new Map<string, SharingState>(ownerIds.map((ownerId) => [ownerId, { shares: [], hives: [] }]));
+  for (const [ownerId, shares] of groupByKey(rows, (share) => share.ownerId))
+    states.set(ownerId, { shares, hives: await selectHivePositions(client, shares) });
+  return states;
+}
+
+export async function loadSharingState(client: Queryable, ownerId: string): Promise<SharingState> {
+  return (await loadSharingStates(client, [ownerId])).get(ownerId) as SharingState;
 }
 
 /** Loads what `userId` holds on the records of `ownerId`. */

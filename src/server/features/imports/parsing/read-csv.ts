@@ -30,6 +30,10 @@ function selectDelimiter(text: string): string | undefined {
   return candidates[0]?.delimiter;
 }
 
+function normalizeCells(cells: string[]): string[] {
+  return cells.map((cell) => unescapeCsvText(cell).trim().replace(/\r\n?/g, '\n').normalize());
+}
+
 /** Stops one row past `MAX_IMPORT_ROWS`. @throws ImportRefusal */
 export function readCsvRows(bytes: Uint8Array): string[][] {
   const text = ensureString(bytes);
@@ -37,8 +41,12 @@ export function readCsvRows(bytes: Uint8Array): string[][] {
   if (isBinary || OTHER_FORMAT_SIGNATURE.test(text))
     throw new ImportRefusal('unsupportedFile', 'The file is not CSV, XLSX or a known ZIP export.');
   try {
-    const rows = parse(text, { ...CSV_OPTIONS, delimiter: selectDelimiter(text), to: MAX_IMPORT_ROWS + 1 });
-    return rows.map((cells) => cells.map((cell) => unescapeCsvText(cell).trim().replace(/\r\n?/g, '\n').normalize()));
+    return parse(text, {
+      ...CSV_OPTIONS,
+      delimiter: selectDelimiter(text),
+      to: MAX_IMPORT_ROWS + 1,
+      on_record: normalizeCells,
+    });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw new ImportRefusal('unclosedQuote', `A quote in row ${Number(error.records) + 1} is not closed.`);

@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import { ImportRefusal } from '../../../../domain/imports/limits';
 import type { ImportPreview } from '../../../../domain/imports/protocol';
 import { type PlanInput, planFile } from './plan-file';
@@ -6,9 +7,9 @@ export interface PlanTask extends PlanInput {
   includesBatches: boolean;
 }
 
-/** Batches are JSON text, which crosses threads without the main thread building an object per record. */
+/** Batches are gzipped JSON, because a result is in memory three times while it crosses threads. */
 export type PlanTaskResult =
-  { preview: ImportPreview; batchBodies: string[] } | { refusal: Pick<ImportRefusal, 'code' | 'message'> };
+  { preview: ImportPreview; compressedBatches: Uint8Array[] } | { refusal: Pick<ImportRefusal, 'code' | 'message'> };
 
 /** The default export of the module at `ServerSettings.importWorkerPath`. */
 export async function runPlanTask(task: PlanTask): Promise<PlanTaskResult> {
@@ -16,7 +17,9 @@ export async function runPlanTask(task: PlanTask): Promise<PlanTaskResult> {
     const { preview, iterateBatches } = await planFile(task);
     return {
       preview,
-      batchBodies: Array.from(task.includesBatches ? iterateBatches() : [], (batch) => JSON.stringify(batch)),
+      compressedBatches: Array.from(task.includesBatches ? iterateBatches() : [], (batch) =>
+        gzipSync(JSON.stringify(batch), { level: 1 }),
+      ),
     };
   } catch (error) {
     // An error loses its class and its `code` between threads.
