@@ -134,3 +134,14 @@ test.describe('a colony', { tag: '@colony' }, () => {
       .toHaveLength(2);
   });
 });
+
+test('each form of a past event refuses a future date', async ({ page, user }) => {
+  const { hiveId } = await user.createApiary();
+  await openApp(page, user);
+  for (const form of ['visits', 'harvests', 'colony-events', 'feedings', 'varroa']) {
+    await page.goto(`/${form}/edit?hiveId=${hiveId}&step=notes`);
+    await page.getByLabel('Date', { exact: true }).fill(`${new Date().getFullYear() + 2}-05-01`);
+    await pressButton(page, 'Save');
+    await expect(getScreen(page), form).toContainText('This date is in the future.');
+  }
+});

@@ -14,6 +14,7 @@ export const validation = defineText({
     noActiveHive: 'No living hive stood in this apiary on that day. Choose the hives, or change the date.',
     hiveEnded: 'A dead or sold hive cannot receive a harvest. Choose other hives, or a day before its end.',
     alreadyInApiary: 'Already in this apiary at that time. Choose another one.',
+    futureDate: 'This date is in the future. Choose today or an earlier day.',
     futureMove: 'Record a move once it is done. To plan one, add a task.',
     beforeHarvest: 'Honey cannot be extracted before its harvest.',
     beforeExtraction: 'This date comes before the extraction.',
@@ -36,6 +37,7 @@ export const validation = defineText({
     hiveEnded:
       'Une ruche morte ou vendue ne peut pas être récoltée. Choisissez d’autres ruches, ou un jour avant sa fin.',
     alreadyInApiary: 'Déjà dans ce rucher à ce moment-là. Choisissez-en un autre.',
+    futureDate: 'Cette date est dans le futur. Choisissez aujourd’hui ou un jour passé.',
     futureMove: 'Notez une transhumance une fois faite. Pour la prévoir, ajoutez une tâche.',
     beforeHarvest: 'L’extraction ne peut pas précéder la récolte.',
     beforeExtraction: 'Cette date précède l’extraction.',

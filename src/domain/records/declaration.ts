@@ -13,6 +13,8 @@ interface FieldOptions {
   serverOwned?: true;
   /** The value cannot change once the record is stored. */
   immutable?: true;
+  /** Forms refuse a date after today. The store and the server accept it. */
+  pastOnly?: true;
 }
 
 export type Field = FieldOptions &
@@ -67,6 +69,7 @@ export type IssueCode =
   | 'noActiveHive'
   | 'hiveEnded'
   | 'alreadyInApiary'
+  | 'futureDate'
   | 'futureMove'
   | 'beforeHarvest'
   | 'beforeExtraction'

@@ -1,4 +1,5 @@
 import type { ValidationIssue } from '../../../domain/records/declaration';
+import { findFutureDateIssues } from '../../../domain/records/future-dates';
 import type { RecordOf, RecordValues } from '../../../domain/records/registry';
 import { createValues, encodeColumns } from '../../../domain/records/row';
 import { findRecordIssues } from '../../../domain/records/validation';
@@ -112,7 +113,11 @@ export function useGroupForm<Table extends GroupTable>(
       const [hiveId] = resolveTargetIds(target, values.hiveIds);
       if (!hiveId) return [{ field: 'hiveIds', code: 'noHiveChosen' }];
       const recordValues = { ...toRecordValues(values), hiveId };
-      const ownIssues = [...findRecordIssues(table, recordValues), ...(options.findIssues?.(recordValues) ?? [])];
+      const ownIssues = [
+        ...findRecordIssues(table, recordValues),
+        ...findFutureDateIssues(table, recordValues, record),
+        ...(options.findIssues?.(recordValues) ?? []),
+      ];
       // Another record of the entry may have its own dates, which the correction contradicts.
       return ownIssues.length > 0 || !record
         ? ownIssues

@@ -1,6 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useWatch } from 'react-hook-form';
 import { isEndEvent } from '../../../domain/health/colony-life';
+import { findFutureDateIssues } from '../../../domain/records/future-dates';
 import type { ColonyEvent } from '../../../domain/records/registry';
 import { findRecordIssues } from '../../../domain/records/validation';
 import { useAccount } from '../../data/contexts';
@@ -60,7 +61,11 @@ function EventEditor({ data }: { data: EventFormData }) {
     baseline: { ...baseline, ...data.inputs },
     isStoredRecord: record !== null,
     automaticFields: ['kind'],
-    findIssues: (values) => [...findRecordIssues('colony_events', toEvent(values)), ...findEventIssues(data, values)],
+    findIssues: (values) => [
+      ...findRecordIssues('colony_events', toEvent(values)),
+      ...findFutureDateIssues('colony_events', values, record),
+      ...findEventIssues(data, values),
+    ],
     async buildEdits(values) {
       const event = toEvent(values);
       const origin = t(`healthTerms.eventKinds.${event.kind}`);

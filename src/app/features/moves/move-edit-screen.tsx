@@ -19,7 +19,7 @@ import { useRecordForm } from '../../ui/form/use-record-form';
 import { type ScreenProps, useAppNavigation } from '../../ui/navigation';
 import { FallbackScreen } from '../../ui/screen';
 import { useSaveEdits } from '../../ui/use-save-edits';
-import { findDateIssues, listDestinations, loadMoveEdits } from './move-edits';
+import { listDestinations, loadMoveEdits } from './move-edits';
 import { findClashIssues, NameClashFields, type RenameValues } from './name-clash-fields';
 
 interface MoveEditData {
@@ -55,7 +55,7 @@ function MoveEditForm({ source, move, history, choices }: MoveEditData) {
     planMoves(history, [{ ...move, ...changes }], typedNames).clashes;
   const form = useRecordForm<'moves', RenameValues>(source, {
     extraValues: { typedNames: {} },
-    findIssues: (values) => [...findDateIssues(values.at), ...findClashIssues(listClashes(values))],
+    findIssues: (values) => findClashIssues(listClashes(values)),
     buildRelatedEdits: ({ typedNames, ...changes }) =>
       store.runQuery(loadMoveEdits, [{ ...move, ...changes }], typedNames),
   });

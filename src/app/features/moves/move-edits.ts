@@ -1,8 +1,6 @@
-import { toCalendarDay } from '../../../domain/calendar-day';
 import { indexById } from '../../../domain/collections';
 import type { HiveMove } from '../../../domain/hives/hive-location';
 import { type MovePlan, planMoves } from '../../../domain/hives/move-plan';
-import type { ValidationIssue } from '../../../domain/records/declaration';
 import type { Apiary, Hive } from '../../../domain/records/registry';
 import { sortByName } from '../../../domain/strings';
 import type { AnyEdit } from '../../../domain/sync/merge';
@@ -22,11 +20,6 @@ export async function listDestinations(reader: Reader, hiveId: string): Promise<
   if (!hive) return [];
   const apiaries = await reader.listRecords('apiaries', { ownerId: hive.ownerId });
   return sortByName(apiaries.filter((apiary) => canMoveHive(hive, access, apiary.id)));
-}
-
-/** The latest move sets a hive's apiary at once, so a move dated after today would misplace the hive until then. */
-export function findDateIssues(at: number): ValidationIssue[] {
-  return toCalendarDay(at) > toCalendarDay(Date.now()) ? [{ field: 'at', code: 'futureMove' }] : [];
 }
 
 /** Resolves to the edits of one transaction that saves `changedMoves`, planned on the records as they are now. */

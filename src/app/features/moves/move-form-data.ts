@@ -2,6 +2,7 @@ import type { HiveHistory } from '../../../domain/hives/hive-history';
 import type { HiveMove } from '../../../domain/hives/hive-location';
 import { planMoves } from '../../../domain/hives/move-plan';
 import type { ValidationIssue } from '../../../domain/records/declaration';
+import { findFutureDateIssues } from '../../../domain/records/future-dates';
 import { sortByName } from '../../../domain/strings';
 import { MAX_INSTANT } from '../../../domain/time';
 import { type Draft, findDraft } from '../../data/drafts';
@@ -11,7 +12,7 @@ import type { Reader } from '../../data/reader';
 import type { RouteParams } from '../../ui/navigation';
 import { getTargetKey } from '../bulk/hive-target';
 import { loadPickableHives, type PickableHive } from '../hives/picker/pickable-hives';
-import { canMoveHive, findDateIssues } from './move-edits';
+import { canMoveHive } from './move-edits';
 import { findClashIssues, type RenameValues } from './name-clash-fields';
 
 export interface MoveValues extends RenameValues {
@@ -77,7 +78,7 @@ export function listNewMoves(
 
 export function findMoveIssues(history: HiveHistory, values: MoveValues, moves: HiveMove[]): ValidationIssue[] {
   const issues = [
-    ...findDateIssues(values.at),
+    ...findFutureDateIssues('moves', { at: values.at }),
     ...findClashIssues(planMoves(history, moves, values.typedNames).clashes),
   ];
   if (values.hiveIds.length === 0) issues.push({ field: 'hiveIds', code: 'noHiveChosen' });

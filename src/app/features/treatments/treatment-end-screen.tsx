@@ -4,6 +4,7 @@ import type { CalendarDay } from '../../../domain/calendar-day';
 import { toCalendarDay } from '../../../domain/calendar-day';
 import { groupByKey } from '../../../domain/collections';
 import type { Fields } from '../../../domain/records/declaration';
+import { findFutureDateIssues } from '../../../domain/records/future-dates';
 import type { Treatment } from '../../../domain/records/registry';
 import { findFieldIssues } from '../../../domain/records/validation';
 import { joinDetails } from '../../../domain/strings';
@@ -79,7 +80,10 @@ function EndEditor({ target, treatments }: EndFormData) {
     baseline: { hiveIds: target.hiveIds, product: null, endOn: toCalendarDay(Date.now()) },
     findIssues(values) {
       const chosenTreatments = listChosenTreatments(values);
-      const issues = findFieldIssues(END_FIELDS, values);
+      const issues = [
+        ...findFieldIssues(END_FIELDS, values),
+        ...findFutureDateIssues('treatments', { endOn: values.endOn }),
+      ];
       if (chosenTreatments.length === 0) issues.push({ field: 'hiveIds', code: 'noHiveChosen' });
       if (chosenTreatments.some(({ startOn }) => values.endOn < startOn))
         issues.push({ field: 'endOn', code: 'endBeforeStart' });

@@ -1,4 +1,5 @@
 import type { ValidationIssue } from '../../../domain/records/declaration';
+import { findFutureDateIssues } from '../../../domain/records/future-dates';
 import type { RecordValues, TableName } from '../../../domain/records/registry';
 import { createValues } from '../../../domain/records/row';
 import { findRecordIssues } from '../../../domain/records/validation';
@@ -48,6 +49,7 @@ export function useRecordForm<Table extends TableName, Extra extends object = ob
     isStoredRecord: record !== null,
     findIssues: (values) => [
       ...findRecordIssues(table, toRecordValues(values)),
+      ...findFutureDateIssues(table, toRecordValues(values), record),
       ...(options.findIssues?.(values) ?? []),
     ],
     async buildEdits(values) {

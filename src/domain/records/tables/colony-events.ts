@@ -25,7 +25,7 @@ export const colonyEvents = declareRecord({
     // The hive that the event changes: for a split or a swarm the new colony, for a merge the one that ends.
     hiveId: PARENT_HIVE_FIELD,
     kind: { kind: 'enum', values: COLONY_EVENT_KINDS, required: true, immutable: true },
-    date: { kind: 'day', required: true },
+    date: { kind: 'day', required: true, pastOnly: true },
     // The hive of the queen's mother, the source of a split or a swarm, or the hive that a merge joins.
     relatedHiveId: { kind: 'id', parent: 'hives', indexed: true },
     queenYear: { kind: 'integer', min: 1950, max: 2200 },

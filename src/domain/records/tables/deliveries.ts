@@ -9,7 +9,7 @@ export const deliveries = declareRecord({
   since: 2,
   fields: {
     lotId: PARENT_LOT_FIELD,
-    date: { kind: 'day', required: true },
+    date: { kind: 'day', required: true, pastOnly: true },
     destination: { ...LINE_FIELD, required: true, searchable: true },
     jarCount: JAR_COUNT_FIELD,
     jarGrams: JAR_GRAMS_FIELD,

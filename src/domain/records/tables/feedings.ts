@@ -11,7 +11,7 @@ export const feedings = declareRecord({
   fields: {
     hiveId: PARENT_HIVE_FIELD,
     groupId: GROUP_FIELD,
-    date: { kind: 'day', required: true },
+    date: { kind: 'day', required: true, pastOnly: true },
     kind: { kind: 'enum', values: FEED_KINDS, required: true, stampGroup: 'feed' },
     // Per hive.
     amount: { kind: 'decimal', min: 0.01, max: 100_000, required: true, stampGroup: 'feed' },

@@ -20,7 +20,7 @@ export const harvests = declareRecord({
       stampGroup: 'source',
     },
     flowId: { kind: 'id', parent: 'honey_flows', stampGroup: 'source' },
-    date: { kind: 'day', required: true, stampGroup: 'date' },
+    date: { kind: 'day', required: true, stampGroup: 'date', pastOnly: true },
     season: { kind: 'integer', min: 1950, max: 2200, stampGroup: 'date' },
     honeyType: NAME_FIELD,
     weightKg: { kind: 'decimal', min: 0.1, max: 500, required: true },

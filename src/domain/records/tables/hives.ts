@@ -16,8 +16,8 @@ export const hives = declareRecord({
     queenMark: { kind: 'enum', values: QUEEN_MARKS, since: 2 },
     origin: LINE_FIELD,
     status: { kind: 'enum', values: HIVE_STATUSES, default: 'active', stampGroup: 'status' },
-    startedOn: { kind: 'day' },
-    endedOn: { kind: 'day', stampGroup: 'status' },
+    startedOn: { kind: 'day', pastOnly: true },
+    endedOn: { kind: 'day', stampGroup: 'status', pastOnly: true },
     // With the status `dead`: the colony was joined to another, and is not a loss.
     isMerged: { kind: 'boolean', default: false, stampGroup: 'status', since: 2 },
     notes: { ...NOTES_FIELD, since: 2 },

@@ -12,7 +12,7 @@ export const jarRuns = declareRecord({
   since: 2,
   fields: {
     lotId: PARENT_LOT_FIELD,
-    date: { kind: 'day', required: true },
+    date: { kind: 'day', required: true, pastOnly: true },
     jarCount: { ...JAR_COUNT_FIELD, required: true },
     jarGrams: { ...JAR_GRAMS_FIELD, required: true },
     // Null is the lot's date.

@@ -15,7 +15,7 @@ export const lots = declareRecord({
     // A harvest may feed several lots, so a lot has a weight of its own.
     harvestIds: { kind: 'idList', parent: 'harvests', max: MAX_HARVESTS_PER_LOT },
     honeyType: NAME_FIELD,
-    extractedOn: { kind: 'day', required: true },
+    extractedOn: { kind: 'day', required: true, pastOnly: true },
     weightKg: { ...LOT_WEIGHT_FIELD, required: true },
     moisturePercent: { kind: 'decimal', min: 10, max: 35 },
     bestBeforeOn: { kind: 'day' },

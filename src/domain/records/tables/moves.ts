@@ -7,6 +7,6 @@ export const moves = declareRecord({
     hiveId: PARENT_HIVE_FIELD,
     fromApiaryId: { kind: 'id', parent: 'apiaries', required: true },
     toApiaryId: { kind: 'id', parent: 'apiaries', required: true },
-    at: { kind: 'instant', required: true },
+    at: { kind: 'instant', required: true, pastOnly: true },
   },
 });

@@ -31,12 +31,12 @@ export const treatmentPurchases = declareRecord({
     supplierAddress: LINE_FIELD,
     // The number of the invoice or of the receipt.
     proofOfPurchase: LINE_FIELD,
-    purchasedOn: { kind: 'day', required: true },
+    purchasedOn: { kind: 'day', required: true, pastOnly: true },
     quantity: QUANTITY_FIELD,
     // Applies to `quantity` and to `disposedQuantity`.
     quantityUnit: { kind: 'enum', values: PURCHASE_UNITS, default: 'packs' },
     expiresOn: { kind: 'day' },
-    disposedOn: { kind: 'day' },
+    disposedOn: { kind: 'day', pastOnly: true },
     disposedQuantity: QUANTITY_FIELD,
     disposalMethod: LINE_FIELD,
     notes: NOTES_FIELD,

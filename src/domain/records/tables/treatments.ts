@@ -14,10 +14,10 @@ export const treatments = declareRecord({
     // Per hive.
     dose: { kind: 'decimal', min: 0.001, max: 100_000, stampGroup: 'dose' },
     doseUnit: { kind: 'enum', values: DOSE_UNITS, stampGroup: 'dose' },
-    startOn: { kind: 'day', required: true, stampGroup: 'period' },
+    startOn: { kind: 'day', required: true, stampGroup: 'period', pastOnly: true },
     plannedEndOn: { kind: 'day', stampGroup: 'period' },
     // Null while the product is in the hive. A single application ends on `startOn`.
-    endOn: { kind: 'day', indexed: true },
+    endOn: { kind: 'day', indexed: true, pastOnly: true },
     // Null is "not recorded", which a register must tell apart from zero.
     withdrawalDays: { kind: 'integer', min: 0, max: 3650 },
     // Whether honey supers were on the hive. Null is "not recorded".

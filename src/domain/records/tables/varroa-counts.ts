@@ -9,7 +9,7 @@ export const varroaCounts = declareRecord({
   since: 2,
   fields: {
     hiveId: PARENT_HIVE_FIELD,
-    date: { kind: 'day', required: true },
+    date: { kind: 'day', required: true, pastOnly: true },
     method: { kind: 'enum', values: VARROA_METHODS, required: true, stampGroup: 'count' },
     miteCount: { kind: 'integer', min: 0, max: 100_000, required: true, stampGroup: 'count' },
     // The size of the sample, for a sugar roll or a wash.

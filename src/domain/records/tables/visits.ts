@@ -25,7 +25,7 @@ export const visits = declareRecord({
   scope: 'hiveChild',
   fields: {
     hiveId: PARENT_HIVE_FIELD,
-    at: { kind: 'instant', required: true },
+    at: { kind: 'instant', required: true, pastOnly: true },
     population: SCORE_FIELD,
     brood: SCORE_FIELD,
     reserves: SCORE_FIELD,
