@@ -1,12 +1,15 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { getStartOfDay } from '../../src/domain/calendar-day';
 import { assessHiveCondition } from '../../src/domain/hives/hive-condition';
+import { getColonyStart, getLastInstant } from '../../src/domain/hives/hive-history';
 import { HiveNameSet, suggestHiveName } from '../../src/domain/hives/hive-names';
 import { getQueenColor } from '../../src/domain/hives/queen-color';
 import { createValues } from '../../src/domain/records/row';
 import { compareNames } from '../../src/domain/strings';
-import { DAY_MS } from '../../src/domain/time';
+import { DAY_MS, HOUR_MS, MIN_INSTANT } from '../../src/domain/time';
 import { summarizeVisits } from '../../src/domain/visits/visit-summary';
+import { buildRecord } from '../support/build-record';
 
 const JUNE = Date.UTC(2026, 5, 15);
 const JANUARY = Date.UTC(2027, 0, 15);
@@ -49,6 +52,41 @@ describe('summarizeVisits', () => {
     expect(
       summarizeVisits([createVisit({ reserves: 1 }), createVisit({ at: JUNE + 31 * DAY_MS, brood: 3 })]).reserves,
     ).toBeNull();
+  });
+});
+
+describe('getColonyStart', () => {
+  const activeHive = { status: 'active' };
+  const buildEvent = (kind, date, createdAt = JANUARY) => buildRecord('colony_events', { kind, date, createdAt });
+  const death = buildEvent('death', '2026-02-10');
+  const swarm = buildEvent('swarm', '2026-05-01');
+
+  it('sets no limit when a swarm joins the first colony', () => {
+    expect(getColonyStart(activeHive, [swarm])).toBe(MIN_INSTANT);
+  });
+
+  it('sets no limit for a dead hive', () => {
+    expect(getColonyStart({ status: 'dead' }, [death])).toBe(MIN_INSTANT);
+  });
+
+  it('is the day of the first restocking after the last end', () => {
+    const events = [
+      buildEvent('split', '2026-06-01'),
+      swarm,
+      death,
+      buildEvent('sale', '2025-04-01'),
+      buildEvent('split', '2025-05-01'),
+    ];
+    expect(getColonyStart(activeHive, events)).toBe(getStartOfDay(swarm.date));
+  });
+
+  it('is the end of the day of the death when only the status was set back to active', () => {
+    expect(getColonyStart(activeHive, [death])).toBe(getLastInstant(death.date));
+  });
+
+  it('is the time at which the death was entered when the hive was restocked that day', () => {
+    const enteredAt = getStartOfDay(swarm.date) + 10 * HOUR_MS;
+    expect(getColonyStart(activeHive, [buildEvent('death', swarm.date, enteredAt), swarm])).toBe(enteredAt);
   });
 });
 

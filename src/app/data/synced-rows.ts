@@ -20,14 +20,14 @@ export async function findRowsByKey(source: RowSource, keys: readonly RecordKey[
 
 export function putSyncedRow(batch: Batch, table: TableName, row: Row): void {
   batch.putRow(table, row);
-  if (table === 'visits') invalidateVisitSummary(batch, String(row.hiveId));
+  invalidateVisitSummary(batch, table, row);
 }
 
 /** Removes a row that the server does not hold for this user. A user's deletion is an edit of `deleted` instead. */
 export function purgeSyncedRow(batch: Batch, table: TableName, row: Row): void {
   batch.deleteRow(table, row.id);
   if (table === 'hives') deleteCachedCurves(batch, row.id);
-  if (table === 'visits') invalidateVisitSummary(batch, String(row.hiveId));
+  invalidateVisitSummary(batch, table, row);
   if (table === 'photos') photoUploads.deleteValue(batch, row.id);
 }
 

@@ -1,7 +1,8 @@
-import { addCalendarDays, type CalendarDay, getStartOfDay } from '../calendar-day';
+import { addCalendarDays, type CalendarDay, compareCalendarDays, getStartOfDay } from '../calendar-day';
 import { groupByKey, indexById } from '../collections';
 import { isEndEvent, isStartEvent } from '../health/colony-life';
 import type { ColonyEvent, Hive, Move } from '../records/registry';
+import { MAX_INSTANT, MIN_INSTANT } from '../time';
 import { sortActiveMoves } from './hive-location';
 
 /** A dead or sold hive without an end date counts as ended on every day. */
@@ -11,6 +12,29 @@ export function hasEndedBy({ status, endedOn }: Pick<Hive, 'status' | 'endedOn'>
 
 export function getLastInstant(day: CalendarDay): number {
   return getStartOfDay(addCalendarDays(day, 1)) - 1;
+}
+
+function sortOldestFirst(events: readonly ColonyEvent[]): ColonyEvent[] {
+  return [...events].sort((left, right) => compareCalendarDays(left.date, right.date));
+}
+
+/** Returns the day of the first split or swarm that the hive received on or after `endDay`. */
+function findRestockDay(events: readonly ColonyEvent[], endDay: CalendarDay): CalendarDay | undefined {
+  return sortOldestFirst(events).find(({ kind, date }) => isStartEvent(kind) && date >= endDay)?.date;
+}
+
+/**
+ * Returns the instant from which the records of a restocked hive describe its living colony. Returns `MIN_INSTANT` for
+ * a first colony and for an ended hive.
+ * @param events the hive's own, deleted ones excluded
+ */
+export function getColonyStart({ status }: Pick<Hive, 'status'>, events: readonly ColonyEvent[]): number {
+  const lastEnd = sortOldestFirst(events.filter(({ kind }) => isEndEvent(kind))).pop();
+  if (!lastEnd || status !== 'active') return MIN_INSTANT;
+  const restockDay = findRestockDay(events, lastEnd.date);
+  if (restockDay && restockDay > lastEnd.date) return getStartOfDay(restockDay);
+  // An event has no time of day. When it was entered on its own day, that moment divides the two colonies.
+  return Math.min(lastEnd.createdAt ?? MAX_INSTANT, getLastInstant(lastEnd.date));
 }
 
 /** Resolves the past locations of hives, and which held a colony. The arguments may include deleted records. */
@@ -45,10 +69,9 @@ export class HiveHistory {
   /** Restocking clears `endedOn`, so only the events show that the hive was empty on `day`. */
   private isBetweenColonies(hiveId: string, day: CalendarDay): boolean {
     const events = this.listEvents(hiveId);
-    const startDays = events.flatMap(({ kind, date }) => (isStartEvent(kind) ? date : [])).sort();
     return events
       .filter(({ kind, date }) => isEndEvent(kind) && date <= day)
-      .flatMap(({ date }) => startDays.find((startDay) => startDay >= date) ?? [])
+      .flatMap(({ date }) => findRestockDay(events, date) ?? [])
       .some((restockDay) => restockDay > day);
   }
 

@@ -29,7 +29,7 @@ export interface HiveDetail extends HiveOverview {
 export async function loadHiveOverviews(reader: Reader, hives: Hive[], now: number): Promise<HiveOverview[]> {
   const hiveIds = hives.map((hive) => hive.id);
   const [summaries, apiaries, openTasks, urgentAlerts, sensors, runningTreatments] = await Promise.all([
-    loadVisitSummaries(reader, hiveIds),
+    loadVisitSummaries(reader, hives),
     reader.listRecords('apiaries', { id: [...new Set(hives.map((hive) => hive.apiaryId))] }),
     reader.listRecords('tasks', { status: 'open', hiveId: hiveIds }),
     reader.listRecords('alerts', { urgent: true, acknowledged: false }),

@@ -1,3 +1,4 @@
+import { getColonyStart } from '../../../domain/hives/hive-history';
 import type { Task } from '../../../domain/records/registry';
 import type { Round } from '../../../domain/rounds/round';
 import { isTaskDue } from '../../../domain/tasks/overdue';
@@ -36,14 +37,16 @@ export async function loadRoundStep(reader: Reader, round: Round): Promise<Round
   if (!entry) return null;
 
   const visitId = entry.visit?.id;
-  const [formData, visits, tasks] = await Promise.all([
+  const [formData, visits, events, tasks] = await Promise.all([
     loadVisitForm(reader, { id: visitId, hiveId: entry.hive.id }),
     reader.listRecords('visits', { hiveId: entry.hive.id }),
+    reader.listRecords('colony_events', { hiveId: entry.hive.id }),
     listRoundTasks(reader, entry.hive.id, round.startedAt),
   ]);
   if (!formData) return null;
 
-  const earlierVisits = visits.filter(({ id }) => id !== visitId);
+  const colonyStart = getColonyStart(entry.hive, events);
+  const earlierVisits = visits.filter(({ id, at }) => id !== visitId && at >= colonyStart);
   const [lastNote = null] = earlierVisits
     .filter(({ notes }) => notes.trim() !== '')
     .sort((left, right) => right.at - left.at);

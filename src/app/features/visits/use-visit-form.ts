@@ -69,7 +69,7 @@ export async function loadVisitForm(
 
   const [apiary, summaries, photos, [visitTask = null]] = await Promise.all([
     reader.findRecord('apiaries', hive.apiaryId),
-    loadVisitSummaries(reader, id ? [] : [hive.id]),
+    loadVisitSummaries(reader, id ? [] : [hive]),
     id ? listHivePhotos(reader, hive.id) : [],
     taskId ? reader.listRecords('tasks', { id: taskId, hiveId: hive.id, type: 'visit', status: 'open' }) : [],
   ]);
