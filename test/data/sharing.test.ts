@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { findDraft, saveDraft } from '../../src/app/data/drafts';
 import { discardRejectedEntry, resendRejectedEntry } from '../../src/app/data/rejected-changes';
 import { listRejectedGroups } from '../../src/app/data/rejected-groups';
 import { TABLE_NAMES } from '../../src/domain/records/registry';
@@ -125,6 +126,45 @@ describe('a shared hive', () => {
     for (const id of hiveIds) await shareAndSync({ hiveId: id });
     await moveToHeath(hiveId);
     expect(await listNames('apiaries')).toEqual(['Heath', 'Orchard']);
+  });
+});
+
+describe('a draft after a revocation', () => {
+  let shareId;
+
+  beforeEach(async () => {
+    await owner.saveRecord('hives', { notes: 'Padlock 1234' }, hiveId);
+    shareId = await shareAndSync({ hiveId });
+  });
+
+  async function revokeWithDraft(draftKey, values) {
+    await saveDraft(device.store, draftKey, { values });
+    await endShare(owner, shareId);
+    await syncDevice();
+    return findDraft(device.store.database, draftKey);
+  }
+
+  it('stays whole when it is a new record', async () => {
+    const values = { hiveId, notes: 'Two queen cells' };
+    expect(await revokeWithDraft(`visits.new.${hiveId}`, values)).toEqual({ values });
+  });
+
+  it("loses the owner's text, and keeps what only the member entered", async () => {
+    const ownValues = { origin: 'Split', queenYear: 2024 };
+    const draft = await revokeWithDraft(`hives.${hiveId}`, { ...ownValues, notes: 'Padlock 1234, rusty' });
+    expect(draft).toEqual({ values: ownValues });
+  });
+
+  it("is deleted when it held only the owner's text", async () => {
+    expect(await revokeWithDraft(`hives.${hiveId}`, { notes: 'Padlock 1234, rusty' })).toBeUndefined();
+  });
+
+  it('is deleted when the "Not saved" entry of its record is discarded', async () => {
+    await device.saveRecord('hives', { origin: 'Split' }, hiveId);
+    await revokeWithDraft(`hives.${hiveId}`, { notes: 'Padlock 1234, rusty' });
+    const [{ entry }] = await device.store.runQuery(listRejectedGroups);
+    await discardRejectedEntry(device.store, device.photoFiles, entry);
+    expect(await findDraft(device.store.database, `hives.${hiveId}`)).toBeUndefined();
   });
 });
 

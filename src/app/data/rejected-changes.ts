@@ -4,7 +4,7 @@ import { createValues, decodeRow } from '../../domain/records/row';
 import type { AnyEdit } from '../../domain/sync/merge';
 import { getFieldStamp, readStamps } from '../../domain/sync/stamps';
 import type { PhotoFileStore } from '../device';
-import { saveDraft } from './drafts';
+import { deleteDraft, saveDraft } from './drafts';
 import type { Batch } from './local/local-database';
 import { pendingChanges, type RejectedChange, rejectedChanges } from './local/local-tables';
 import { listPhotoFileNames } from './photo-file-names';
@@ -54,8 +54,11 @@ export async function discardRejectedEntry(
   photoFiles: PhotoFileStore,
   entry: RejectedEntry,
 ): Promise<void> {
-  await store.database.runTransaction((batch) => rejectedChanges.deleteValue(batch, entry.id));
-  if (entry.table !== 'photos') return;
-  const [storedPhoto] = await store.database.findRows('photos', { id: entry.row.id });
-  if (!storedPhoto) await photoFiles.deleteFiles(listPhotoFileNames(entry.row.id));
+  const { table, row } = entry;
+  const [storedRow] = await store.database.findRows(table, { id: row.id });
+  await store.database.runTransaction((batch) => {
+    rejectedChanges.deleteValue(batch, entry.id);
+    if (!storedRow) deleteDraft(batch, formatRecordKey({ table, id: row.id }));
+  });
+  if (table === 'photos' && !storedRow) await photoFiles.deleteFiles(listPhotoFileNames(row.id));
 }

@@ -3,9 +3,9 @@ import { formatRecordKey, getDeclaration, listFields, type TableName } from '../
 import type { Row } from '../../../domain/records/row';
 import { mergeRows } from '../../../domain/sync/merge';
 import { NEW_PHOTO_UPLOAD, pendingChanges, photoUploads } from '../local/local-tables';
-import { getPhotoFileName, listPhotoFileNames } from '../photo-file-names';
+import { getPhotoFileName } from '../photo-file-names';
 import { purgeSyncedRow, putSyncedRow } from '../synced-rows';
-import { type SyncTransaction, settleRefusedChange } from './refused-changes';
+import { deleteRowCopies, type SyncTransaction, settleRefusedChange } from './refused-changes';
 import { labelPendingChanges } from './revoked-hives';
 
 /** After a restore, the device's copy of such a field may have the greater stamp, and is still wrong. */
@@ -42,7 +42,7 @@ async function queueMissingUploads({ store, photoFiles, batch }: SyncTransaction
 }
 
 export async function applyPulledRows(transaction: SyncTransaction, table: TableName, remoteRows: Row[]) {
-  const { store, photoFiles, batch } = transaction;
+  const { store, batch } = transaction;
   const { database } = store;
   const localRows = indexById(await database.findRows(table, { id: remoteRows.map((row) => row.id) }));
   const localIds = [...localRows.keys()];
@@ -51,7 +51,8 @@ export async function applyPulledRows(transaction: SyncTransaction, table: Table
     localIds.map((id) => formatRecordKey({ table, id })),
   );
   const uploads = await photoUploads.findValues(database, table === 'photos' ? localIds : []);
-  const revokedPhotoIds: string[] = [];
+  // The revoked rows that hold no unsent change.
+  const droppedRows: Row[] = [];
   const revokedHives: Row[] = [];
 
   for (const remote of remoteRows) {
@@ -66,10 +67,10 @@ export async function applyPulledRows(transaction: SyncTransaction, table: Table
       purgeSyncedRow(batch, table, local);
       if (table === 'hives') revokedHives.push(local);
       if (isPending || uploads.has(local.id)) await refuseLocalRow(transaction, table, local, null);
-      else if (table === 'photos') revokedPhotoIds.push(local.id);
+      else droppedRows.push(local);
     }
   }
   if (table === 'photos') await queueMissingUploads(transaction, remoteRows);
   if (revokedHives.length > 0) await labelPendingChanges(database, batch, revokedHives);
-  if (revokedPhotoIds.length > 0) await photoFiles.deleteFiles(revokedPhotoIds.flatMap(listPhotoFileNames));
+  if (droppedRows.length > 0) await deleteRowCopies(transaction, table, droppedRows);
 }

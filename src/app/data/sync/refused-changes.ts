@@ -1,5 +1,6 @@
-import { formatRecordKey } from '../../../domain/records/registry';
+import { formatRecordKey, type TableName } from '../../../domain/records/registry';
 import type { Row } from '../../../domain/records/row';
+import { redactDrafts } from '../drafts';
 import type { Batch } from '../local/local-database';
 import { pendingChanges, type RejectedChange } from '../local/local-tables';
 import { isOwnWork } from '../own-work';
@@ -15,15 +16,26 @@ export interface SyncTransaction extends SyncContext {
   state: SyncState;
 }
 
+/** Deletes what the device holds of `purgedRows` outside their table: values in drafts, and photo files. */
+export async function deleteRowCopies(
+  { store, photoFiles, batch }: SyncTransaction,
+  table: TableName,
+  purgedRows: Row[],
+): Promise<void> {
+  await redactDrafts(store.database, batch, table, purgedRows);
+  if (table === 'photos') await photoFiles.deleteFiles(purgedRows.flatMap(({ id }) => listPhotoFileNames(id)));
+}
+
 /**
  * Moves a change that the server will not take to "Not saved", and replaces its row with `serverRow`.
  * A recovery also queues copies of what others wrote. Those are dropped instead: the user has nothing to decide.
  */
 export async function settleRefusedChange(
-  { store, photoFiles, batch, state }: SyncTransaction,
+  transaction: SyncTransaction,
   change: RejectedChange,
   serverRow: Row | null,
 ): Promise<void> {
+  const { store, batch, state } = transaction;
   const { table, row } = change;
   if (serverRow) putSyncedRow(batch, table, serverRow);
   else purgeSyncedRow(batch, table, row);
@@ -33,5 +45,5 @@ export async function settleRefusedChange(
     return;
   }
   pendingChanges.deleteValue(batch, formatRecordKey({ table, id: row.id }));
-  if (table === 'photos' && !serverRow) await photoFiles.deleteFiles(listPhotoFileNames(row.id));
+  if (!serverRow) await deleteRowCopies(transaction, table, [row]);
 }
