@@ -58,24 +58,14 @@ function createTokenClient(settings: Required<AppleSettings>): ProviderTokenClie
 }
 
 export function createAppleProvider({ origin = APPLE_ISSUER, ...settings }: AppleSettings): IdentityProvider {
-  const verifyClaims = createIdTokenVerifier({
-    keysUrl: new URL('/auth/keys', origin),
-    issuers: [APPLE_ISSUER],
-    audiences: [settings.clientId],
-  });
-
   return {
     requiresNonce: true,
-    async verifyIdToken(idToken) {
-      const claims = await verifyClaims(idToken);
-      if (!claims) return null;
-      return {
-        subject: claims.sub,
-        email: claims.email,
-        isEmailAuthoritative: isEmailVerified(claims),
-        nonce: claims.nonce,
-      };
-    },
+    verifyIdToken: createIdTokenVerifier({
+      keysUrl: new URL('/auth/keys', origin),
+      issuers: [APPLE_ISSUER],
+      audiences: [settings.clientId],
+      mapClaims: (claims) => ({ isEmailAuthoritative: isEmailVerified(claims), nonce: claims.nonce }),
+    }),
     tokenClient: createTokenClient({ ...settings, origin }),
   };
 }

@@ -16,24 +16,14 @@ export function createGoogleProvider({
   clientIds,
   origin = 'https://www.googleapis.com',
 }: GoogleSettings): IdentityProvider {
-  const verifyClaims = createIdTokenVerifier({
-    keysUrl: new URL('/oauth2/v3/certs', origin),
-    issuers: ['accounts.google.com', 'https://accounts.google.com'],
-    audiences: clientIds,
-  });
-
   return {
     // @react-native-google-signin/google-signin takes no nonce.
     requiresNonce: false,
-    async verifyIdToken(idToken) {
-      const claims = await verifyClaims(idToken);
-      if (!claims) return null;
-      return {
-        subject: claims.sub,
-        email: claims.email,
-        isEmailAuthoritative: isEmailAuthoritative(claims),
-        displayName: claims.name,
-      };
-    },
+    verifyIdToken: createIdTokenVerifier({
+      keysUrl: new URL('/oauth2/v3/certs', origin),
+      issuers: ['accounts.google.com', 'https://accounts.google.com'],
+      audiences: clientIds,
+      mapClaims: (claims) => ({ isEmailAuthoritative: isEmailAuthoritative(claims), displayName: claims.name }),
+    }),
   };
 }

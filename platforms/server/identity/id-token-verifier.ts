@@ -1,4 +1,5 @@
 import { createRemoteJWKSet, errors, type JWTVerifyGetKey, jwtVerify } from 'jose';
+import type { VerifiedIdentity } from '../../../src/server/identity-provider';
 
 const CLOCK_TOLERANCE_SECONDS = 60;
 
@@ -16,6 +17,8 @@ interface VerifierSettings {
   keysUrl: URL;
   issuers: string[];
   audiences: string[];
+  /** Returns the part of the identity that differs between providers. */
+  mapClaims(claims: IdTokenClaims): Omit<VerifiedIdentity, 'subject' | 'email'>;
 }
 
 export function isEmailVerified(claims: IdTokenClaims): boolean {
@@ -23,7 +26,7 @@ export function isEmailVerified(claims: IdTokenClaims): boolean {
 }
 
 /** The returned function resolves to null for an invalid token, and rejects when the key set cannot be loaded. */
-export function createIdTokenVerifier({ keysUrl, issuers, audiences }: VerifierSettings) {
+export function createIdTokenVerifier({ keysUrl, issuers, audiences, mapClaims }: VerifierSettings) {
   // jose caches the keys for 10 minutes, and reloads them for an unknown key id at most every 30 seconds.
   const getRemoteKey = createRemoteJWKSet(keysUrl);
 
@@ -33,7 +36,7 @@ export function createIdTokenVerifier({ keysUrl, issuers, audiences }: VerifierS
       throw new Error(`Loading the key set at ${keysUrl} failed.`, { cause });
     });
 
-  return async function verifyIdToken(idToken: string): Promise<IdTokenClaims | null> {
+  return async function verifyIdToken(idToken: string): Promise<VerifiedIdentity | null> {
     try {
       const { payload } = await jwtVerify<IdTokenClaims>(idToken, getKey, {
         algorithms: ['RS256'],
@@ -42,7 +45,7 @@ export function createIdTokenVerifier({ keysUrl, issuers, audiences }: VerifierS
         requiredClaims: ['sub', 'exp'],
         clockTolerance: CLOCK_TOLERANCE_SECONDS,
       });
-      return payload;
+      return { subject: payload.sub, email: payload.email, ...mapClaims(payload) };
     } catch (error) {
       if (error instanceof errors.JOSEError) return null;
       throw error;
