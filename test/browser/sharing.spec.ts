@@ -1,3 +1,4 @@
+import { buffer, json } from 'node:stream/consumers';
 import { ApiUser, createEmail } from '../support/api-user';
 import { endShare, inviteMember, shareWith } from '../support/sharing';
 import {
@@ -30,6 +31,14 @@ async function startNote(page, notes) {
   await pressButton(page, 'Start a visit');
   await selectTab(page, 'Notes and photos');
   await fillField(page, 'Notes', notes);
+}
+
+async function downloadFile(page, buttonName) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('dialog').getByRole('button', { name: buttonName }).click(),
+  ]);
+  return download.createReadStream();
 }
 
 test('a viewer who accepts sees the hive, and no add or edit control', { tag: '@check09' }, async ({
@@ -182,7 +191,7 @@ test('a member leaves one hive and declines another', async ({ page, owner, memb
   expect(await owner.pullRows('shares')).toMatchObject([{ status: 'revoked' }, { status: 'revoked' }]);
 });
 
-test('a revoked editor finds their visit under "Not saved", and can send it later', async ({ page, owner, member }) => {
+test('a revoked editor exports their visit from "Not saved", and sends it later', async ({ page, owner, member }) => {
   const { hiveId } = await owner.createApiary();
   const shareId = await shareWith(owner, member, { hiveId });
   await openApp(page, member, `/hives/${hiveId}`);
@@ -197,6 +206,16 @@ test('a revoked editor finds their visit under "Not saved", and can send it late
   await goOnline(page);
   await pressButton(page, 'Review');
   await expect(getScreen(page)).toContainText(/Visit · H1.*Two queen cells/);
+
+  await pressButton(page, 'Export');
+  expect(await json(await downloadFile(page, 'Visit'))).toMatchObject({
+    hiveName: 'H1',
+    notes: 'Two queen cells',
+    at: expect.stringMatching(/^\d{4}-\d{2}-\d{2}T/),
+  });
+  const photoBytes = await buffer(await downloadFile(page, 'Photo 1'));
+  expect(photoBytes.toString('hex'), 'JPEG signature').toMatch(/^ffd8ff/);
+  await pressButton(page, 'Close');
 
   await shareWith(owner, member, { hiveId });
   await triggerSync(page);

@@ -17,10 +17,9 @@ export const sync = defineText({
     },
     sessionEnded: 'You were signed out. Your records are still on this device.',
     signInAgain: 'Sign in again',
-    recordQuotaExceeded:
-      'Some changes are only on this device: the account they belong to is full. They will be sent once the server’s administrator adds space.',
+    recordQuotaExceeded: 'Account full: some changes stay on this device until the server’s administrator adds space.',
     photoQuotaExceeded:
-      'Your photo space is full, so your latest photos are only on this device. Ask the server’s administrator for more, or delete photos: their space is freed after {{dayCount}} days.',
+      'Photo space full: new photos stay on this device. Ask the server’s administrator for more, or delete old photos and wait {{dayCount}} days.',
     photosFailed_one: '{{count}} photo could not be uploaded.',
     photosFailed_other: '{{count}} photos could not be uploaded.',
     restoring: {
@@ -44,6 +43,7 @@ export const sync = defineText({
       deletion: 'Deletion',
       correct: 'Correct',
       resend: 'Send again',
+      exportHint: 'Answers and notes, without the photos',
       discard: 'Discard',
       discardTitle: 'Discard this change?',
       discardMessage: 'It exists only on this device, and cannot be brought back.',
@@ -73,9 +73,9 @@ export const sync = defineText({
     sessionEnded: 'Votre session a été fermée. Vos données sont toujours sur cet appareil.',
     signInAgain: 'Se reconnecter',
     recordQuotaExceeded:
-      'Certaines modifications ne sont que sur cet appareil\u00a0: le compte concerné est plein. Elles partiront dès que l’administrateur du serveur aura ajouté de la place.',
+      'Compte plein\u00a0: des saisies restent sur cet appareil, le temps que l’administrateur ajoute de la place.',
     photoQuotaExceeded:
-      'Votre espace photo est plein\u00a0: vos dernières photos ne sont que sur cet appareil. Demandez plus de place à l’administrateur du serveur, ou supprimez des photos. Leur place se libère après {{dayCount}} jours.',
+      'Espace photo plein\u00a0: les nouvelles photos restent sur cet appareil. Contactez l’administrateur, ou supprimez d’anciennes photos et attendez {{dayCount}}\u00a0jours.',
     photosFailed_one: '{{count}} photo n’a pas pu être envoyée.',
     photosFailed_other: '{{count}} photos n’ont pas pu être envoyées.',
     restoring: {
@@ -99,6 +99,7 @@ export const sync = defineText({
       deletion: 'Suppression',
       correct: 'Corriger',
       resend: 'Renvoyer',
+      exportHint: 'Réponses et notes, sans les photos',
       discard: 'Abandonner',
       discardTitle: 'Abandonner cette modification\u00a0?',
       discardMessage: 'Elle n’existe que sur cet appareil et ne pourra pas être récupérée.',

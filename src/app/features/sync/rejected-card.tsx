@@ -1,7 +1,10 @@
 import { CommonActions } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import { formatISO } from 'date-fns/formatISO';
 import Download from 'lucide-react-native/icons/download';
 import { useContext, useState } from 'react';
+import { isCalendarDay } from '../../../domain/calendar-day';
+import { findField } from '../../../domain/records/registry';
 import { decodeRow } from '../../../domain/records/row';
 import { joinDetails } from '../../../domain/strings';
 import { useAccount, useDevice } from '../../data/contexts';
@@ -22,11 +25,20 @@ import { Card } from '../../ui/card';
 import { useFormatter } from '../../ui/formatter';
 import { Row, Stack } from '../../ui/layout';
 import { FormRoutesContext, useAppNavigation } from '../../ui/navigation';
-import { Sheet } from '../../ui/sheet';
+import { ActionList, Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { useExportFile } from '../../ui/use-export-file';
 import { PhotoGrid } from '../photos/photo-grid';
 import { AnswerBadges } from '../visits/visit-entries';
+
+/** A person reads this file, so an instant is written as a local date and time. */
+function getExportedValues(entry: RejectedEntry) {
+  const entries = Object.entries(getRejectedValues(entry)).map(([name, value]) => {
+    const isInstant = typeof value === 'number' && findField(entry.table, name)?.kind === 'instant';
+    return [name, isInstant ? formatISO(value) : value] as const;
+  });
+  return Object.fromEntries(entries);
+}
 
 async function buildEntryFile(
   entry: RejectedEntry,
@@ -36,17 +48,19 @@ async function buildEntryFile(
   const photoFileName = getPhotoFileName(entry.row.id);
   const uri = entry.table === 'photos' ? await photoFiles.getFileUri(photoFileName) : null;
   if (uri) return { fileName: photoFileName, mimeType: 'image/jpeg', content: { uri } };
-  const text = JSON.stringify({ hiveName, ...getRejectedValues(entry) }, null, 2);
+  const text = JSON.stringify({ hiveName, ...getExportedValues(entry) }, null, 2);
   return { fileName: `${entry.table}-${entry.row.id}.json`, mimeType: 'application/json', content: { text } };
 }
 
 function RejectedContent({ group: { entry, photoEntries, hiveName } }: { group: RejectedGroup }) {
   const { t } = useTranslation();
-  const { formatDate, formatWeight } = useFormatter();
+  const { formatDate, formatDay, formatWeight } = useFormatter();
   const { table, row } = entry;
   const title = [t(`recordTypes.${table}`), row.name ?? row.title, hiveName];
   const details = [
-    formatDate(Number(row.at ?? row.updatedAt)),
+    typeof row.date === 'string' && isCalendarDay(row.date)
+      ? formatDay(row.date)
+      : formatDate(Number(row.at ?? row.updatedAt)),
     typeof row.weightKg === 'number' && formatWeight(row.weightKg),
     row.deleted && t('sync.notSaved.deletion'),
   ];
@@ -102,6 +116,7 @@ export function RejectedCard({ group }: { group: RejectedGroup }) {
   const issueMessages = entry.issues.map(({ code, limit }) => t(`validation.${code}`, { limit }));
   const exportActions = entries.map((item, index) => ({
     label: index === 0 ? t(`recordTypes.${item.table}`) : `${t('recordTypes.photos')} ${index}`,
+    hint: index === 0 ? t('sync.notSaved.exportHint') : undefined,
     icon: Download,
     onPress: () => fileExport.mutate(item),
   }));
@@ -130,9 +145,7 @@ export function RejectedCard({ group }: { group: RejectedGroup }) {
       {/* It stays open: iOS cannot present the share sheet while a modal is closing. */}
       {openSheet === 'export' && (
         <Sheet title={t('common.export')} onClose={closeSheet}>
-          {exportActions.map((action) => (
-            <Button key={action.label} {...action} />
-          ))}
+          <ActionList actions={exportActions} />
         </Sheet>
       )}
       {openSheet === 'discard' && (
