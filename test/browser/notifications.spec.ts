@@ -22,9 +22,12 @@ async function getWorker(page) {
   return page.context().serviceWorkers()[0] ?? page.context().waitForEvent('serviceworker');
 }
 
+/** Takes the worker's lock, because listing during `showNotification` makes Chromium delete that notification. */
 const listNotifications = (worker) =>
-  worker.evaluate(async () =>
-    (await self.registration.getNotifications()).map(({ title, body, silent }) => ({ title, body, silent })),
+  worker.evaluate(() =>
+    navigator.locks.request('hivelog-notifications', async () =>
+      (await self.registration.getNotifications()).map(({ title, body, silent }) => ({ title, body, silent })),
+    ),
   );
 
 /** Dispatches the event that a push service would cause, and waits for its handler. */
@@ -60,8 +63,6 @@ const stubPermission = (page, initialState, dialogAnswer?) =>
 
 test.describe('with the permission', () => {
   test.use({ permissions: ['notifications'] });
-  // On a slow machine, `getNotifications` can fail to list an expected notification. The cause is unknown.
-  test.describe.configure({ retries: 1 });
 
   test('a reminder is shown offline, and its later push does not bring it back', async ({ page, user }) => {
     const reminder = await createReminder(user, Date.now() + HOUR_MS);
@@ -92,6 +93,15 @@ test.describe('with the permission', () => {
     await expect.poll(() => listNotifications(worker)).toMatchObject([{ silent: true }]);
     await deliverPush(worker, ALERT);
     await expect.poll(() => listNotifications(worker)).toMatchObject([{ silent: false }]);
+  });
+
+  test('alerts that arrive with duplicates of a reminder all stay', async ({ page, user }) => {
+    const reminder = await createReminder(user, Date.now() + HOUR_MS);
+    await openApp(page, user);
+    const worker = await getWorker(page);
+    const alerts = Array.from({ length: 10 }, (_, index) => ({ ...ALERT, collapseKey: `alert-${index}` }));
+    await Promise.all(alerts.flatMap((alert) => [deliverPush(worker, reminder), deliverPush(worker, alert)]));
+    expect(await listNotifications(worker)).toHaveLength(alerts.length + 1);
   });
 
   test('a tap while the app is closed opens it at the task', async ({ page, user }) => {

@@ -95,6 +95,16 @@ describe('hive names', () => {
     expect(['H10', 'h2', 'H1'].sort(compareNames)).toEqual(['H1', 'h2', 'H10']);
   });
 
+  it('sorts an accented initial with its letter', () => {
+    expect(['Forêt', 'Étang', 'œillet', 'Pré', 'Dune'].sort(compareNames)).toEqual([
+      'Dune',
+      'Étang',
+      'Forêt',
+      'œillet',
+      'Pré',
+    ]);
+  });
+
   it.each([
     [['H9', 'H10'], 'H11'],
     [['R07'], 'R08'],

@@ -4,7 +4,13 @@ import type { NotificationMessage } from '../../../src/domain/notifications/mess
 declare const self: ServiceWorkerGlobalScope;
 
 const SHOWN_REMINDERS_NAME = 'hivelog-shown-reminders';
+const NOTIFICATIONS_LOCK_NAME = 'hivelog-notifications';
 const MAX_REMEMBERED_REMINDERS = 500;
+
+/** Chromium deletes a notification's data, which a tap needs, when `getNotifications` runs while it is being shown. */
+function runExclusively(work: () => Promise<unknown>): Promise<unknown> {
+  return self.navigator.locks.request(NOTIFICATIONS_LOCK_NAME, work);
+}
 
 function showNotification({ title, body, path, collapseKey, isUrgent }: NotificationMessage): Promise<void> {
   // `renotify` lets an alert play a sound when it replaces its own quiet notification.
@@ -21,14 +27,12 @@ function showNotification({ title, body, path, collapseKey, isUrgent }: Notifica
 
 /** A reminder may come from both the page's timer and the server. Resolves to false when it was shown before. */
 async function showReminderOnce(message: NotificationMessage): Promise<boolean> {
-  return self.navigator.locks.request(SHOWN_REMINDERS_NAME, async () => {
-    const cache = await self.caches.open(SHOWN_REMINDERS_NAME);
-    if (await cache.match(message.collapseKey)) return false;
-    await showNotification(message);
-    await cache.put(message.collapseKey, new Response());
-    for (const request of (await cache.keys()).slice(0, -MAX_REMEMBERED_REMINDERS)) await cache.delete(request);
-    return true;
-  });
+  const cache = await self.caches.open(SHOWN_REMINDERS_NAME);
+  if (await cache.match(message.collapseKey)) return false;
+  await showNotification(message);
+  await cache.put(message.collapseKey, new Response());
+  for (const request of (await cache.keys()).slice(0, -MAX_REMEMBERED_REMINDERS)) await cache.delete(request);
+  return true;
 }
 
 /** Browsers revoke a subscription whose pushes show nothing, so a duplicate is shown without sound. */
@@ -47,7 +51,7 @@ async function handlePush(message: NotificationMessage): Promise<void> {
 async function openPath(path: string): Promise<void> {
   // A page that runs the app holds the database's lock. The origin's other pages ignore the message.
   const { held = [] } = await self.navigator.locks.query();
-  const isAppOpen = held.some(({ name }) => name !== SHOWN_REMINDERS_NAME);
+  const isAppOpen = held.some(({ name }) => name !== NOTIFICATIONS_LOCK_NAME);
   const windows = isAppOpen ? await self.clients.matchAll({ type: 'window', includeUncontrolled: true }) : [];
   for (const client of windows) client.postMessage({ type: 'notificationTap', path });
   const [lastFocusedWindow] = windows;
@@ -55,11 +59,12 @@ async function openPath(path: string): Promise<void> {
 }
 
 self.addEventListener('push', (event) => {
-  if (event.data) event.waitUntil(handlePush(event.data.json()));
+  const message = event.data?.json();
+  if (message) event.waitUntil(runExclusively(() => handlePush(message)));
 });
 
 self.addEventListener('message', (event) => {
-  if (event.data?.type === 'showReminder') event.waitUntil(showReminderOnce(event.data.message));
+  if (event.data?.type === 'showReminder') event.waitUntil(runExclusively(() => showReminderOnce(event.data.message)));
 });
 
 self.addEventListener('notificationclick', (event) => {

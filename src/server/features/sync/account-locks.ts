@@ -1,4 +1,4 @@
-import type pg from 'pg';
+import pg from 'pg';
 
 export interface LockedAccount {
   id: string;
@@ -12,6 +12,12 @@ export class MissingLockError extends Error {
   constructor(readonly userIds: string[]) {
     super(`Accounts ${userIds.join(', ')} are not locked by this transaction.`);
   }
+}
+
+const LOCK_NOT_AVAILABLE_CODE = '55P03';
+
+export function isLockUnavailable(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === LOCK_NOT_AVAILABLE_CODE;
 }
 
 // Members are included in advance, which spares an owner who shares a restart.

@@ -2,6 +2,7 @@ import { getDeclaration } from '../../../domain/records/registry';
 import type { ServerContext } from '../../context';
 import { QueryBatcher } from '../../db/query-batcher';
 import { HttpError } from '../../http/http-error';
+import { isLockUnavailable } from './account-locks';
 import { isInRecoveryPeriod } from './epochs';
 import { listRelatedKeys, type PushedRecord, PushProcessor } from './push-processor';
 import type { PushReport } from './push-report';
@@ -39,10 +40,9 @@ export class PushBatcher {
   constructor(private readonly context: ServerContext) {}
 
   /** Resolves after the commit. */
-  storePush(push: Push): Promise<PushReport> {
-    if (!canShareTransaction(push)) return this.storeAlone(push);
-    // One push's error or locked account rolls back its whole batch. Alone, each push gets its own outcome.
-    return this.batcher.submitInput(push).catch(() => this.storeAlone(push));
+  async storePush(push: Push): Promise<PushReport> {
+    const report = canShareTransaction(push) ? await this.batcher.submitInput(push) : null;
+    return report ?? this.storeAlone(push);
   }
 
   private storeAlone(push: Push): Promise<PushReport> {
@@ -52,7 +52,8 @@ export class PushBatcher {
     });
   }
 
-  private storeBatch(pushes: Push[]): Promise<PushReport[]> {
+  /** One push's error or locked account rolls back the batch. Every report is then null, so that each is stored alone. */
+  private async storeBatch(pushes: Push[]): Promise<(PushReport | null)[]> {
     const mergePushes = async (transaction: WriteTransaction) => {
       const reports: PushReport[] = [];
       for (const push of pushes) reports.push(await mergePush(this.context, transaction, push));
@@ -60,6 +61,11 @@ export class PushBatcher {
     };
     const userIds = pushes.map((push) => push.userId);
     const preloadedKeys = pushes.flatMap((push) => push.records).flatMap(listRelatedKeys);
-    return runWrite(this.context, userIds, mergePushes, { preloadedKeys, waitsForLocks: false });
+    try {
+      return await runWrite(this.context, userIds, mergePushes, { preloadedKeys, waitsForLocks: false });
+    } catch (error) {
+      if (pushes.length === 1 && !isLockUnavailable(error)) throw error;
+      return pushes.map(() => null);
+    }
   }
 }
