@@ -7,6 +7,15 @@ const UNTRANSPILED_PACKAGES = [
   'victory-native',
 ];
 
+function buildSwcTransform(parser) {
+  return [
+    '@swc/jest',
+    {
+      jsc: { parser, target: 'es2022', transform: { react: { runtime: 'automatic' }, useDefineForClassFields: false } },
+    },
+  ];
+}
+
 function defineProject(platform) {
   return {
     displayName: platform,
@@ -22,12 +31,21 @@ function defineProject(platform) {
       '^victory-(?!native|vendor)([a-z-]+)(/es)?$': '<rootDir>/node_modules/victory-$1/lib',
     },
     transform: {
+      // The project's code goes through Babel, as in a phone bundle. For the libraries, Babel would take minutes.
+      '/node_modules/.+\\.m?js$': buildSwcTransform({
+        syntax: 'flow',
+        jsx: true,
+        all: true,
+        components: true,
+        enums: true,
+      }),
+      '/node_modules/.+\\.tsx?$': buildSwcTransform({ syntax: 'typescript', tsx: true }),
       '\\.(m?js|tsx?)$': [
         'babel-jest',
         {
           presets: ['babel-preset-expo'],
           plugins: ['@babel/plugin-transform-dynamic-import'],
-          caller: { name: 'jest', platform },
+          caller: { name: 'jest', platform, engine: 'hermes' },
         },
       ],
     },

@@ -7,7 +7,8 @@ export default defineConfig({
   globalSetup: './test/browser/support/global-setup.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: Math.min(4, availableParallelism()),
+  // The extra worker uses the time that the others spend waiting.
+  workers: Math.min(4, availableParallelism() + 1),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 /** These replace modules or globals. The other files share each worker's loaded modules, which saves seconds a file. */
@@ -18,8 +17,8 @@ export default defineConfig({
     hookTimeout: 60_000,
     expect: { poll: { timeout: 30_000 } },
     unstubEnvs: true,
-    // More workers could exceed PostgreSQL's default of 100 connections.
-    maxWorkers: Math.min(3, availableParallelism()),
+    // Workers often wait for PostgreSQL, so two cores keep four busy. More could exceed its default of 100 connections.
+    maxWorkers: 4,
     setupFiles: ['test/support/setup.ts'],
     projects: [
       defineProject('node', 'loki', {

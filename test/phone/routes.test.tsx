@@ -9,12 +9,14 @@ import { createSignedInPhone, launchApp, SERVER_URL } from './support/test-phone
 const LAYOUT_EVENT = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 844 } }, persist() {} };
 
 const demoUser = new ApiUser(SERVER_URL, JSON.parse(process.env.TEST_DEMO_SESSION));
-const dataSources = [jest.spyOn(LocalDatabase.prototype, 'findRows'), jest.spyOn(globalThis, 'fetch')];
+const dataSources = [jest.spyOn(LocalDatabase.prototype, 'findRawRows'), jest.spyOn(globalThis, 'fetch')];
+const demoRowsByTable = {};
 let device;
 let parentParams;
 
 async function findDemoRecord(table) {
-  const record = (await demoUser.pullRows(table)).find((row) => !row.deleted);
+  demoRowsByTable[table] ??= await demoUser.pullRows(table);
+  const record = demoRowsByTable[table].find((row) => !row.deleted);
   if (!record) throw new Error(`The demo account has no record in the table ${table}.`);
   return record;
 }

@@ -8,11 +8,14 @@ export const PUSH_WORKER_NAME = 'push-worker';
 export const serviceWorkerPlugin: RsbuildPlugin = {
   name: 'service-worker',
   setup(api) {
-    api.onAfterBuild(async () => {
+    api.onAfterBuild(async ({ stats }) => {
+      // Named one by one, because in watch mode the directory also holds the files of earlier builds.
+      const assetNames =
+        stats?.toJson({ all: false, assets: true, cachedAssets: true }).assets?.map(({ name }) => name) ?? [];
       await generateSW({
         swDest: path.join(api.context.distPath, 'sw.js'),
         globDirectory: api.context.distPath,
-        globPatterns: ['**/*.{js,css,html,svg,png,woff2,webmanifest}'],
+        globPatterns: ['*.{html,svg,png,webmanifest}', ...assetNames.filter((name) => /\.(js|css|woff2)$/.test(name))],
         dontCacheBustURLsMatching: /^assets\//,
         importScripts: [`${PUSH_WORKER_NAME}.js`],
         inlineWorkboxRuntime: true,

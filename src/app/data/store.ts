@@ -42,13 +42,6 @@ export class Store {
     return encodeId(this.getRandomBytes(ID_LENGTH));
   }
 
-  /** Loads what the first timeline and the first save would wait for: the table of visits, and their joi schema. */
-  async preloadResources(): Promise<void> {
-    await this.database.findRows('visits', { id: '' });
-    const { findRecordIssues } = await import('../../domain/records/validation');
-    findRecordIssues('visits', {});
-  }
-
   runQuery<Args extends unknown[], Result>(query: StoreQuery<Args, Result>, ...args: Args): Promise<Result> {
     return query(new Reader(this.database, this.userId), ...args);
   }

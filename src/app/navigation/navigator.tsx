@@ -1,9 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, type LinkingOptions, NavigationContainer, type ParamListBase } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo, useEffect, useState } from 'react';
-import { SECOND_MS } from '../../domain/time';
-import { useAccount, useSessionStore } from '../data/contexts';
+import { memo, useState } from 'react';
+import { useSessionStore } from '../data/contexts';
 import { ObservableValue } from '../data/observable-value';
 import { NotificationTapHandler } from '../features/notifications/notification-tap-handler';
 import { FormRoutesContext, type RouteDefinition } from '../ui/navigation';
@@ -11,8 +10,7 @@ import { DARK_COLORS, useColors } from '../ui/theme';
 import { type UndoOffer, UndoOfferContext } from '../ui/undo-bar';
 import { BottomTabBar, SideRailLayout } from './main-navigation';
 import { STACK_ROUTES, TABS } from './registry';
-
-const PRELOAD_DELAY_MS = SECOND_MS;
+import { usePreloading } from './use-preloading';
 
 const stackRoutes = Object.entries(STACK_ROUTES) as [name: string, route: RouteDefinition][];
 const formRoutes = new Map(
@@ -50,12 +48,6 @@ function TabNavigator() {
   );
 }
 
-/** One at a time, so that the first screen stays responsive. A failure shows when that screen is opened. */
-async function preloadScreens(): Promise<void> {
-  for (const { screen } of [...stackRoutes.map(([, route]) => route), ...TABS])
-    await Promise.allSettled([screen.preloadModule?.()]);
-}
-
 /** A screen for another record is another instance, so that a form never keeps the values of the previous one. */
 function getScreenId({ params = {} }: { params?: object }): string {
   return JSON.stringify(Object.entries(params).filter(([name]) => name === 'id' || name.endsWith('Id')));
@@ -63,7 +55,6 @@ function getScreenId({ params = {} }: { params?: object }): string {
 
 export const Navigator = memo(function Navigator() {
   const colors = useColors();
-  const { store } = useAccount();
   // After a sign-out, the current link is the previous user's screen, such as the one that deleted their account.
   const initialState = useSessionStore().signOutReason ? HOME_STATE : undefined;
   const [undoOffer] = useState(() => new ObservableValue<UndoOffer | null>(null));
@@ -74,13 +65,7 @@ export const Navigator = memo(function Navigator() {
     colors: { ...DefaultTheme.colors, background: colors.paper },
   };
 
-  useEffect(() => {
-    const timer = setTimeout(
-      () => Promise.allSettled([store.preloadResources()]).then(preloadScreens),
-      PRELOAD_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [store]);
+  usePreloading();
 
   return (
     <UndoOfferContext value={undoOffer}>
