@@ -59,7 +59,8 @@ const useStyles = createThemedStyles((colors) => ({
     pointerEvents: 'none',
   },
   toast: {
-    maxWidth: '100%',
+    width: '100%',
+    maxWidth: 420,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
     borderRadius: RADIUS.md,
