@@ -16,6 +16,17 @@ function buildSwcTransform(parser) {
   ];
 }
 
+const FLOW_TRANSFORM = buildSwcTransform({ syntax: 'flow', jsx: true, all: true, components: true, enums: true });
+const TYPESCRIPT_TRANSFORM = buildSwcTransform({ syntax: 'typescript', tsx: true });
+const METRO_TRANSFORM = [
+  'babel-jest',
+  {
+    presets: ['babel-preset-expo'],
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+    caller: { name: 'jest', platform: 'ios', engine: 'hermes' },
+  },
+];
+
 function defineProject(platform) {
   return {
     displayName: platform,
@@ -31,23 +42,9 @@ function defineProject(platform) {
       '^victory-(?!native|vendor)([a-z-]+)(/es)?$': '<rootDir>/node_modules/victory-$1/lib',
     },
     transform: {
-      // The project's code goes through Babel, as in a phone bundle. For the libraries, Babel would take minutes.
-      '/node_modules/.+\\.m?js$': buildSwcTransform({
-        syntax: 'flow',
-        jsx: true,
-        all: true,
-        components: true,
-        enums: true,
-      }),
-      '/node_modules/.+\\.tsx?$': buildSwcTransform({ syntax: 'typescript', tsx: true }),
-      '\\.(m?js|tsx?)$': [
-        'babel-jest',
-        {
-          presets: ['babel-preset-expo'],
-          plugins: ['@babel/plugin-transform-dynamic-import'],
-          caller: { name: 'jest', platform, engine: 'hermes' },
-        },
-      ],
+      '\\.m?js$': FLOW_TRANSFORM,
+      // Babel is many times slower than SWC. One platform is enough to run the project's code as a bundle has it.
+      '\\.tsx?$': platform === 'ios' ? METRO_TRANSFORM : TYPESCRIPT_TRANSFORM,
     },
     transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   };

@@ -18,6 +18,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Europe/Paris',
+    permissions: undefined,
+    serviceWorkers: 'allow',
     screenshot: 'only-on-failure',
   },
 });

@@ -17,8 +17,8 @@ export default defineConfig({
     hookTimeout: 60_000,
     expect: { poll: { timeout: 30_000 } },
     unstubEnvs: true,
-    // Workers often wait for PostgreSQL, so two cores keep four busy. More could exceed its default of 100 connections.
-    maxWorkers: 4,
+    // Workers often wait for PostgreSQL, so two cores keep three busy. More could exceed its default of 100 connections.
+    maxWorkers: 3,
     setupFiles: ['test/support/setup.ts'],
     projects: [
       defineProject('node', 'loki', {

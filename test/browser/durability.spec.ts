@@ -2,7 +2,7 @@ import { fillField, getScreen, openApp, pressButton, waitUntilSynced } from './s
 import { test as baseTest, expect } from './support/fixtures';
 import { getNextReleaseScript, startReleaseProxy } from './support/release-proxy';
 import { storeSecret } from './support/secrets';
-import { installServiceWorker } from './support/service-worker';
+import { waitForServiceWorker } from './support/service-worker';
 
 const test = baseTest.extend({
   releaseProxy: async ({ baseURL }, provideFixture) => {
@@ -23,7 +23,7 @@ function updateServiceWorker(page) {
 test('a new version takes over without losing a draft', async ({ page, user, releaseProxy }) => {
   test.slow();
   await openApp(page, user, `${releaseProxy.url}/apiaries/edit`);
-  await installServiceWorker(page);
+  await waitForServiceWorker(page);
   await fillField(page, 'Name', 'Heath');
 
   releaseProxy.deployNextRelease();

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time';
 import { getScreen, goOffline, openApp, pressButton, triggerSync } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { installServiceWorker } from './support/service-worker';
+import { waitForServiceWorker } from './support/service-worker';
 
 const ALERT = { category: 'alert', title: 'Swarm', body: 'H1', isUrgent: true, collapseKey: 'alert-1', path: '/' };
 
@@ -18,7 +18,7 @@ async function createReminder(user, remindAt) {
 }
 
 async function getWorker(page) {
-  await installServiceWorker(page);
+  await waitForServiceWorker(page);
   return page.context().serviceWorkers()[0] ?? page.context().waitForEvent('serviceworker');
 }
 

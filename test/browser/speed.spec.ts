@@ -3,17 +3,21 @@ import { expect, test } from './support/fixtures';
 
 const FIRST_LOAD_BUDGET_BYTES = 400_000;
 
-test('the sign-in page stays within the JavaScript budget', async ({ page }) => {
-  await page.goto('/');
-  await page.getByRole('textbox', { name: 'Email' }).waitFor();
-  const byteCount = await page.evaluate(() =>
-    performance
-      .getEntriesByType('resource')
-      .filter(({ name }) => name.endsWith('.js'))
-      .reduce((total, { encodedBodySize }) => total + encodedBodySize, 0),
-  );
-  expect(byteCount).toBeGreaterThan(0);
-  expect(byteCount).toBeLessThan(FIRST_LOAD_BUDGET_BYTES);
+test.describe('on a first load', () => {
+  test.use({ serviceWorkers: 'block' });
+
+  test('the sign-in page stays within the JavaScript budget', async ({ page }) => {
+    await page.goto('/');
+    await page.getByRole('textbox', { name: 'Email' }).waitFor();
+    const byteCount = await page.evaluate(() =>
+      performance
+        .getEntriesByType('resource')
+        .filter(({ name }) => name.endsWith('.js'))
+        .reduce((total, { encodedBodySize }) => total + encodedBodySize, 0),
+    );
+    expect(byteCount).toBeGreaterThan(0);
+    expect(byteCount).toBeLessThan(FIRST_LOAD_BUDGET_BYTES);
+  });
 });
 
 test('a tab that was hidden during a save shows the change', async ({ page, user }) => {

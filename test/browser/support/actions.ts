@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { ApiUser, readSignInCode } from '../../support/api-user';
 import { createJpeg } from '../../support/jpeg';
 import { storeSecret } from './secrets';
-import { installServiceWorker } from './service-worker';
+import { waitForServiceWorker } from './service-worker';
 
 /** The screen on top. Those beneath it stay in the document, so look for text inside this locator. */
 export const getScreen = (page) => page.getByRole('main');
@@ -44,7 +44,7 @@ export async function openApp(page, { email, serverUrl }, path = '/') {
 
 /** Waits for the service worker first, so that the app still loads afterwards. */
 export async function goOffline(page) {
-  await installServiceWorker(page);
+  await waitForServiceWorker(page);
   await page.context().setOffline(true);
 }
 

@@ -1,50 +1,61 @@
+import { isDeepStrictEqual } from 'node:util';
 import { test as baseTest, expect } from '@playwright/test';
 import { ApiUser } from '../../support/api-user';
-import { deferServiceWorker } from './service-worker';
+import { ContextPool } from './context-pool';
 
 const IGNORED_CONSOLE_PREFIXES = [
   // Chromium logs every failed request, and the tests go offline on purpose.
   'Failed to load resource',
 ];
 
+/** Returns the function that stops collecting. */
 function collectErrors(context, errors) {
-  context.on('weberror', (webError) => errors.push(webError.error().stack));
-  context.on('console', (message) => {
+  const handleError = (webError) => errors.push(webError.error().stack);
+  const handleMessage = (message) => {
     const isIgnored = IGNORED_CONSOLE_PREFIXES.some((prefix) => message.text().startsWith(prefix));
     if (message.type() === 'error' && !isIgnored) errors.push(message.text());
-  });
+  };
+  context.on('weberror', handleError).on('console', handleMessage);
+  return () => context.off('weberror', handleError).off('console', handleMessage);
+}
+
+/** Provides a page with storage of its own. A test that changes a context option gets a new context. */
+async function provideDevice({ browser, contextPool, baseURL, pageErrors, hasDefaultOptions }, provideFixture) {
+  const page = hasDefaultOptions
+    ? await contextPool.acquirePage(baseURL)
+    : await (await browser.newContext()).newPage();
+  const context = page.context();
+  const stopCollecting = collectErrors(context, pageErrors);
+  await provideFixture(page);
+  stopCollecting();
+  await (hasDefaultOptions ? contextPool.releaseContext(context) : context.close());
 }
 
 export const test = baseTest.extend({
   baseURL: process.env.TEST_SERVER_URL,
 
-  context: async ({ context }, provideFixture) => {
-    await deferServiceWorker(context);
-    await provideFixture(context);
+  contextPool: [({ browser }, provideFixture) => provideFixture(new ContextPool(browser)), { scope: 'worker' }],
+
+  /** Covers the options that playwright.config.ts sets. List any other there and here before a test uses it. */
+  hasDefaultOptions: ({ locale, timezoneId, viewport, permissions, serviceWorkers }, provideFixture, { project }) => {
+    const options = Object.entries({ locale, timezoneId, viewport, permissions, serviceWorkers });
+    return provideFixture(options.every(([name, value]) => isDeepStrictEqual(value, project.use[name])));
   },
 
+  page: provideDevice,
+  secondDevice: provideDevice,
+  context: ({ page }, provideFixture) => provideFixture(page.context()),
+
   /** Fails the test on any uncaught exception or console error. A test that expects one empties the list. */
-  pageErrors: [
-    async ({ context }, provideFixture) => {
-      const errors = [];
-      collectErrors(context, errors);
-      await provideFixture(errors);
-      expect(errors).toEqual([]);
-    },
-    { auto: true },
-  ],
+  // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's dependencies from this pattern
+  pageErrors: async ({}, provideFixture) => {
+    const errors = [];
+    await provideFixture(errors);
+    expect(errors).toEqual([]);
+  },
 
   /** A new account, with an HTTP client for arranging and checking its records. */
   user: async ({ baseURL }, provideFixture) => provideFixture(await ApiUser.signIn(baseURL)),
-
-  /** A page in another browser context, with storage of its own. */
-  secondDevice: async ({ browser, pageErrors }, provideFixture) => {
-    const context = await browser.newContext();
-    await deferServiceWorker(context);
-    collectErrors(context, pageErrors);
-    await provideFixture(await context.newPage());
-    await context.close();
-  },
 });
 
 export { expect };
