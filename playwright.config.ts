@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { getChromiumLaunchOptions } from './dev/chromium';
+import { getChromiumLaunchOptions, TEST_ARGUMENTS } from './dev/chromium';
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -13,7 +13,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: getChromiumLaunchOptions(),
+    launchOptions: getChromiumLaunchOptions(TEST_ARGUMENTS),
     actionTimeout: 15_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',

@@ -19,6 +19,7 @@ export default defineConfig({
     unstubEnvs: true,
     // Workers often wait for PostgreSQL, so two cores keep three busy. More could exceed its default of 100 connections.
     maxWorkers: 3,
+    globalSetup: ['test/support/template-database.ts'],
     setupFiles: ['test/support/setup.ts'],
     projects: [
       defineProject('node', 'loki', {

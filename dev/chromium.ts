@@ -41,16 +41,29 @@ function findChromium(): string {
   return executablePath;
 }
 
-export function getChromiumLaunchOptions() {
-  // No host name resolves, so a test never fetches a map tile or reaches any outside service.
+/** With a debugger attached, V8 would otherwise parse the bundle again to locate each exception that is caught. */
+const V8_FLAGS = '--no-enable-lazy-source-positions';
+
+/** Less CPU time for a short test, at the cost of realistic timings: no optimizing compiler, toolbar or emulated GPU. */
+export const TEST_ARGUMENTS = [
+  `--js-flags=${V8_FLAGS} --max-opt=1`,
+  '--kiosk',
+  '--force-prefers-reduced-motion',
+  '--disable-gpu-compositing',
+  '--disable-software-rasterizer',
+];
+
+/** Of two arguments with one name, Chromium takes the later. */
+export function getChromiumLaunchOptions(extraArguments: string[] = []) {
   return {
     executablePath: findChromium(),
     args: [
       '--disable-gpu',
-      // With a debugger attached, V8 would otherwise parse the bundle again to locate each exception that is caught.
-      '--js-flags=--no-enable-lazy-source-positions',
+      `--js-flags=${V8_FLAGS}`,
       `--disable-features=${DISABLED_FEATURES}`,
+      // No host name resolves, so a test never fetches a map tile or reaches any outside service.
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+      ...extraArguments,
     ],
   };
 }

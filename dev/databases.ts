@@ -48,9 +48,10 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   });
 }
 
-/** Creates an empty database on the configured PostgreSQL server, for a test or a benchmark. */
-export async function createTemporaryDatabase() {
-  const databaseUrl = replaceDatabaseName(getConfiguredDatabaseUrl(), `hivelog_tmp_${randomBytes(6).toString('hex')}`);
-  await runMaintenance(databaseUrl, 'create database $name');
-  return { databaseUrl, dropDatabase: () => runMaintenance(databaseUrl, 'drop database $name') };
+/** Creates a database on the configured PostgreSQL server, for a test or a benchmark. By default it is empty. */
+export async function createTemporaryDatabase(templateName = 'template1') {
+  const databaseName = `hivelog_tmp_${randomBytes(6).toString('hex')}`;
+  const databaseUrl = replaceDatabaseName(getConfiguredDatabaseUrl(), databaseName);
+  await runMaintenance(databaseUrl, `create database $name template ${pg.escapeIdentifier(templateName)}`);
+  return { databaseName, databaseUrl, dropDatabase: () => runMaintenance(databaseUrl, 'drop database $name') };
 }

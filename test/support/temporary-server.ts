@@ -6,8 +6,8 @@ import { createTemporaryDatabase, runStatement } from '../../dev/databases';
 import { ApiUser, sendRequest } from './api-user';
 
 /** Starts the real server on its own database and port. `stopServer` also deletes its data. */
-export async function startTemporaryServer({ settings, services, initialSql } = {}) {
-  const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
+export async function startTemporaryServer({ settings, services, initialSql, templateName } = {}) {
+  const { databaseUrl, dropDatabase } = await createTemporaryDatabase(initialSql ? undefined : templateName);
   if (initialSql) await runStatement(databaseUrl, initialSql);
   const dataDirectory = await mkdtemp(path.join(tmpdir(), 'hivelog-'));
   const devServer = await createDevServer({

@@ -21,14 +21,11 @@ function collectErrors(context, errors) {
 
 /** Provides a page with storage of its own. A test that changes a context option gets a new context. */
 async function provideDevice({ browser, contextPool, baseURL, pageErrors, hasDefaultOptions }, provideFixture) {
-  const page = hasDefaultOptions
-    ? await contextPool.acquirePage(baseURL)
-    : await (await browser.newContext()).newPage();
-  const context = page.context();
+  const context = await (hasDefaultOptions ? contextPool.acquireContext() : browser.newContext());
   const stopCollecting = collectErrors(context, pageErrors);
-  await provideFixture(page);
+  await provideFixture(await context.newPage());
   stopCollecting();
-  await (hasDefaultOptions ? contextPool.releaseContext(context) : context.close());
+  await (hasDefaultOptions ? contextPool.releaseContext(context, baseURL) : context.close());
 }
 
 export const test = baseTest.extend({
