@@ -30,7 +30,13 @@ async function readHeader(store: IDBObjectStore): Promise<Header> {
 }
 
 function commitEntries(store: IDBObjectStore, header: Header, entries: Entry[]): Promise<void> {
-  for (const entry of [{ key: HEADER_KEY, value: JSON.stringify(header) }, ...entries]) store.put(entry);
+  try {
+    for (const entry of [{ key: HEADER_KEY, value: JSON.stringify(header) }, ...entries]) store.put(entry);
+  } catch (error) {
+    // IndexedDB would otherwise commit the entries that precede the one whose `put` threw.
+    store.transaction.abort();
+    throw error;
+  }
   store.transaction.commit();
   return awaitRequest(store.transaction);
 }

@@ -93,6 +93,20 @@ it('still saves after as many refused writes as typing a note causes', async () 
   expect(await listStoredNames()).toEqual(['Heath', 'Orchard']);
 });
 
+it('stores no part of a transaction in which one put throws', async () => {
+  const { put } = IDBObjectStore.prototype;
+  vi.spyOn(IDBObjectStore.prototype, 'put').mockImplementation(function refuseVisits(entry) {
+    if (entry.key.startsWith('visits.chunk.')) throw new Error('The value is too large.');
+    return put.call(this, entry);
+  });
+  const transaction = new LocalDatabase(connection).runTransaction((batch) => {
+    batch.putRow('apiaries', { id: createId(), name: 'Refused' });
+    batch.putRow('visits', { id: createId() });
+  });
+  await expect(transaction).rejects.toThrow('too large');
+  expect(await listStoredNames()).toEqual(['Heath']);
+});
+
 it('deletes the database on request', async () => {
   await connection.deleteDatabase();
   expect(await listStoredNames()).toEqual([]);
