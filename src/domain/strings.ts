@@ -1,8 +1,12 @@
 const MAX_NUMBER_LENGTH = 20;
+/** The letters that Unicode normalization does not decompose, and that would sort after "z". */
+const BASE_LETTERS: Record<string, string> = { đ: 'd', ł: 'l', ø: 'o', ß: 'ss' };
 
 /** Not `Intl.Collator`, which takes a tenth of the app's start to construct, and on Hermes calls native code per comparison. */
 function buildSortKey(name: string): string {
-  return foldText(name).replace(/\d+/g, (digits) => digits.padStart(MAX_NUMBER_LENGTH, '0'));
+  return foldText(name)
+    .replace(/[^ -~]/g, (character) => BASE_LETTERS[character] ?? character)
+    .replace(/\d+/g, (digits) => digits.padStart(MAX_NUMBER_LENGTH, '0'));
 }
 
 /** Compares by UTF-16 code unit. */

@@ -95,6 +95,10 @@ describe('hive names', () => {
     expect(['H10', 'h2', 'H1'].sort(compareNames)).toEqual(['H1', 'h2', 'H10']);
   });
 
+  it('sorts a letter with a stroke with its base letter', () => {
+    expect(['Pré', 'Øst', 'Łąka', 'Mare'].sort(compareNames)).toEqual(['Łąka', 'Mare', 'Øst', 'Pré']);
+  });
+
   it('sorts an accented initial with its letter', () => {
     expect(['Forêt', 'Étang', 'œillet', 'Pré', 'Dune'].sort(compareNames)).toEqual([
       'Dune',
