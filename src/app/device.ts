@@ -128,8 +128,8 @@ export interface Device {
   /** Opens the share sheet on a phone, and starts a download in a browser. */
   exportFile(file: ExportedFile): Promise<void>;
   showToast(message: string, kind: 'success' | 'error'): void;
-  /** Names the current screen in a browser's tab. A phone app has no window title. */
-  setWindowTitle?(screenTitle: string): void;
+  /** Names the current screen in a browser's tab. Null leaves only the app's name. A phone app has no window title. */
+  setWindowTitle?(screenTitle: string | null): void;
   /** Keeps the screen on, where the system allows it, until the returned function is called. */
   keepScreenAwake(): () => void;
   /** Asks for permission if needed, and fills its parent view with the rear camera's picture. */

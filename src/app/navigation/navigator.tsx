@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, type LinkingOptions, NavigationContainer, type ParamListBase } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo, useState } from 'react';
-import { useSessionStore } from '../data/contexts';
+import { memo, useEffect, useState } from 'react';
+import { useDevice, useSessionStore } from '../data/contexts';
 import { ObservableValue } from '../data/observable-value';
 import { NotificationTapHandler } from '../features/notifications/notification-tap-handler';
 import { FormRoutesContext, type RouteDefinition } from '../ui/navigation';
@@ -55,6 +55,7 @@ function getScreenId({ params = {} }: { params?: object }): string {
 
 export const Navigator = memo(function Navigator() {
   const colors = useColors();
+  const { setWindowTitle } = useDevice();
   // After a sign-out, the current link is the previous user's screen, such as the one that deleted their account.
   const initialState = useSessionStore().signOutReason ? HOME_STATE : undefined;
   const [undoOffer] = useState(() => new ObservableValue<UndoOffer | null>(null));
@@ -66,6 +67,8 @@ export const Navigator = memo(function Navigator() {
   };
 
   usePreloading();
+  // The pages outside the navigator, such as sign-in, set no title of their own.
+  useEffect(() => () => setWindowTitle?.(null), [setWindowTitle]);
 
   return (
     <UndoOfferContext value={undoOffer}>
