@@ -38,7 +38,7 @@ export function ToastHost() {
   return (
     <View aria-live="polite" style={styles.host}>
       {toasts.map(({ message, kind }) => (
-        <Row key={kind} gap="md" style={styles.toast}>
+        <Row key={kind} gap="md" style={[styles.toast, styles[kind]]}>
           <Icon glyph={TOAST_KINDS[kind].icon} color="paper" />
           <Text color="paper">{message}</Text>
         </Row>
@@ -50,9 +50,9 @@ export function ToastHost() {
 const useStyles = createThemedStyles((colors) => ({
   host: {
     position: 'absolute',
-    top: SPACE.md,
-    left: SPACE.lg,
-    right: SPACE.lg,
+    top: SPACE.xs,
+    left: SPACE.sm,
+    right: SPACE.sm,
     alignItems: 'center',
     gap: SPACE.sm,
     // A toast must never take a tap meant for the control beneath it.
@@ -61,9 +61,12 @@ const useStyles = createThemedStyles((colors) => ({
   toast: {
     width: '100%',
     maxWidth: 420,
+    // Covers a header's title and subtitle.
+    minHeight: 60,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
     borderRadius: RADIUS.md,
-    backgroundColor: colors.ink,
   },
+  success: { backgroundColor: colors.ink },
+  error: { backgroundColor: colors.redText },
 }));
