@@ -28,8 +28,12 @@ it.each([null, ''])('gives a field that holds %j its default, in a nested object
   expect(validateFields('visits', fields)).toMatchObject(expected);
 });
 
-it('repairs NUL and an unpaired surrogate, and keeps whole emoji', () => {
-  expect(validateFields('visits', { ...visit, notes: 'a\0b \ud83d 🐝' }).notes).toBe('ab \ufffd 🐝');
+it.each([
+  ['removes NUL', 'a\0b', 'ab'],
+  ['replaces an unpaired surrogate', 'a\ud83d', 'a\ufffd'],
+  ['keeps a whole emoji', '🐝', '🐝'],
+])('%s', (_title, notes, expectedNotes) => {
+  expect(validateFields('visits', { ...visit, notes }).notes).toBe(expectedNotes);
 });
 
 it.each(TABLE_NAMES)('lists the parents of %s before it, since pushes follow that order', (table) => {

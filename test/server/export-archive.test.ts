@@ -136,11 +136,20 @@ test('only the future reminders of a copy are scheduled', async () => {
   });
 });
 
-test('a CSV file is in the language and time zone of the keeper, and holds no formula', async () => {
-  const entries = await readZip(await exportArchive((await createAccountWithPhoto()).user, 'fr'));
-  const [header, row] = entries['csv/visits.csv'].toString().split('\r\n');
+async function exportVisitLines(language) {
+  const entries = await readZip(await exportArchive((await createAccountWithPhoto()).user, language));
+  return entries['csv/visits.csv'].toString().split('\r\n');
+}
+
+test('a CSV file is in the language and time zone of the keeper', async () => {
+  const [header, row] = await exportVisitLines('fr');
   expect(header).toMatch(/^\ufeffRucher;Ruche;Date;Population;Couvain;/);
-  expect(row).toMatch(/^Orchard;H1;2024-05-21 10:00:00;.*;Cellules royales;.*;'=1\+1;/);
+  expect(row).toMatch(/^Orchard;H1;2024-05-21 10:00:00;.*;Cellules royales;/);
+});
+
+test('a CSV file escapes a formula', async () => {
+  const [, row] = await exportVisitLines('fr');
+  expect(row).toContain(";'=1+1;");
 });
 
 test("a member's export holds nothing of the hives shared with them", async () => {

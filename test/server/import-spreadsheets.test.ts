@@ -140,14 +140,14 @@ describe('hive names', () => {
     ]));
 });
 
-test('a list of hives gives their details, and the pin of a new apiary', async () => {
-  const plan = await planContent(
-    'Nom;Rucher;Type;Année reine;Latitude;Longitude;Race\nR1;Verger;ruchette;2023;45,76;4,84;Buckfast',
-  );
-  expect(plan).toMatchObject({
-    apiaries: [{ name: 'Verger', lat: 45.76, lon: 4.84 }],
-    hives: [{ name: 'R1', type: 'nucleus', queenYear: 2023, notes: 'Race: Buckfast' }],
-  });
+test('a list of hives gives their details', async () => {
+  const plan = await planContent('Nom;Rucher;Type;Année reine;Race\nR1;Verger;ruchette;2023;Buckfast');
+  expect(plan.hives).toMatchObject([{ name: 'R1', type: 'nucleus', queenYear: 2023, notes: 'Race: Buckfast' }]);
+});
+
+test('a list of hives gives the pin of a new apiary', async () => {
+  const plan = await planContent('Nom;Rucher;Type;Latitude;Longitude\nR1;Verger;ruchette;45,76;4,84');
+  expect(plan.apiaries).toMatchObject([{ name: 'Verger', lat: 45.76, lon: 4.84 }]);
 });
 
 test('a treatment without an end date ends on its first day, on each listed hive', async () => {

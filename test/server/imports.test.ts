@@ -45,11 +45,16 @@ test('a hive shared with the keeper is never matched', async () => {
   expect(await owner.pullRows('visits')).toEqual([]);
 });
 
-test('importing twice adds nothing, and keeps the edits made since', async () => {
+test('importing twice adds nothing', async () => {
+  const { user } = await createImportedAccount();
+  expect(await importFile(user, VISITS_CSV)).toMatchObject({ addedCount: 0, existingCount: 2 });
+});
+
+test('a second import keeps the edits made since the first', async () => {
   const { user } = await createImportedAccount();
   await user.saveRecord('visits', { notes: 'edited' }, (await user.pullRows('visits'))[0].id);
   const visitsBefore = await user.pullRows('visits');
-  expect(await importFile(user, VISITS_CSV)).toMatchObject({ addedCount: 0, existingCount: 2 });
+  await importFile(user, VISITS_CSV);
   expect(await user.pullRows('visits')).toEqual(visitsBefore);
 });
 

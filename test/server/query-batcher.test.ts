@@ -16,8 +16,13 @@ it('resolves more inputs than its concurrent batches hold', async () => {
   expect(await Promise.all(values.map((value) => batcher.submitInput(value)))).toEqual(await doubleValues(values));
 });
 
-it('fails the inputs of a failed batch, and no later one', async () => {
-  const batcher = new QueryBatcher(vi.fn(doubleValues).mockRejectedValueOnce(new Error('Connection lost')));
+it('fails the inputs of a failed batch', async () => {
+  const batcher = new QueryBatcher(() => Promise.reject(new Error('Connection lost')));
   await expect(batcher.submitInput(1)).rejects.toThrow('Connection lost');
+});
+
+it('runs the batch that follows a failed one', async () => {
+  const batcher = new QueryBatcher(vi.fn(doubleValues).mockRejectedValueOnce(new Error('Connection lost')));
+  await Promise.allSettled([batcher.submitInput(1)]);
   expect(await batcher.submitInput(2)).toBe(4);
 });
