@@ -19,30 +19,25 @@ interface Toast {
   kind: keyof typeof TOAST_KINDS;
 }
 
-const visibleToasts = new ObservableValue<Toast[]>([]);
+const visibleToast = new ObservableValue<Toast | null>(null);
 
-function hideToast(toast: Toast): void {
-  visibleToasts.setValue(visibleToasts.getValue().filter((other) => other !== toast));
-}
-
-/** A toast replaces only the one of its own kind, so that a success never hides an error. */
 export const showToast: Device['showToast'] = (message, kind) => {
   const toast = { message, kind };
-  visibleToasts.setValue([...visibleToasts.getValue().filter((other) => other.kind !== kind), toast]);
-  setTimeout(() => hideToast(toast), TOAST_KINDS[kind].durationMs);
+  visibleToast.setValue(toast);
+  setTimeout(() => visibleToast.getValue() === toast && visibleToast.setValue(null), TOAST_KINDS[kind].durationMs);
 };
 
 export function ToastHost() {
   const styles = useStyles();
-  const toasts = useObservableValue(visibleToasts);
+  const toast = useObservableValue(visibleToast);
   return (
     <View aria-live="polite" style={styles.host}>
-      {toasts.map(({ message, kind }) => (
-        <Row key={kind} gap="md" style={[styles.toast, styles[kind]]}>
-          <Icon glyph={TOAST_KINDS[kind].icon} color="paper" />
-          <Text color="paper">{message}</Text>
+      {toast && (
+        <Row gap="md" style={[styles.toast, styles[toast.kind]]}>
+          <Icon glyph={TOAST_KINDS[toast.kind].icon} color="paper" />
+          <Text color="paper">{toast.message}</Text>
         </Row>
-      ))}
+      )}
     </View>
   );
 }
@@ -54,7 +49,6 @@ const useStyles = createThemedStyles((colors) => ({
     left: SPACE.sm,
     right: SPACE.sm,
     alignItems: 'center',
-    gap: SPACE.sm,
     // A toast must never take a tap meant for the control beneath it.
     pointerEvents: 'none',
   },

@@ -117,6 +117,7 @@ export function ApiaryScreen({ route }: ScreenProps<'ApiaryDetail'>) {
         )
       }
       items={filteredHives ?? hives}
+      visibleItemCount={6}
       getKey={({ hive }) => hive.id}
       renderItem={(overview) => <HiveRow overview={overview} canVisit={access.canRecordOnHive(overview.hive)} />}
       emptyState={<EmptyState icon={Hexagon} title={t('apiaries.emptyTitle')} message={t('apiaries.emptyMessage')} />}

@@ -93,7 +93,7 @@ export function HiveScreen({ route, navigation }: ScreenProps<'HiveDetail'>) {
         />
       }
       items={Panel ? [] : timeline}
-      visibleItemCount={3}
+      visibleItemCount={2}
       getKey={(entry) => entry.key}
       renderItem={(entry) => entry.renderCard()}
       emptyState={Panel ? <Panel detail={detail} /> : emptyTimeline}

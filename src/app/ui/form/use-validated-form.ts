@@ -28,8 +28,15 @@ export function useValidatedForm<Values extends FieldValues>(
   });
 
   // react-hook-form refreshes only the edited field's error, but a rule that spans fields can be met from another one.
-  const { watch, trigger } = form;
-  const hasErrors = Object.keys(form.formState.errors).length > 0;
-  useEffect(() => (hasErrors ? watch(() => void trigger()).unsubscribe : undefined), [hasErrors, watch, trigger]);
+  // Reading `formState.errors` here instead would render the whole form twice at each save.
+  const { subscribe, trigger } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ errors = {} }) => Object.keys(errors).length > 0 && void trigger(),
+      }),
+    [subscribe, trigger],
+  );
   return form;
 }
