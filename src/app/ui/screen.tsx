@@ -8,6 +8,7 @@ import { mapValues } from '../../domain/collections';
 import { useDevice } from '../data/contexts';
 import { useTranslation } from '../text/use-translation';
 import { IconButton } from './button';
+import { DelayedSpinner } from './delayed-spinner';
 import { EmptyState } from './empty-state';
 import { Row, Stack } from './layout';
 import { ScrollToViewContext } from './scroll-to-view';
@@ -135,7 +136,13 @@ export function Screen({ children, ...frameProps }: PropsWithChildren<ScreenFram
 export function FallbackScreen({ result }: { result: null | undefined }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  if (result === undefined) return <View style={styles.screen} />;
+  if (result === undefined) {
+    return (
+      <View style={[styles.screen, styles.centered]}>
+        <DelayedSpinner />
+      </View>
+    );
+  }
   return (
     <Screen title={t('common.unavailable.title')}>
       <EmptyState icon={SearchX} title={t('common.unavailable.heading')} message={t('common.unavailable.message')} />
@@ -145,6 +152,7 @@ export function FallbackScreen({ result }: { result: null | undefined }) {
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.paper },
+  centered: { justifyContent: 'center' },
   header: { minHeight: 60, paddingHorizontal: SPACE.xs, paddingVertical: SPACE.xs },
   tabHeader: { paddingLeft: SPACE.lg, paddingTop: SPACE.md },
   scrollContent: { flexGrow: 1 },

@@ -6,6 +6,7 @@ import { formatRecordKey } from '../../../domain/records/registry';
 import { parseSearchTerms, searchDocuments } from '../../../domain/search/matching';
 import { useStoreQuery } from '../../data/use-store-query';
 import { useTranslation } from '../../text/use-translation';
+import { DelayedSpinner } from '../../ui/delayed-spinner';
 import { EmptyState } from '../../ui/empty-state';
 import { TextBox } from '../../ui/form/text-box';
 import { ListScreen } from '../../ui/list-screen';
@@ -14,6 +15,14 @@ import { ScanButton } from '../labels/scan-button';
 import { loadSearchIndex } from './search-index';
 import { SearchResult } from './search-result';
 
+function EmptyResults({ hasTerms, isLoading }: { hasTerms: boolean; isLoading: boolean }) {
+  const { t } = useTranslation();
+  if (!hasTerms)
+    return <EmptyState icon={Search} title={t('search.promptTitle')} message={t('search.promptMessage')} />;
+  if (isLoading) return <DelayedSpinner />;
+  return <EmptyState icon={SearchX} title={t('search.noMatchTitle')} message={t('search.noMatchMessage')} />;
+}
+
 export function SearchScreen({ route, navigation }: ScreenProps<'Search'>) {
   const { t } = useTranslation();
   const documents = useStoreQuery(loadSearchIndex);
@@ -21,12 +30,6 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>) {
   const deferredQuery = useDeferredValue(query);
   const terms = useMemo(() => parseSearchTerms(deferredQuery), [deferredQuery]);
   const results = useMemo(() => searchDocuments(documents ?? [], terms), [documents, terms]);
-  const emptyState =
-    terms.length === 0 ? (
-      <EmptyState icon={Search} title={t('search.promptTitle')} message={t('search.promptMessage')} />
-    ) : (
-      documents && <EmptyState icon={SearchX} title={t('search.noMatchTitle')} message={t('search.noMatchMessage')} />
-    );
   return (
     <ListScreen
       title={t('search.title')}
@@ -52,7 +55,7 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>) {
       items={results}
       getKey={(document) => formatRecordKey(document)}
       renderItem={(document) => <SearchResult document={document} terms={terms} />}
-      emptyState={emptyState}
+      emptyState={<EmptyResults hasTerms={terms.length > 0} isLoading={!documents} />}
     />
   );
 }
