@@ -36,6 +36,24 @@ test('a new version takes over without losing a draft', async ({ page, user, rel
   await expect.poll(() => user.pullRows('apiaries')).toMatchObject([{ name: 'Heath' }]);
 });
 
+test('an open page loads the new version when one of its scripts is gone', async ({
+  page,
+  user,
+  releaseProxy,
+  pageErrors,
+}) => {
+  await openApp(page, user, releaseProxy.url);
+  await waitForServiceWorker(page);
+  releaseProxy.deployNextRelease();
+  await updateServiceWorker(page);
+
+  // The form's map is a script of its own.
+  await pressButton(page, 'Add your first apiary');
+  await expect(getNextReleaseScript(page)).toBeAttached();
+  await expect(page.getByRole('textbox', { name: 'Name' })).toBeVisible();
+  expect(pageErrors.splice(0).filter((error) => !/Loading (CSS )?chunk/.test(error))).toEqual([]);
+});
+
 test('a save that the storage refuses says so, and can be repeated', async ({ page, user, pageErrors }) => {
   await openApp(page, user, '/apiaries/edit');
   await fillField(page, 'Name', 'Heath');
