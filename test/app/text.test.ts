@@ -19,3 +19,7 @@ it("leaves interpolation syntax in a user's text as it is", () => {
     'Visit $t(common.save) {{name}} <b>',
   );
 });
+
+it('gives a whole million its French plural', () => {
+  expect(createTranslator('fr')('tasks.count', { count: 1_000_000 })).toMatch(/^1\s?000\s?000\stâches$/);
+});

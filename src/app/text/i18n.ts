@@ -9,13 +9,14 @@ declare module 'i18next' {
   }
 }
 
-type UntypedTranslate = (key: string, options?: object) => string;
+type UntypedTranslate = (key: string | string[], options?: object) => string;
 
 /** Most labels take no options, and a list repeats them in every row, so i18next resolves each of those once. */
-function cacheStaticLabels(translate: UntypedTranslate): UntypedTranslate {
+function cacheStaticLabels(translate: UntypedTranslate) {
   const labelsByKey = new Map<string, string>();
-  return (key, options) => {
-    if (options) return translate(key, options);
+  return (key: string, options?: object): string => {
+    // French has a `many` plural for whole millions, whose text is that of `other`.
+    if (options) return translate([key, `${key}_other`], options);
     const label = labelsByKey.get(key) ?? translate(key);
     labelsByKey.set(key, label);
     return label;
