@@ -76,7 +76,7 @@ export const CurveCharts = memo(function CurveCharts({ hiveId, curves }: { hiveI
   const lastBarAt = dailyChangeKg[dailyChangeKg.length - 1]?.[0] ?? to;
   const dayAxis = buildTimeAxis(from - DAY_MS / 2, Math.max(to, lastBarAt + DAY_MS / 2), formatter);
   const noonTicks = dayAxis.tickValues
-    ?.map((midnight) => midnight + DAY_MS / 2)
+    .map((midnight) => midnight + DAY_MS / 2)
     .filter((noon) => noon < dayAxis.domain[1]);
   return (
     <>

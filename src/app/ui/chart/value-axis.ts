@@ -7,10 +7,7 @@ const MAX_INTERVAL_COUNT = 4;
  * Returns round ticks that enclose `values`, which must not be empty.
  * @param minSpan keeps the noise of a flat curve from filling the plot
  */
-export function buildValueScale(
-  values: readonly number[],
-  minSpan: number,
-): Required<Pick<ChartAxis, 'domain' | 'tickValues'>> {
+export function buildValueScale(values: readonly number[], minSpan: number): Pick<ChartAxis, 'domain' | 'tickValues'> {
   const margin = Math.max(0, minSpan - (Math.max(...values) - Math.min(...values))) / 2;
   const min = Math.min(...values) - margin;
   const max = Math.max(...values) + margin;

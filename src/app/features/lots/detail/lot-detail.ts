@@ -12,11 +12,12 @@ export async function loadLotDetail(reader: Reader, lotId: string) {
   if (!lot) return null;
 
   const harvests = await reader.listRecords('harvests', { id: lot.harvestIds });
+  const hiveIds = [...new Set(harvests.flatMap((harvest) => harvest.hiveIds))];
   const [jarRuns, deliveries, treatments, treatmentIndex, names] = await Promise.all([
     reader.listRecords('jar_runs', { lotId }),
     reader.listRecords('deliveries', { lotId }),
-    reader.listRecords('treatments', { hiveId: [...new Set(harvests.flatMap((harvest) => harvest.hiveIds))] }),
-    loadTreatmentIndex(reader),
+    reader.listRecords('treatments', { hiveId: hiveIds }),
+    loadTreatmentIndex(reader, hiveIds),
     loadRecordNames(reader, ['apiaries', 'hives']),
   ]);
   const otherLots = lots.filter(({ id }) => id !== lotId);
